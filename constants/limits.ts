@@ -1,0 +1,16 @@
+export const MAX_RESULTS = 25;
+export const MIN_MATCH_PCT = 30;
+
+export const MAX_CARAT = 100_000;
+export const MAX_DIMENSION_MM = 10_000;
+
+/** The most characters that each text field of a specimen takes. */
+export const TEXT_LIMITS = {
+  name: 200,
+  catalogNumber: 40,
+  storagePlace: 200,
+  originNotes: 5_000,
+  notes: 10_000,
+} as const;
+
+export const MAX_RESTORE_MB = 200;

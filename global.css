@@ -1,0 +1,2 @@
+@tailwind components;
+@tailwind utilities;

@@ -1,0 +1,18 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** The Metro config of an Expo root: this folder for phones, dev/ for the browser preview. */
+module.exports = (projectRoot) => {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [__dirname];
+  // A module is evaluated when it is first used, so start-up pays only for Identify.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return withNativeWind(config, {
+    input: path.join(__dirname, 'global.css'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+};

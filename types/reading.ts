@@ -1,0 +1,41 @@
+import type { GemColor, OpticCharacter } from './mineral';
+
+export type ParamKey = 'ri' | 'birefringence' | 'sg';
+
+export type ParamMode = 'single' | 'range';
+
+/** What made a range that the user did not type. A typed RI range is usually two shadow edges. */
+export type RangeSource = 'overLimit' | 'spot' | 'weights' | 'widened';
+
+export interface ParamInput {
+  mode: ParamMode;
+  value: number | null;
+  min: number | null;
+  max: number | null;
+  source?: RangeSource;
+}
+
+export interface Readings extends Record<ParamKey, ParamInput | null> {
+  color: GemColor | null;
+  opticCharacter: OpticCharacter | null;
+}
+
+/** A closed interval in integer thousandths, the unit of all matching arithmetic. */
+export interface Span {
+  low: number;
+  high: number;
+}
+
+export type DraftField = 'value' | 'min' | 'max';
+
+/** The text in one module of the Identify form. */
+export interface ParamDraft extends Record<DraftField, string> {
+  mode: ParamMode;
+  source?: RangeSource;
+}
+
+export interface IdentifyDraft extends Record<ParamKey, ParamDraft> {
+  color: GemColor | null;
+  opticCharacter: OpticCharacter | null;
+  specimenId: string | null;
+}
