@@ -1,0 +1,65 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+import { createParentOf, exportCache, storedFile } from '@/services/places';
+import type { PhotoFiles } from '@/types/services';
+
+// Beside the photos and not in the cache, so that moving a finished copy is one atomic rename.
+const STAGING_FOLDER = 'staging';
+
+// Named by expo-image-picker and expo-image-manipulator, which never empty them.
+const LIBRARY_CACHES = ['ImagePicker', 'ImageManipulator'];
+
+function discard(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export const photoFiles: PhotoFiles = {
+  async save(path, uri) {
+    const staged = storedFile(`${STAGING_FOLDER}/${path}`);
+    const target = storedFile(path);
+    createParentOf(staged);
+    createParentOf(target);
+    try {
+      await new File(uri).copy(staged, { overwrite: true });
+      await staged.move(target, { overwrite: true });
+    } catch (error) {
+      discard(staged);
+      throw error;
+    }
+  },
+
+  async locate(path) {
+    return storedFile(path).uri;
+  },
+
+  async list(folder) {
+    const directory = new Directory(Paths.document, folder);
+    if (!directory.exists) return [];
+    return directory
+      .list()
+      .filter((entry) => entry instanceof File)
+      .map((file) => `${folder}/${file.name}`);
+  },
+
+  async remove(path) {
+    discard(storedFile(path));
+  },
+
+  async release(uri) {
+    try {
+      const file = new File(uri);
+      // Anything outside the cache is a stored photo or the user's own file.
+      if (file.uri.startsWith(Paths.cache.uri)) discard(file);
+    } catch {
+      // The system empties the cache by itself when it needs the room.
+    }
+  },
+
+  async clearCaches() {
+    for (const name of LIBRARY_CACHES) discard(new Directory(Paths.cache, name));
+    discard(exportCache());
+    discard(new Directory(Paths.document, STAGING_FOLDER));
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+};
