@@ -1,0 +1,51 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+
+import { blobAt } from '@/dev/standIns/blobAt';
+import type { PhotoFiles } from '@/types/services';
+
+export function createBrowserFiles(): PhotoFiles {
+  const blobs = createStore('loupebook-files', 'files');
+  const urls = new Map<string, string>();
+
+  function forget(path: string): void {
+    const url = urls.get(path);
+    if (url) URL.revokeObjectURL(url);
+    urls.delete(path);
+  }
+
+  async function load(path: string): Promise<string> {
+    const blob = await get<Blob>(path, blobs);
+    if (!blob) throw new Error(`No file at ${path}`);
+    // Another caller may have loaded the same path in the meantime.
+    const url = urls.get(path) ?? URL.createObjectURL(blob);
+    urls.set(path, url);
+    return url;
+  }
+
+  return {
+    async save(path, uri) {
+      await set(path, await blobAt(uri), blobs);
+      forget(path);
+    },
+
+    async locate(path) {
+      return urls.get(path) ?? load(path);
+    },
+
+    async list(folder) {
+      return (await keys<string>(blobs)).filter((path) => path.startsWith(`${folder}/`));
+    },
+
+    async remove(path) {
+      await del(path, blobs);
+      forget(path);
+    },
+
+    async release(uri) {
+      if (![...urls.values()].includes(uri)) URL.revokeObjectURL(uri);
+    },
+
+    // A browser keeps nothing temporary past the page, and `remove` revokes a stored file's URL.
+    async clearCaches() {},
+  };
+}
