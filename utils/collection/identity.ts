@@ -1,0 +1,69 @@
+import { MINERALS_BY_ID } from '@/constants/library';
+import { GEM_COLORS } from '@/constants/vocabulary';
+import type { GemColor, Mineral } from '@/types/mineral';
+import type { SpecimenFacts, StoneIdentity } from '@/types/specimen';
+import { candidateTitle } from '@/utils/matching/candidates';
+
+export function varietiesOf(mineral: Mineral): string[] {
+  return mineral.variety?.split(', ') ?? [];
+}
+
+/** Ruby is red, and so is Star ruby; Blue amber says its color itself. */
+function colorOfVariety({ colors, colorVarieties }: Mineral, variety: string): GemColor | null {
+  const words = variety.toLowerCase().split(' ');
+  const lastWord = words[words.length - 1];
+  return (
+    GEM_COLORS.find((color) => colorVarieties[color] === variety) ??
+    colors.find((color) => words.includes(color)) ??
+    colors.find((color) => colorVarieties[color]?.toLowerCase() === lastWord) ??
+    null
+  );
+}
+
+/** The identity that a row of the mineral picker gives a stone of this color. */
+export function pickedIdentity(
+  mineral: Mineral,
+  variety: string | null,
+  color: GemColor | null,
+): StoneIdentity {
+  const isImplied = !variety || (color !== null && mineral.colorVarieties[color] === variety);
+  return {
+    mineralId: mineral.id,
+    mineralName: mineral.name,
+    variety,
+    color: isImplied ? color : (colorOfVariety(mineral, variety) ?? color),
+  };
+}
+
+/** A variety that names a color follows it: a blue ruby is a sapphire. Other varieties stay. */
+export function recolor(stone: StoneIdentity, color: GemColor | null): StoneIdentity {
+  const { mineralId, mineralName } = stone;
+  const byColor = MINERALS_BY_ID.get(mineralId)?.colorVarieties ?? {};
+  const follows = color && (!stone.variety || Object.values(byColor).includes(stone.variety));
+  const variety = follows ? (byColor[color] ?? null) : stone.variety;
+  return { mineralId, mineralName, variety, color };
+}
+
+/** The identity that an identification gives a stone, keeping what it does not contradict. */
+export function identifiedAs(
+  candidate: { mineralId: string; name: string },
+  color: GemColor | null,
+  before?: StoneIdentity,
+): StoneIdentity {
+  const { mineralId, name: mineralName } = candidate;
+  const variety = before?.mineralId === mineralId ? before.variety : null;
+  return recolor({ mineralId, mineralName, variety, color }, color ?? before?.color ?? null);
+}
+
+export function specimenTitle(specimen: SpecimenFacts): string {
+  return specimen.name || specimen.variety || specimen.mineralName || 'Unidentified';
+}
+
+export function identityTitle({ mineralName, variety }: StoneIdentity): string | null {
+  return mineralName && candidateTitle({ name: mineralName, variety });
+}
+
+/** The color that a stone is drawn in: its own, or else its mineral's typical one. */
+export function drawingColor(color: GemColor | null, mineralId: string | null): GemColor | null {
+  return color ?? MINERALS_BY_ID.get(mineralId)?.typicalColors[0] ?? null;
+}

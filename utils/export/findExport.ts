@@ -1,0 +1,55 @@
+import { MAX_RESTORE_MB } from '@/constants/limits';
+import { PHOTO_FOLDER } from '@/constants/photos';
+import type { PickedFile, PickedFolder } from '@/types/services';
+import { photoPath } from '@/utils/collection/photoPaths';
+import { compareText } from '@/utils/text/foldText';
+
+import { readExport } from './readExport';
+import type { ExportContents } from './readExport';
+import { RestoreRefusal } from './RestoreRefusal';
+import { EXPORT_PREFIX } from './writeExport';
+
+export interface FoundExport {
+  contents: ExportContents;
+  /** The files in the export's photos folder, by the path that a specimen gives them. */
+  photos: ReadonlyMap<string, PickedFile>;
+}
+
+type Entry = PickedFile | PickedFolder;
+
+const isFile = (entry: Entry): entry is PickedFile => entry.kind === 'file';
+const isFolder = (entry: Entry): entry is PickedFolder => entry.kind === 'folder';
+
+function latestExport<T extends Entry>(entries: readonly T[]): T | undefined {
+  return entries
+    .filter(({ name }) => name.startsWith(EXPORT_PREFIX))
+    .sort((a, b) => compareText(b.name, a.name))[0];
+}
+
+async function readFile(file: PickedFile): Promise<ExportContents> {
+  if ((await file.size()) > MAX_RESTORE_MB * 1e6) {
+    throw new RestoreRefusal(`This file is too large. The limit is ${MAX_RESTORE_MB} MB.`);
+  }
+  return readExport(await file.text());
+}
+
+/** Reads the JSON file, an export's folder, or the latest export in the folder above those. */
+export async function findExport(picked: Entry): Promise<FoundExport> {
+  if (isFile(picked)) return { contents: await readFile(picked), photos: new Map() };
+
+  const entries = await picked.list();
+  const folders = entries.filter(isFolder);
+  const photoFolder = folders.find(({ name }) => name === PHOTO_FOLDER);
+  const inner = latestExport(folders);
+  if (inner && !photoFolder) return findExport(inner);
+
+  const jsonFiles = entries.filter(isFile).filter(({ name }) => /^[^.].*\.json$/i.test(name));
+  const file = latestExport(jsonFiles) ?? jsonFiles[0];
+  if (!file) throw new RestoreRefusal('This folder holds no Loupebook export file.');
+
+  const photos = ((await photoFolder?.list()) ?? []).filter(isFile);
+  return {
+    contents: await readFile(file),
+    photos: new Map(photos.map((photo) => [photoPath(photo.name), photo])),
+  };
+}

@@ -1,0 +1,32 @@
+import { PARAM_RULES } from '@/constants/readings';
+import type { Mineral } from '@/types/mineral';
+import type { Readings } from '@/types/reading';
+import { gapBetween, measurementsOf, mineralSpan } from '@/utils/readings/spans';
+import type { Measurement } from '@/utils/readings/spans';
+
+/** Weights of 1 and 0.5 as whole points. Each tolerance divides 100, so no fraction arises. */
+const MEASURED_POINTS = 100;
+const OPTIONAL_POINTS = 50;
+
+export function measuredPoints({ key, span }: Measurement, mineral: Mineral): number {
+  const gap = gapBetween(span, mineralSpan(mineral, key));
+  return Math.max(0, MEASURED_POINTS - (gap * MEASURED_POINTS) / PARAM_RULES[key].tolerance);
+}
+
+/** Makes the function that gives a mineral's Match % for these readings, rounded half up. */
+export function matchScorer(readings: Readings): (mineral: Mineral) => number {
+  const { color, opticCharacter } = readings;
+  const measurements = measurementsOf(readings);
+  const total =
+    measurements.length * MEASURED_POINTS +
+    (color ? OPTIONAL_POINTS : 0) +
+    (opticCharacter ? OPTIONAL_POINTS : 0);
+
+  return (mineral) => {
+    let points = 0;
+    for (const measurement of measurements) points += measuredPoints(measurement, mineral);
+    if (color && mineral.colors.includes(color)) points += OPTIONAL_POINTS;
+    if (opticCharacter === mineral.opticCharacter) points += OPTIONAL_POINTS;
+    return points && Math.floor((200 * points + total) / (2 * total));
+  };
+}

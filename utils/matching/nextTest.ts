@@ -1,0 +1,98 @@
+import { REFRACTOMETER_LIMIT } from '@/constants/readings';
+import type { Mineral } from '@/types/mineral';
+import type { ParamKey, Readings } from '@/types/reading';
+import type { Decimal } from '@/types/settings';
+import { formatSpan } from '@/utils/readings/formatReading';
+import { gapBetween, isOpenEnded, mineralSpan } from '@/utils/readings/spans';
+import { capitalize } from '@/utils/text/wording';
+
+export type TestKey = keyof Readings;
+
+export type NextStep =
+  | { kind: 'test'; test: TestKey }
+  /** Only natural against synthetic is left. */
+  | { kind: 'origin' }
+  /** Nothing that the form takes tells the leaders apart. */
+  | { kind: 'none' };
+
+/** In the order that wins a draw: instruments first, the quickest of them first. */
+const TESTS: readonly TestKey[] = ['ri', 'opticCharacter', 'birefringence', 'sg', 'color'];
+
+/** Two ranges must be this many thousandths apart for a bench instrument to part them surely. */
+const RESOLUTION: Record<ParamKey, number> = { ri: 3, birefringence: 2, sg: 30 };
+
+/** Color can be dyed and is judged by eye, so it counts for less than an instrument. */
+const COLOR_WORTH = 0.5;
+/** A test that parts no pair at least this often is not worth suggesting. */
+const USEFUL_CHANCE = 0.25;
+
+const isOverLimit = (mineral: Mineral): boolean =>
+  mineralSpan(mineral, 'ri').low >= REFRACTOMETER_LIMIT;
+
+const speciesOf = (mineral: Mineral): string => mineral.syntheticOf ?? mineral.id;
+
+function rangeSplit(key: ParamKey, a: Mineral, b: Mineral): number {
+  const [first, second] = [mineralSpan(a, key), mineralSpan(b, key)];
+  const blur = RESOLUTION[key];
+  if (gapBetween(first, second) >= blur) return 1;
+  const shared = Math.min(first.high, second.high) - Math.max(first.low, second.low) + blur;
+  const inShared =
+    shared / (first.high - first.low + blur) + shared / (second.high - second.low + blur);
+  return 1 - inShared / 2;
+}
+
+/** The chance, from 0 to 1, that a test tells two materials apart. */
+function splitChance(test: TestKey, a: Mineral, b: Mineral): number {
+  if (test === 'color') {
+    const telling = (own: Mineral, other: Mineral): number =>
+      own.typicalColors.filter((color) => !other.colors.includes(color)).length /
+      own.typicalColors.length;
+    return speciesOf(a) === speciesOf(b) ? 0 : (COLOR_WORTH * (telling(a, b) + telling(b, a))) / 2;
+  }
+  if (test === 'sg') return rangeSplit(test, a, b);
+  if (test === 'ri') return isOverLimit(a) && isOverLimit(b) ? 0 : rangeSplit(test, a, b);
+  if (a.isAggregate || b.isAggregate) return 0;
+  if (test === 'birefringence') return rangeSplit(test, a, b);
+  return a.opticCharacter === b.opticCharacter ? 0 : 1;
+}
+
+/** How much a test settles. Parting two likely candidates counts for more than two unlikely ones. */
+function worthOf(test: TestKey, leaders: readonly Mineral[]): number {
+  let worth = 0;
+  leaders.forEach((later, place) => {
+    leaders.slice(0, place).forEach((earlier, earlierPlace) => {
+      const chance = splitChance(test, earlier, later);
+      if (chance >= USEFUL_CHANCE) worth += chance / ((place + 1) * (earlierPlace + 1));
+    });
+  });
+  return worth;
+}
+
+/** What to do about the candidates that share the lead, given likeliest first. */
+export function chooseNextStep(readings: Readings, leaders: readonly Mineral[]): NextStep {
+  // Birefringence is read from two shadow edges, which these stones do not show.
+  const hasNoEdges = isOpenEnded(readings.ri) || readings.ri?.source === 'spot';
+  const [best] = TESTS.filter(
+    (test) => !readings[test] && !(test === 'birefringence' && hasNoEdges),
+  )
+    .map((test) => ({ test, worth: worthOf(test, leaders) }))
+    .sort((a, b) => b.worth - a.worth);
+
+  if (best?.worth) return { kind: 'test', test: best.test };
+  return { kind: new Set(leaders.map(speciesOf)).size === 1 ? 'origin' : 'none' };
+}
+
+/** The likeliest leader of each species, since a twin would only repeat its line. */
+export function distinctSpecies(leaders: readonly Mineral[]): Mineral[] {
+  const species = leaders.map(speciesOf);
+  return leaders.filter((_, index) => species.indexOf(species[index]) === index);
+}
+
+/** What a material would show in a test. */
+export function expectedOutcome(test: TestKey, mineral: Mineral, decimal: Decimal): string {
+  if (test === 'color') return capitalize(mineral.typicalColors.slice(0, 3).join(', '));
+  if (test === 'ri' && isOverLimit(mineral)) return 'Over the limit';
+  if (test !== 'ri' && test !== 'sg' && mineral.isAggregate) return 'Aggregate';
+  if (test === 'opticCharacter') return capitalize(mineral.opticCharacter);
+  return formatSpan(test, mineralSpan(mineral, test), decimal);
+}

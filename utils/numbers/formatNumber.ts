@@ -1,0 +1,25 @@
+import type { Decimal } from '@/types/settings';
+
+export const SEPARATORS: Record<Decimal, string> = { dot: '.', comma: ',' };
+
+/** Rewrites the numbers in the app's own text, which are written with a dot. */
+export function localize(text: string, decimal: Decimal): string {
+  return decimal === 'dot' ? text : text.replace(/(\d)\.(?=\d)/g, '$1,');
+}
+
+/** Writes at least `fewest` decimals, and up to `most` where the value has them. */
+export function formatNumber(
+  value: number,
+  decimal: Decimal,
+  fewest: number,
+  most: number = fewest,
+): string {
+  const [whole, fraction = ''] = value.toFixed(most).split('.');
+  const digits = fraction.replace(/0+$/, '').padEnd(fewest, '0');
+  return digits ? whole + SEPARATORS[decimal] + digits : whole;
+}
+
+/** Rewrites a draft for the other setting. Both marks swap, so a refused entry stays refused. */
+export function swapSeparators(text: string): string {
+  return text.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'));
+}

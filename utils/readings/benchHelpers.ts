@@ -1,0 +1,29 @@
+import { PARAM_RULES, REFRACTOMETER_LIMIT, SPOT_MARGIN } from '@/constants/readings';
+import type { ParamDraft } from '@/types/reading';
+import type { Decimal } from '@/types/settings';
+
+import { checkParam } from './checkParam';
+import { rangeDraft, singleDraft } from './drafts';
+import { growSpan, inputSpan, isOpenEnded } from './spans';
+
+export function overLimitDraft(decimal: Decimal): ParamDraft {
+  const span = { low: REFRACTOMETER_LIMIT, high: PARAM_RULES.ri.high };
+  return rangeDraft('ri', span, decimal, 'overLimit');
+}
+
+/** The range around a single RI that was read by the spot method; null until there is one. */
+export function spotDraft(ri: ParamDraft, decimal: Decimal): ParamDraft | null {
+  const check = checkParam('ri', ri, decimal);
+  if (check.status !== 'valid' || ri.mode !== 'single') return null;
+  return rangeDraft('ri', growSpan('ri', inputSpan(check.input), SPOT_MARGIN), decimal, 'spot');
+}
+
+/** The distance between two typed RI readings; null when the range cannot be two shadow edges. */
+export function birefringenceDraft(ri: ParamDraft, decimal: Decimal): ParamDraft | null {
+  const check = checkParam('ri', ri, decimal);
+  if (check.status !== 'valid' || ri.mode !== 'range') return null;
+  if (ri.source || isOpenEnded(check.input)) return null;
+  const { low, high } = inputSpan(check.input);
+  if (high - low > PARAM_RULES.birefringence.high) return null;
+  return singleDraft('birefringence', high - low, decimal);
+}

@@ -1,0 +1,125 @@
+import { PARAM_KEYS, PARAM_RULES } from '@/constants/readings';
+import type {
+  DraftField,
+  IdentifyDraft,
+  ParamDraft,
+  ParamInput,
+  ParamKey,
+  Readings,
+} from '@/types/reading';
+import type { Decimal } from '@/types/settings';
+import { localize, SEPARATORS } from '@/utils/numbers/formatNumber';
+import { parseDecimal } from '@/utils/numbers/parseDecimal';
+import type { TypedNumber } from '@/utils/numbers/parseDecimal';
+
+import { toThousandths } from './spans';
+import { suggestRange, suggestValue } from './suggestFix';
+import type { DraftFix } from './suggestFix';
+
+export const MIN_ABOVE_MAX = 'Min must not exceed max';
+
+export interface ParamProblem {
+  status: 'invalid';
+  field: DraftField;
+  message: string;
+  fix?: DraftFix;
+  /** While one of these has focus, more typing may still make the entry valid. */
+  quietWhile: DraftField[];
+}
+
+export type ParamCheck =
+  { status: 'blank' } | { status: 'valid'; input: ParamInput } | ParamProblem;
+
+type FieldCheck = { status: 'blank' } | ({ status: 'valid' } & TypedNumber) | ParamProblem;
+
+/** Whether more digits could lift a number that is too low to `target` thousandths. */
+function canReach({ value, decimals }: TypedNumber, target: number): boolean {
+  return toThousandths(value) < target && toThousandths(value) + 10 ** (3 - decimals) > target;
+}
+
+function checkField(
+  key: ParamKey,
+  draft: ParamDraft,
+  field: DraftField,
+  decimal: Decimal,
+): FieldCheck {
+  const rule = PARAM_RULES[key];
+  const parsed = parseDecimal(draft[field], decimal);
+  const refuse = (message: string, isUnfinished = false): ParamProblem => ({
+    status: 'invalid',
+    field,
+    message,
+    fix: suggestValue(key, draft, field, decimal),
+    quietWhile: isUnfinished ? [field] : [],
+  });
+
+  if (parsed.kind === 'blank') return { status: 'blank' };
+  if (parsed.kind === 'otherSeparator') return refuse(parsed.message);
+  if (parsed.kind === 'invalid') {
+    const fix = suggestRange(key, draft[field], decimal);
+    if (fix) return { ...refuse('This field takes one value, not a range'), fix };
+    return refuse(parsed.message, draft[field].trim() === SEPARATORS[decimal]);
+  }
+  if (parsed.decimals > rule.decimals) {
+    return refuse(`${rule.shortName} takes up to ${rule.decimals} decimals`);
+  }
+  const thousandths = toThousandths(parsed.value);
+  if (thousandths < rule.low || thousandths > rule.high) {
+    const message = `${rule.shortName} must be between ${localize(rule.limitsText, decimal)}`;
+    return refuse(message, canReach(parsed, rule.low));
+  }
+  return { status: 'valid', value: parsed.value, decimals: parsed.decimals };
+}
+
+function checkRange(key: ParamKey, draft: ParamDraft, decimal: Decimal): ParamCheck {
+  const min = checkField(key, draft, 'min', decimal);
+  const max = checkField(key, draft, 'max', decimal);
+  if (min.status === 'invalid') return min;
+  if (max.status === 'invalid') return max;
+  if (min.status === 'blank' && max.status === 'blank') return min;
+  if (min.status === 'blank' || max.status === 'blank') {
+    return {
+      status: 'invalid',
+      field: min.status === 'blank' ? 'min' : 'max',
+      message: 'Enter both min and max',
+      quietWhile: ['min', 'max'],
+    };
+  }
+  if (min.value > max.value) {
+    return {
+      status: 'invalid',
+      field: 'max',
+      message: MIN_ABOVE_MAX,
+      fix: { label: 'Swap', draft: { ...draft, min: draft.max, max: draft.min } },
+      quietWhile: canReach(max, toThousandths(min.value)) ? ['max'] : [],
+    };
+  }
+  const input: ParamInput = { mode: 'range', value: null, min: min.value, max: max.value };
+  return { status: 'valid', input: draft.source ? { ...input, source: draft.source } : input };
+}
+
+export function checkParam(key: ParamKey, draft: ParamDraft, decimal: Decimal): ParamCheck {
+  if (draft.mode === 'range') return checkRange(key, draft, decimal);
+  const check = checkField(key, draft, 'value', decimal);
+  if (check.status !== 'valid') return check;
+  return { status: 'valid', input: { mode: 'single', value: check.value, min: null, max: null } };
+}
+
+export interface CheckedForm {
+  readings: Readings;
+  /** Readings that are typed but invalid, and so left out. */
+  unused: ParamKey[];
+  canIdentify: boolean;
+}
+
+export function checkIdentifyForm(draft: IdentifyDraft, decimal: Decimal): CheckedForm {
+  const { color, opticCharacter } = draft;
+  const readings: Readings = { ri: null, birefringence: null, sg: null, color, opticCharacter };
+  const unused: ParamKey[] = [];
+  for (const key of PARAM_KEYS) {
+    const check = checkParam(key, draft[key], decimal);
+    if (check.status === 'valid') readings[key] = check.input;
+    if (check.status === 'invalid') unused.push(key);
+  }
+  return { readings, unused, canIdentify: PARAM_KEYS.some((key) => readings[key]) };
+}

@@ -1,0 +1,43 @@
+import { PARAM_RULES } from '@/constants/readings';
+import type { ParamInput, ParamKey, Readings, Span } from '@/types/reading';
+import type { Decimal } from '@/types/settings';
+import { formatNumber } from '@/utils/numbers/formatNumber';
+import { capitalize, dotted } from '@/utils/text/wording';
+
+import { inputSpan, measurementsOf } from './spans';
+
+export interface Fact {
+  label: string;
+  value: string;
+}
+
+export function formatThousandths(key: ParamKey, thousandths: number, decimal: Decimal): string {
+  return formatNumber(thousandths / 1000, decimal, PARAM_RULES[key].decimals);
+}
+
+export function formatSpan(key: ParamKey, { low, high }: Span, decimal: Decimal): string {
+  const from = formatThousandths(key, low, decimal);
+  return low === high ? from : `${from}–${formatThousandths(key, high, decimal)}`;
+}
+
+function formatInput(key: ParamKey, input: ParamInput, decimal: Decimal): string {
+  if (input.source === 'overLimit') return 'Over the limit';
+  const figures = formatSpan(key, inputSpan(input), decimal);
+  return input.source === 'spot' ? `${figures} (spot)` : figures;
+}
+
+/** Every active parameter, in the order of the form. */
+export function readingFacts(readings: Readings, decimal: Decimal): Fact[] {
+  const facts = measurementsOf(readings).map(({ key, input }) => ({
+    label: PARAM_RULES[key].shortName,
+    value: formatInput(key, input, decimal),
+  }));
+  const { opticCharacter, color } = readings;
+  if (opticCharacter) facts.push({ label: 'Optic', value: capitalize(opticCharacter) });
+  if (color) facts.push({ label: 'Color', value: capitalize(color) });
+  return facts;
+}
+
+export function summarizeReadings(readings: Readings, decimal: Decimal): string {
+  return dotted(readingFacts(readings, decimal).map(({ label, value }) => `${label} ${value}`));
+}
