@@ -1,0 +1,90 @@
+import type { AppThunk } from '@/store/createAppStore';
+import { specimenDeleted, specimenSaved } from '@/store/events';
+import { selectCheckedDraft, selectSpecimen } from '@/store/selectors';
+import { draftOpened } from '@/store/slices/draftSlice';
+import type { Run, Session } from '@/types/session';
+import type { Specimen } from '@/types/specimen';
+import { formatCatalogNumber } from '@/utils/collection/catalogNumbers';
+import { identifiedAs } from '@/utils/collection/identity';
+import { BLANK_SPECIMEN, formOf, hasChanges } from '@/utils/collection/specimenForm';
+import type { SpecimenSeed } from '@/utils/collection/specimenForm';
+import { chosenCandidate, sessionOfRun } from '@/utils/sessions/sessionOfRun';
+import { timestamp } from '@/utils/text/dates';
+
+import { finishRun } from './runActions';
+import { linkSession } from './sessionActions';
+import type { SavingThunk } from './storageActions';
+
+/** Opens the form, unless one with unsaved changes is open: that one has to be finished first. */
+export function editSpecimen(specimen: SpecimenSeed, session: Session | null = null): AppThunk {
+  return (dispatch, getState) => {
+    const { draft, settings } = getState();
+    if (hasChanges(draft)) return;
+    const notation = { units: settings.units, decimal: settings.decimal };
+    const form = formOf(specimen, notation);
+    dispatch(draftOpened({ form, initial: form, notation, session }));
+  };
+}
+
+export function startSpecimen(
+  known: Partial<SpecimenSeed> = {},
+  session: Session | null = null,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { keeper, device }) => {
+    if (!getState().specimens.isLoaded) await keeper.load();
+    const catalogNumber = formatCatalogNumber(getState().specimens.lastCatalogNumber + 1);
+    dispatch(
+      editSpecimen({ ...BLANK_SPECIMEN, ...known, id: device.newId(), catalogNumber }, session),
+    );
+  };
+}
+
+export function duplicateSpecimen(specimen: Specimen): AppThunk<Promise<void>> {
+  return startSpecimen({ ...specimen, photos: [], authenticityConfirmed: false });
+}
+
+export function startSpecimenFromRun(run: Run): AppThunk<Promise<void>> {
+  const candidate = chosenCandidate(run);
+  const { color } = run.readings;
+  return startSpecimen(
+    candidate ? { ...identifiedAs(candidate, color), status: 'identified' } : { color },
+    sessionOfRun(run, timestamp()),
+  );
+}
+
+/** Saves the open form. Resolves to false as well when the form has problems. */
+export function saveDraft(): SavingThunk {
+  return async (dispatch, getState, { keeper }) => {
+    const state = getState();
+    const checked = selectCheckedDraft(state);
+    if (!checked || Object.keys(checked.problems).length > 0) return false;
+
+    const { specimen } = checked;
+    const stored = selectSpecimen(state, specimen.id);
+    const updatedAt = timestamp();
+    const catalogNumber =
+      specimen.catalogNumber || formatCatalogNumber(state.specimens.lastCatalogNumber + 1);
+    dispatch(
+      specimenSaved({
+        ...specimen,
+        catalogNumber,
+        createdAt: stored?.createdAt ?? updatedAt,
+        updatedAt,
+      }),
+    );
+
+    const session = state.draft?.session;
+    if (session) {
+      void dispatch(linkSession(session, specimen.id));
+      dispatch(finishRun(session.id));
+    }
+    return keeper.flush();
+  };
+}
+
+export function deleteSpecimen(id: string): SavingThunk {
+  return (dispatch, _getState, { keeper }) => {
+    dispatch(specimenDeleted(id));
+    return keeper.flush();
+  };
+}

@@ -1,0 +1,23 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import type { Session } from '@/types/session';
+import type { Settings } from '@/types/settings';
+import type { Specimen } from '@/types/specimen';
+
+/** Changes that more than one slice answers. */
+
+export const settingsChanged = createAction<{ before: Settings; changes: Partial<Settings> }>(
+  'settingsChanged',
+);
+
+export const specimenSaved = createAction<Specimen>('specimenSaved');
+
+export const specimenDeleted = createAction<string>('specimenDeleted');
+
+export const allDataCleared = createAction('allDataCleared');
+
+export const logbookRestored = createAction<{
+  specimens: Specimen[];
+  sessions: Session[];
+  lastCatalogNumber: number;
+}>('logbookRestored');

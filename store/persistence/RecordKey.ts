@@ -1,0 +1,51 @@
+import type { KeyValueStorage } from '@/types/services';
+import { openRecords, sealRecords } from '@/utils/storage/envelope';
+import type { RecordKind, StoredRecords } from '@/utils/storage/storedRecords';
+
+import { StoredKey } from './StoredKey';
+
+export interface Shelf {
+  storage: KeyValueStorage;
+  onDamaged: (text: string) => void;
+}
+
+/** A key that holds records of one kind, and is written only when they change. */
+export class RecordKey<K extends RecordKind> extends StoredKey {
+  /** What the key is known to hold. Null after damage or a failed write, which force a rewrite. */
+  private held: ReadonlySet<StoredRecords[K]> | null = null;
+
+  constructor(
+    private readonly shelf: Shelf,
+    private readonly kind: K,
+    key: string = kind,
+  ) {
+    super(shelf.storage, key);
+  }
+
+  /** The sound records in the key, the first time that it can be read. */
+  async load(): Promise<StoredRecords[K][]> {
+    const text = await this.read();
+    if (text === null) return [];
+    const { condition, records } = openRecords(this.kind, text);
+    if (condition === 'newer') this.condition = 'newer';
+    else if (condition === 'damaged') this.shelf.onDamaged(text);
+    else this.held = new Set(records);
+    return records;
+  }
+
+  async save(records: readonly StoredRecords[K][]): Promise<void> {
+    const { held } = this;
+    const isCurrent = held?.size === records.length && records.every((each) => held.has(each));
+    if (isCurrent || !this.isWritable) return;
+    this.held = null;
+    await this.write(sealRecords(records));
+    this.held = new Set(records);
+  }
+
+  /** Saves the key's one record, or removes the key when there is none. */
+  async saveOnly(record: StoredRecords[K] | null): Promise<void> {
+    if (record !== null) return this.save([record]);
+    this.held = null;
+    if (this.isWritable) await this.remove();
+  }
+}

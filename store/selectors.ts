@@ -1,0 +1,50 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+
+import type { Run, Session } from '@/types/session';
+import type { Specimen } from '@/types/specimen';
+import { checkSpecimen, findNumberHolder } from '@/utils/collection/checkSpecimen';
+import type { Logbook } from '@/utils/export/writeExport';
+import { checkIdentifyForm } from '@/utils/readings/checkParam';
+import { indexById } from '@/utils/storage/recordLists';
+
+import type { AppState } from './rootReducer';
+
+const specimensById = lruMemoize(indexById<Specimen>);
+
+/** A link to a specimen that is gone reads as no link. */
+export function selectSpecimen(state: AppState, id: string | null): Specimen | undefined {
+  return id === null ? undefined : specimensById(state.specimens.list).get(id);
+}
+
+export function selectSession(state: AppState, id: string): Session | undefined {
+  return state.sessions.list.find((session) => session.id === id);
+}
+
+export function selectRun(state: AppState, id: string): Run | undefined {
+  return state.runs.find((run) => run.id === id);
+}
+
+export const selectCheckedForm = createSelector(
+  [(state: AppState) => state.identify, (state: AppState) => state.settings.decimal],
+  checkIdentifyForm,
+);
+
+/** Apart from the rest of the check, so that only typing a number searches the collection. */
+const selectNumberHolder = createSelector(
+  [
+    (state: AppState) => state.specimens.list,
+    (state: AppState) => state.draft?.form.id ?? '',
+    (state: AppState) => state.draft?.form.catalogNumber ?? '',
+  ],
+  (specimens, id, catalogNumber) => findNumberHolder(specimens, id, catalogNumber),
+);
+
+export const selectCheckedDraft = createSelector(
+  [(state: AppState) => state.draft, selectNumberHolder],
+  (draft, holder) => draft && checkSpecimen(draft.form, draft.notation, holder),
+);
+
+export function selectLogbook({ settings, specimens, sessions }: AppState): Logbook {
+  const { lastCatalogNumber, list } = specimens;
+  return { settings, lastCatalogNumber, specimens: list, sessions: sessions.list };
+}

@@ -1,0 +1,34 @@
+import { createSlice, current } from '@reduxjs/toolkit';
+import type { PayloadAction } from '@reduxjs/toolkit';
+
+import { MAX_PHOTOS } from '@/constants/photos';
+import { allDataCleared, specimenDeleted, specimenSaved } from '@/store/events';
+import type { SpecimenDraft, SpecimenForm } from '@/types/specimen';
+
+export const draftSlice = createSlice({
+  name: 'draft',
+  initialState: null as SpecimenDraft | null,
+  reducers: {
+    draftOpened: (_, { payload }: PayloadAction<SpecimenDraft>) => payload,
+    draftEdited(draft, { payload }: PayloadAction<Partial<SpecimenForm>>) {
+      if (draft) Object.assign(draft.form, payload);
+    },
+    /** Preparing a photo takes time, in which the form may have been left for another. */
+    photoAdded(draft, { payload }: PayloadAction<{ specimenId: string; path: string }>) {
+      if (draft?.form.id === payload.specimenId && draft.form.photos.length < MAX_PHOTOS) {
+        draft.form.photos.push(payload.path);
+      }
+    },
+    draftClosed: () => null,
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(specimenSaved, (draft, { payload }) => {
+        if (draft?.form.id === payload.id) draft.initial = current(draft.form);
+      })
+      .addCase(specimenDeleted, (draft, { payload }) => (draft?.form.id === payload ? null : draft))
+      .addCase(allDataCleared, () => null);
+  },
+});
+
+export const { draftOpened, draftEdited, photoAdded, draftClosed } = draftSlice.actions;

@@ -1,0 +1,43 @@
+import { createSlice } from '@reduxjs/toolkit';
+import type { PayloadAction } from '@reduxjs/toolkit';
+
+import { PARAM_KEYS } from '@/constants/readings';
+import { allDataCleared, settingsChanged, specimenDeleted } from '@/store/events';
+import type { IdentifyDraft, Readings } from '@/types/reading';
+import { swapSeparators } from '@/utils/numbers/formatNumber';
+import { BLANK_IDENTIFY } from '@/utils/readings/drafts';
+
+interface IdentifyState extends IdentifyDraft {
+  /** The input that "Next test" sent the user to, until the screen has shown it. */
+  wanted: keyof Readings | null;
+}
+
+const initialState: IdentifyState = { ...BLANK_IDENTIFY, wanted: null };
+
+export const identifySlice = createSlice({
+  name: 'identify',
+  initialState,
+  reducers: {
+    identifyEdited(state, { payload }: PayloadAction<Partial<IdentifyState>>) {
+      Object.assign(state, payload);
+    },
+    identifyCleared: () => initialState,
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(settingsChanged, (state, { payload: { before, changes } }) => {
+        if (!changes.decimal || changes.decimal === before.decimal) return;
+        for (const key of PARAM_KEYS) {
+          for (const field of ['value', 'min', 'max'] as const) {
+            state[key][field] = swapSeparators(state[key][field]);
+          }
+        }
+      })
+      .addCase(specimenDeleted, (state, { payload }) =>
+        state.specimenId === payload ? initialState : state,
+      )
+      .addCase(allDataCleared, () => initialState);
+  },
+});
+
+export const { identifyEdited, identifyCleared } = identifySlice.actions;
