@@ -1,0 +1,93 @@
+import type { FileExchange, PickedFile, PickedFolder } from '@/types/services';
+
+import type { MemoryFiles } from './memoryFiles';
+
+export interface MemoryFile {
+  name: string;
+  text: string;
+  /** The size to report, where it is not that of the text. */
+  size?: number;
+}
+
+/** Each entry is a file's bytes or another folder. */
+export interface FolderEntries {
+  [name: string]: string | FolderEntries;
+}
+
+export interface MemoryFolder {
+  name: string;
+  entries: FolderEntries;
+}
+
+export class MemoryExchange implements FileExchange {
+  /** What went to the share sheet. Each can be offered back as `nextFile`. */
+  readonly shared: MemoryFile[] = [];
+  /** The export folders that were made. Each can be offered back as `nextFolder`. */
+  readonly folders: MemoryFolder[] = [];
+  /** What the next pick gives. Null is a cancel. */
+  nextFile: MemoryFile | null = null;
+  nextFolder: MemoryFolder | null = null;
+  cancelExportFolder = false;
+  failWrites = false;
+
+  constructor(private readonly files: MemoryFiles) {}
+
+  async shareJson(name: string, text: string) {
+    this.requireRoom();
+    this.shared.push({ name, text });
+  }
+
+  async createExportFolder(name: string) {
+    if (this.cancelExportFolder) return null;
+    const entries: FolderEntries = {};
+    this.folders.push({ name, entries });
+    return {
+      addPhoto: async (path: string) => {
+        this.requireRoom();
+        const [folder, file] = path.split('/');
+        const bytes = this.files.read(await this.files.locate(path));
+        Object.assign((entries[folder] ??= {}), { [file]: bytes });
+      },
+      addJson: async (fileName: string, text: string) => {
+        this.requireRoom();
+        entries[fileName] = text;
+      },
+    };
+  }
+
+  async pickFile() {
+    const file = this.nextFile;
+    this.nextFile = null;
+    return file && this.pickedFile(file);
+  }
+
+  async pickFolder() {
+    const folder = this.nextFolder;
+    this.nextFolder = null;
+    return folder && this.pickedFolder(folder);
+  }
+
+  private pickedFile({ name, text, size }: MemoryFile): PickedFile {
+    return {
+      kind: 'file',
+      name,
+      size: async () => size ?? Buffer.byteLength(text),
+      text: async () => text,
+      uri: async () => this.files.add('outside', text),
+    };
+  }
+
+  private pickedFolder({ name, entries }: MemoryFolder): PickedFolder {
+    const list = async () =>
+      Object.entries(entries).map(([child, value]) =>
+        typeof value === 'string'
+          ? this.pickedFile({ name: child, text: value })
+          : this.pickedFolder({ name: child, entries: value }),
+      );
+    return { kind: 'folder', name, list };
+  }
+
+  private requireRoom() {
+    if (this.failWrites) throw new Error('No space left on device');
+  }
+}
