@@ -23,14 +23,16 @@ export interface RestoreResult {
 }
 
 function planFor({ contents, photos }: FoundExport): AppThunk<Promise<RestorePlan>> {
-  return async (_dispatch, getState, { files }) => {
+  return async (_dispatch, getState, { files, keeper }) => {
     // A photo without its thumbnail is what an interrupted copy leaves, and is copied again.
     const thumbnails = new Set(await files.list(THUMBNAIL_FOLDER));
     const whole = (await files.list(PHOTO_FOLDER)).filter((path) =>
       thumbnails.has(thumbnailOf(path)),
     );
     const supply = { stored: new Set(whole), offered: new Set(photos.keys()) };
-    return planRestore(contents, selectLogbook(getState()), supply);
+    // An app whose records could not be read only looks empty.
+    const settings = keeper.logbook.mayHideRecords() ? null : contents.settings;
+    return planRestore({ ...contents, settings }, selectLogbook(getState()), supply);
   };
 }
 

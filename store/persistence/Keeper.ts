@@ -7,6 +7,7 @@ import { historyCleared, sessionsLoaded } from '@/store/slices/sessionsSlice';
 import { specimensLoaded } from '@/store/slices/specimensSlice';
 import { storageReported } from '@/store/slices/storageSlice';
 import type { Services } from '@/types/services';
+import { hasChanges } from '@/utils/collection/specimenForm';
 
 import { PhotoKeeper } from './PhotoKeeper';
 import type { PhotoHolder } from './PhotoKeeper';
@@ -90,8 +91,13 @@ export class Keeper {
     const isCleared = await this.alone(async () => {
       await this.readRecords();
       this.logbook.forfeit(scope);
-      if (scope === 'all') Object.assign(this.due, { sweep: true, caches: true });
+      if (scope === 'all') {
+        Object.assign(this.due, { sweep: true, caches: true });
+        this.store.dispatch(storageReported({ isDamageNew: false }));
+      }
       this.store.dispatch(scope === 'all' ? allDataCleared() : historyCleared());
+      // A full store has room for what is waiting only after this. The flush reports a failure.
+      await this.logbook.sessions.save([]).catch(() => undefined);
       return true;
     }).catch(() => false);
     return (await this.flush()) && isCleared;
@@ -116,18 +122,20 @@ export class Keeper {
     ]);
     if (settings) dispatch(settingsChanged({ before: getState().settings, changes: settings }));
     if (draft && !getState().draft) dispatch(draftOpened(draft));
+    else if (draft && hasChanges(draft)) this.logbook.setDraftAside(draft);
   }
 
   private async readRecords(): Promise<void> {
+    const { dispatch, getState } = this.store;
     const { setAside, catalog, specimens, sessions } = this.logbook;
     const [[lastNumber = 0], loaded] = await Promise.all([
       catalog.load(),
-      specimens.load(),
+      specimens.load(getState().specimens.list),
       setAside.load(),
     ]);
-    this.store.dispatch(specimensLoaded({ specimens: loaded, lastNumber }));
-    this.photos.track(photoHolders(this.store.getState()));
-    this.store.dispatch(sessionsLoaded(await sessions.load()));
+    dispatch(specimensLoaded({ specimens: loaded, lastNumber }));
+    this.photos.track(photoHolders(getState()));
+    dispatch(sessionsLoaded(await sessions.load(getState().sessions.list)));
   }
 
   /** Records first, then the files that they no longer point to. */
@@ -141,7 +149,7 @@ export class Keeper {
 
   private async tidyFiles(state: AppState): Promise<void> {
     // A value that was not read may point to any photo.
-    if (this.logbook.mayHidePhotos()) return;
+    if (this.logbook.mayHideRecords()) return;
     if (this.due.sweep && this.logbook.setAside.texts.size === 0) {
       await this.photos.trackFolder();
       this.due.sweep = false;

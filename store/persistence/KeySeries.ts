@@ -1,8 +1,9 @@
 import type { StoredKey } from './StoredKey';
 
-const BATCH = 4;
-/** After this many batches in a row in which nothing could be read, the storage is down. */
-const MAX_BLIND_BATCHES = 8;
+/** Keys are read this many at a time, and a batch with no value in it ends the series. */
+const BATCH = 8;
+/** After this many batches in a row with neither a value nor the end, the storage is down. */
+const MAX_BLIND_BATCHES = 4;
 
 /** Keys numbered from 0. There is no index to fall out of step: the series ends where the keys do. */
 export class KeySeries<Key extends StoredKey> {
@@ -15,24 +16,39 @@ export class KeySeries<Key extends StoredKey> {
   async scan(visit: (key: Key) => Promise<void>): Promise<void> {
     let blindBatches = 0;
     for (let start = 0; blindBatches < MAX_BLIND_BATCHES; start += BATCH) {
-      if (this.isEndKnown && start >= this.keys.length) return;
       if (start >= this.keys.length) {
-        for (let index = start; index < start + BATCH; index += 1)
-          this.keys.push(this.makeKey(index));
+        if (this.isEndKnown) return;
+        while (this.keys.length < start + BATCH) this.keys.push(this.makeKey(this.keys.length));
       }
       const batch = this.keys.slice(start, start + BATCH);
       await Promise.all(batch.map(visit));
 
-      const read = batch.filter(({ condition }) => condition !== 'unread');
-      blindBatches = read.length ? 0 : blindBatches + 1;
-      if (read.length && read.every(({ condition }) => condition === 'absent'))
-        this.isEndKnown = true;
+      blindBatches = batch.some(({ hasValue }) => hasValue) ? 0 : blindBatches + 1;
+      if (batch.every(({ condition }) => condition === 'absent')) this.isEndKnown = true;
     }
   }
 
-  /** A new key at the end. */
-  append(): Key {
+  /**
+   * The keys that may take a value, provided that they are filled in order. Unread keys may turn
+   * out to be empty, so a value put behind a whole batch of them might never be found again.
+   */
+  usable(): Key[] {
+    let gap = 0;
+    return this.keys.filter((key) => {
+      const isReached = key.hasValue || (key.isWritable && gap < BATCH);
+      gap = isReached ? 0 : gap + 1;
+      return isReached && key.isWritable;
+    });
+  }
+
+  /** The first usable key that has room, or else a new one at the end. */
+  findRoom(hasRoom: (key: Key) => boolean): Key {
+    const usable = this.usable();
+    const found = usable.find(hasRoom);
+    if (found) return found;
+
     this.requireEnd();
+    if (usable.at(-1) !== this.keys.at(-1)) throw new Error('Too many keys could not be read.');
     const key = this.makeKey(this.keys.length);
     key.condition = 'absent';
     this.keys.push(key);

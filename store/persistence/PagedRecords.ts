@@ -1,11 +1,14 @@
+import { sealRecords } from '@/utils/storage/envelope';
+import { indexById } from '@/utils/storage/recordLists';
+import { checkRecord } from '@/utils/storage/storedRecords';
 import type { StoredRecords } from '@/utils/storage/storedRecords';
 
 import { KeySeries } from './KeySeries';
 import { RecordKey } from './RecordKey';
 import type { Shelf } from './RecordKey';
 
-/** Few enough that a page of records at their text limits stays under 1 MB. */
-const PAGE_SIZES = { specimens: 20, sessions: 50 } as const;
+/** Few enough that a page stays under 1 MB at the text limits, at JSON's six bytes a character. */
+const PAGE_SIZES = { specimens: 10, sessions: 20 } as const;
 
 type PagedKind = keyof typeof PAGE_SIZES;
 
@@ -15,26 +18,30 @@ type PagedKind = keyof typeof PAGE_SIZES;
  */
 export class PagedRecords<K extends PagedKind> {
   readonly series: KeySeries<RecordKey<K>>;
-  private readonly homes = new Map<string, { page: RecordKey<K>; updatedAt: string }>();
+  private readonly homes = new Map<string, RecordKey<K>>();
   private written: readonly StoredRecords[K][] | null = null;
 
   constructor(
-    shelf: Shelf,
+    private readonly shelf: Shelf,
     private readonly kind: K,
   ) {
     this.series = new KeySeries((index) => new RecordKey(shelf, kind, `${kind}:${index}`));
   }
 
-  /** The records on the pages that had not been read before. */
-  async load(): Promise<StoredRecords[K][]> {
+  /** Reads the pages that had not been read, and gives what they add to the `known` records. */
+  async load(known: readonly StoredRecords[K][]): Promise<StoredRecords[K][]> {
+    const shown = indexById(known);
     const found = new Map<string, StoredRecords[K]>();
     await this.series.scan(async (page) => {
       for (const record of await page.load()) {
-        // A record restored while its page was unreadable is on two pages. The later one stays.
-        const { id, updatedAt } = record;
-        if (updatedAt <= (this.homes.get(id)?.updatedAt ?? '')) continue;
-        this.homes.set(id, { page, updatedAt });
-        found.set(id, record);
+        // A record added again while its page was unread exists twice. The later version stays,
+        // and the other is set aside, since each may have changes that the other lacks.
+        const twin = found.get(record.id) ?? shown.get(record.id);
+        const isLater = !twin || record.updatedAt > twin.updatedAt;
+        const differs = twin && this.sealed(twin) !== this.sealed(record);
+        if (differs) this.shelf.setAside(this.sealed(isLater ? twin : record));
+        if (isLater) found.set(record.id, record);
+        if (isLater || !differs) this.homes.set(record.id, page);
       }
     });
     this.written = null;
@@ -45,13 +52,14 @@ export class PagedRecords<K extends PagedKind> {
     if (records === this.written) return;
     this.written = null;
     const contents = this.place(records);
-    const pages = this.series.keys;
+    const { keys } = this.series;
 
     // An empty page below a used one stays, and pages go from the end, so no gap ever opens.
-    let end = pages.length;
-    while (end > 0 && pages[end - 1].isWritable && !contents.has(pages[end - 1])) end -= 1;
-    for (const page of pages.slice(0, end)) await page.save(contents.get(page) ?? []);
-    for (const page of pages.slice(end).reverse()) await page.saveOnly(null);
+    const spare = keys.slice(keys.findLastIndex((key) => !key.isWritable || contents.has(key)) + 1);
+    for (const page of this.series.usable()) {
+      if (!spare.includes(page)) await page.save(contents.get(page) ?? []);
+    }
+    for (const page of spare.reverse()) await page.saveOnly(null);
     this.written = records;
   }
 
@@ -62,25 +70,30 @@ export class PagedRecords<K extends PagedKind> {
       if (!contents.get(page)?.push(record)) contents.set(page, [record]);
     };
 
-    const homeless = records.filter((record) => {
+    const homeless: StoredRecords[K][] = [];
+    for (const record of records) {
       const home = this.homes.get(record.id);
-      if (!home) return true;
-      home.updatedAt = record.updatedAt;
-      put(home.page, record);
-      return false;
-    });
+      if (home) put(home, record);
+      else homeless.push(record);
+    }
     if (this.homes.size > records.length - homeless.length) {
       const ids = new Set(records.map(({ id }) => id));
       for (const id of this.homes.keys()) if (!ids.has(id)) this.homes.delete(id);
     }
 
     const hasRoom = (page: RecordKey<K>): boolean =>
-      page.isWritable && (contents.get(page)?.length ?? 0) < PAGE_SIZES[this.kind];
+      (contents.get(page)?.length ?? 0) < PAGE_SIZES[this.kind];
+    let page: RecordKey<K> | undefined;
     for (const record of homeless) {
-      const page = this.series.keys.find(hasRoom) ?? this.series.append();
-      this.homes.set(record.id, { page, updatedAt: record.updatedAt });
+      if (!page || !hasRoom(page)) page = this.series.findRoom(hasRoom);
+      this.homes.set(record.id, page);
       put(page, record);
     }
     return contents;
+  }
+
+  /** The record as a stored value. Checking it puts its fields in one order, for comparing. */
+  private sealed(record: StoredRecords[K]): string {
+    return sealRecords([checkRecord(this.kind, record) ?? record]);
   }
 }

@@ -6,7 +6,8 @@ import { StoredKey } from './StoredKey';
 
 export interface Shelf {
   storage: KeyValueStorage;
-  onDamaged: (text: string) => void;
+  /** Keeps a text that the next write would otherwise destroy. */
+  setAside: (text: string) => void;
 }
 
 /** A key that holds records of one kind, and is written only when they change. */
@@ -28,7 +29,7 @@ export class RecordKey<K extends RecordKind> extends StoredKey {
     if (text === null) return [];
     const { condition, records } = openRecords(this.kind, text);
     if (condition === 'newer') this.condition = 'newer';
-    else if (condition === 'damaged') this.shelf.onDamaged(text);
+    else if (condition === 'damaged') this.shelf.setAside(text);
     else this.held = new Set(records);
     return records;
   }

@@ -26,8 +26,7 @@ export class SetAside {
     const written = new Set(this.stored.values());
     for (const text of this.texts) {
       if (written.has(text)) continue;
-      const free = this.series.keys.find((key) => key.isWritable && !this.stored.has(key));
-      const key = free ?? this.series.append();
+      const key = this.series.findRoom((each) => !this.stored.has(each));
       await key.write(text);
       this.stored.set(key, text);
     }

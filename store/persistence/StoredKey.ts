@@ -14,6 +14,10 @@ export class StoredKey {
     return this.condition === 'absent' || this.condition === 'present';
   }
 
+  get hasValue(): boolean {
+    return this.condition === 'present' || this.condition === 'newer';
+  }
+
   /** Reads the key unless that is done. Null when there is no text that is new to the caller. */
   async read(): Promise<string | null> {
     if (this.condition !== 'unread') return null;

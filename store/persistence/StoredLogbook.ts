@@ -1,9 +1,13 @@
 import type { AppState } from '@/store/rootReducer';
 import type { KeyValueStorage } from '@/types/services';
+import type { SpecimenDraft } from '@/types/specimen';
 import type { StorageFaults } from '@/types/storage';
+import { sealRecords } from '@/utils/storage/envelope';
+import { storableDraft } from '@/utils/storage/storableDraft';
 
 import { PagedRecords } from './PagedRecords';
 import { RecordKey } from './RecordKey';
+import type { Shelf } from './RecordKey';
 import { SetAside } from './SetAside';
 import type { StoredKey } from './StoredKey';
 
@@ -15,21 +19,22 @@ export class StoredLogbook {
   readonly specimens: PagedRecords<'specimens'>;
   readonly sessions: PagedRecords<'sessions'>;
   readonly draft: RecordKey<'draft'>;
+  private readonly shelf: Shelf;
 
-  constructor(storage: KeyValueStorage, onDamaged: () => void) {
+  constructor(storage: KeyValueStorage, onSetAside: () => void) {
     this.setAside = new SetAside(storage);
-    const shelf = {
+    this.shelf = {
       storage,
-      onDamaged: (text: string): void => {
+      setAside: (text: string): void => {
         this.setAside.texts.add(text);
-        onDamaged();
+        onSetAside();
       },
     };
-    this.settings = new RecordKey(shelf, 'settings');
-    this.catalog = new RecordKey(shelf, 'catalog');
-    this.specimens = new PagedRecords(shelf, 'specimens');
-    this.sessions = new PagedRecords(shelf, 'sessions');
-    this.draft = new RecordKey(shelf, 'draft');
+    this.settings = new RecordKey(this.shelf, 'settings');
+    this.catalog = new RecordKey(this.shelf, 'catalog');
+    this.specimens = new PagedRecords(this.shelf, 'specimens');
+    this.sessions = new PagedRecords(this.shelf, 'sessions');
+    this.draft = new RecordKey(this.shelf, 'draft');
   }
 
   /**
@@ -42,7 +47,11 @@ export class StoredLogbook {
     await this.catalog.saveOnly(specimens.lastCatalogNumber || null);
     await this.specimens.save(specimens.list);
     await this.sessions.save(sessions.list);
-    await this.draft.saveOnly(draft);
+    await this.draft.saveOnly(draft && storableDraft(draft));
+  }
+
+  setDraftAside(draft: SpecimenDraft): void {
+    this.shelf.setAside(sealRecords([draft]));
   }
 
   faults(): StorageFaults {
@@ -52,7 +61,8 @@ export class StoredLogbook {
     return { unread: count('unread'), newer: count('newer'), setAside: this.setAside.texts.size };
   }
 
-  mayHidePhotos(): boolean {
+  /** Whether a key that is unread, or from a newer format, may hold records. */
+  mayHideRecords(): boolean {
     return this.dataKeys().some(({ isWritable }) => !isWritable);
   }
 
