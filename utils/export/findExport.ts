@@ -19,11 +19,14 @@ type Entry = PickedFile | PickedFolder;
 
 const isFile = (entry: Entry): entry is PickedFile => entry.kind === 'file';
 const isFolder = (entry: Entry): entry is PickedFolder => entry.kind === 'folder';
+const isJson = (entry: Entry): entry is PickedFile =>
+  isFile(entry) && /^[^.].*\.json$/i.test(entry.name);
 
-function latestExport<T extends Entry>(entries: readonly T[]): T | undefined {
+/** The entries that the app named, latest first. */
+function exportsAmong<T extends Entry>(entries: readonly T[]): T[] {
   return entries
     .filter(({ name }) => name.startsWith(EXPORT_PREFIX))
-    .sort((a, b) => compareText(b.name, a.name))[0];
+    .sort((a, b) => compareText(b.name, a.name));
 }
 
 async function readFile(file: PickedFile): Promise<ExportContents> {
@@ -33,20 +36,26 @@ async function readFile(file: PickedFile): Promise<ExportContents> {
   return readExport(await file.text());
 }
 
+/** The entries of the latest finished export in the folder, or else the folder's own. */
+async function exportEntries(folder: PickedFolder): Promise<Entry[]> {
+  const entries = await folder.list();
+  for (const inner of exportsAmong(entries.filter(isFolder))) {
+    const innerEntries = await inner.list();
+    if (innerEntries.some(isJson)) return innerEntries;
+  }
+  return entries;
+}
+
 /** Reads the JSON file, an export's folder, or the latest export in the folder above those. */
 export async function findExport(picked: Entry): Promise<FoundExport> {
   if (isFile(picked)) return { contents: await readFile(picked), photos: new Map() };
 
-  const entries = await picked.list();
-  const folders = entries.filter(isFolder);
-  const photoFolder = folders.find(({ name }) => name === PHOTO_FOLDER);
-  const inner = latestExport(folders);
-  if (inner && !photoFolder) return findExport(inner);
-
-  const jsonFiles = entries.filter(isFile).filter(({ name }) => /^[^.].*\.json$/i.test(name));
-  const file = latestExport(jsonFiles) ?? jsonFiles[0];
+  const entries = await exportEntries(picked);
+  const jsonFiles = entries.filter(isJson);
+  const file = exportsAmong(jsonFiles)[0] ?? jsonFiles[0];
   if (!file) throw new RestoreRefusal('This folder holds no Loupebook export file.');
 
+  const photoFolder = entries.filter(isFolder).find(({ name }) => name === PHOTO_FOLDER);
   const photos = ((await photoFolder?.list()) ?? []).filter(isFile);
   return {
     contents: await readFile(file),

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { MAX_RESULTS } from '@/constants/limits';
+import { PHOTO_FOLDER } from '@/constants/photos';
 import type { Session } from '@/types/session';
 import type { Settings } from '@/types/settings';
 import type { Specimen } from '@/types/specimen';
@@ -31,6 +32,9 @@ export interface ExportContents {
 /** The fields that Loupebook adds to the base format are all optional. */
 const added = specimenShape.shape;
 
+/** The base format gives a photo as a file URI. Only its name in the photos folder is used. */
+const ABOVE_PHOTO_FOLDER = new RegExp(`^file://.*/(?=${PHOTO_FOLDER}/[^/]+$)`);
+
 const specimen = specimenShape
   .extend({
     catalogNumber: added.catalogNumber.trim().default(''),
@@ -38,7 +42,7 @@ const specimen = specimenShape
     variety: added.variety.default(null),
     color: added.color.default(null),
     storagePlace: added.storagePlace.default(''),
-    photos: z.array(z.string()),
+    photos: z.array(z.string().transform((entry) => entry.replace(ABOVE_PHOTO_FOLDER, ''))),
   })
   .transform((each): Specimen => ({
     ...each,
@@ -63,7 +67,8 @@ const lowerCased = (value: unknown): unknown =>
 const session = sessionHeadShape
   .extend({
     updatedAt: moment.optional(),
-    color: z.preprocess(lowerCased, sessionHeadShape.shape.color),
+    // The base format allows any color, and one that the app lacks should not cost the session.
+    color: z.preprocess(lowerCased, sessionHeadShape.shape.color.catch(null)),
     widenings: sessionHeadShape.shape.widenings.default(0),
     results: z.array(result).max(MAX_RESULTS),
   })
@@ -73,11 +78,14 @@ const session = sessionHeadShape
     return { ...head, updatedAt, ...sessionOutcome(candidates, head.topMineralId) };
   });
 
+/** Far above any catalog, and far below where adding one stops changing a number. */
+const MAX_SEQUENCE = 1e12;
+
 const file = z.object({
   appSchema: z.literal(APP_SCHEMA),
   exportedAt: moment.nullable().catch(null),
   settings: settingsShape.nullable().catch(null),
-  lastCatalogNumber: z.number().int().nonnegative().safe().catch(0),
+  lastCatalogNumber: z.number().int().nonnegative().max(MAX_SEQUENCE).catch(0),
   specimens: z.array(z.unknown()),
   sessions: z.array(z.unknown()),
 });
