@@ -64,5 +64,4 @@ export const METRICS = {
   gutter: 20,
   contentWidth: 760,
   tabBarHeight: 64,
-  tabBarInset: 16,
 } as const;

@@ -96,6 +96,15 @@ export function identifySpecimen(specimenId: string): AppThunk {
   };
 }
 
+/** Readings typed for no specimen can be linked to one. Another specimen's are not carried over. */
+export function linkIdentify(specimenId: string | null): AppThunk {
+  return (dispatch, getState) => {
+    const linked = getState().identify.specimenId;
+    if (linked && specimenId && linked !== specimenId) dispatch(identifyCleared());
+    dispatch(identifyEdited({ specimenId }));
+  };
+}
+
 /** Saves the session and gives its specimen the chosen mineral. It never sets authenticity. */
 export function applyIdentification(run: Run): SavingThunk {
   return async (dispatch, getState) => {

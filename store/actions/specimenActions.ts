@@ -1,7 +1,7 @@
 import type { AppThunk } from '@/store/createAppStore';
 import { specimenDeleted, specimenSaved } from '@/store/events';
 import { selectCheckedDraft, selectSpecimen } from '@/store/selectors';
-import { draftOpened } from '@/store/slices/draftSlice';
+import { draftClosed, draftEdited, draftOpened } from '@/store/slices/draftSlice';
 import type { Run, Session } from '@/types/session';
 import type { Specimen } from '@/types/specimen';
 import { formatCatalogNumber } from '@/utils/collection/catalogNumbers';
@@ -79,6 +79,18 @@ export function saveDraft(): SavingThunk {
       dispatch(finishRun(session.id));
     }
     return keeper.flush();
+  };
+}
+
+export function revertDraft(): AppThunk {
+  return (dispatch, getState) => void dispatch(draftEdited(getState().draft?.initial ?? {}));
+}
+
+/** Closes a form as its screen goes. One that still has changes, as after a crash, is kept. */
+export function leaveDraft(id: string): AppThunk {
+  return (dispatch, getState) => {
+    const { draft } = getState();
+    if (draft?.form.id === id && !hasChanges(draft)) dispatch(draftClosed());
   };
 }
 

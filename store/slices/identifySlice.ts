@@ -5,7 +5,7 @@ import { PARAM_KEYS } from '@/constants/readings';
 import { allDataCleared, settingsChanged, specimenDeleted } from '@/store/events';
 import type { IdentifyDraft, Readings } from '@/types/reading';
 import { swapSeparators } from '@/utils/numbers/formatNumber';
-import { BLANK_IDENTIFY } from '@/utils/readings/drafts';
+import { BLANK_IDENTIFY, clearDraft } from '@/utils/readings/drafts';
 
 interface IdentifyState extends IdentifyDraft {
   /** The input that "Next test" sent the user to, until the screen has shown it. */
@@ -21,7 +21,12 @@ export const identifySlice = createSlice({
     identifyEdited(state, { payload }: PayloadAction<Partial<IdentifyState>>) {
       Object.assign(state, payload);
     },
-    identifyCleared: () => initialState,
+    identifyCleared: ({ ri, birefringence, sg }) => ({
+      ...initialState,
+      ri: clearDraft(ri),
+      birefringence: clearDraft(birefringence),
+      sg: clearDraft(sg),
+    }),
   },
   extraReducers: (builder) => {
     builder

@@ -3,7 +3,7 @@ import type { ParamDraft } from '@/types/reading';
 import type { Decimal } from '@/types/settings';
 
 import { checkParam } from './checkParam';
-import { rangeDraft, singleDraft } from './drafts';
+import { rangeDraft, singleDraft, toggleMode } from './drafts';
 import { growSpan, inputSpan, isOpenEnded } from './spans';
 
 export function overLimitDraft(decimal: Decimal): ParamDraft {
@@ -13,8 +13,10 @@ export function overLimitDraft(decimal: Decimal): ParamDraft {
 
 /** The range around a single RI that was read by the spot method; null until there is one. */
 export function spotDraft(ri: ParamDraft, decimal: Decimal): ParamDraft | null {
-  const check = checkParam('ri', ri, decimal);
-  if (check.status !== 'valid' || ri.mode !== 'single') return null;
+  // One value is one value, also when it was typed as the min of a range.
+  const single = ri.mode === 'range' && !ri.max.trim() ? toggleMode(ri) : ri;
+  const check = checkParam('ri', single, decimal);
+  if (check.status !== 'valid' || single.mode !== 'single') return null;
   return rangeDraft('ri', growSpan('ri', inputSpan(check.input), SPOT_MARGIN), decimal, 'spot');
 }
 

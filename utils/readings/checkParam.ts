@@ -105,6 +105,16 @@ export function checkParam(key: ParamKey, draft: ParamDraft, decimal: Decimal): 
   return { status: 'valid', input: { mode: 'single', value: check.value, min: null, max: null } };
 }
 
+/** The problem to show now. Text that is on its way to a valid value has none until it is left. */
+export function shownProblem(
+  check: ParamCheck,
+  focused: DraftField | undefined,
+): ParamProblem | null {
+  return check.status === 'invalid' && !(focused && check.quietWhile.includes(focused))
+    ? check
+    : null;
+}
+
 export interface CheckedForm {
   readings: Readings;
   /** Readings that are typed but invalid, and so left out. */

@@ -48,6 +48,11 @@ export function toggleMode(draft: ParamDraft): ParamDraft {
     : { mode: 'single', value: draft.min, min: '', max: draft.min && draft.max };
 }
 
+/** The mode stays as the user chose it, since the next stone is read the same way. */
+export function clearDraft({ mode, source }: ParamDraft): ParamDraft {
+  return source ? BLANK_PARAM : { ...BLANK_PARAM, mode };
+}
+
 export function typeInto(draft: ParamDraft, field: DraftField, text: string): ParamDraft {
   if (field === 'value') return { ...BLANK_PARAM, value: text };
   return { mode: 'range', value: '', min: draft.min, max: draft.max, [field]: text };

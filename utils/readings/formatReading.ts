@@ -1,10 +1,11 @@
 import { PARAM_RULES } from '@/constants/readings';
 import type { ParamInput, ParamKey, Readings, Span } from '@/types/reading';
+import type { ResultFigures } from '@/types/session';
 import type { Decimal } from '@/types/settings';
 import { formatNumber } from '@/utils/numbers/formatNumber';
-import { capitalize, dotted } from '@/utils/text/wording';
+import { capitalize, dotted, listOf } from '@/utils/text/wording';
 
-import { inputSpan, measurementsOf } from './spans';
+import { inputSpan, measurementsOf, spanBetween } from './spans';
 
 export interface Fact {
   label: string;
@@ -20,7 +21,7 @@ export function formatSpan(key: ParamKey, { low, high }: Span, decimal: Decimal)
   return low === high ? from : `${from}–${formatThousandths(key, high, decimal)}`;
 }
 
-function formatInput(key: ParamKey, input: ParamInput, decimal: Decimal): string {
+export function formatInput(key: ParamKey, input: ParamInput, decimal: Decimal): string {
   if (input.source === 'overLimit') return 'Over the limit';
   const figures = formatSpan(key, inputSpan(input), decimal);
   return input.source === 'spot' ? `${figures} (spot)` : figures;
@@ -40,4 +41,18 @@ export function readingFacts(readings: Readings, decimal: Decimal): Fact[] {
 
 export function summarizeReadings(readings: Readings, decimal: Decimal): string {
   return dotted(readingFacts(readings, decimal).map(({ label, value }) => `${label} ${value}`));
+}
+
+/** "SG not used", or empty when every typed reading counts. */
+export function describeUnused(unused: readonly ParamKey[]): string {
+  const names = listOf(unused.map((key) => PARAM_RULES[key].shortName));
+  return names && `${names} not used`;
+}
+
+export function formatFigures(
+  { riMin, riMax, sgMin, sgMax }: ResultFigures,
+  decimal: Decimal,
+): string {
+  const ri = formatSpan('ri', spanBetween(riMin, riMax), decimal);
+  return `RI ${ri} · SG ${formatSpan('sg', spanBetween(sgMin, sgMax), decimal)}`;
 }

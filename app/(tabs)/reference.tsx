@@ -1,0 +1,86 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+
+import { FilterSheet } from '@/components/reference/FilterSheet';
+import { MineralRow } from '@/components/reference/MineralRow';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListPage } from '@/components/ui/ListPage';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { openMineral } from '@/hooks/navigation';
+import { countFilters, NO_FILTERS, passesFilters } from '@/utils/reference/filterMinerals';
+import { searchMinerals } from '@/utils/reference/searchNames';
+import type { MineralName } from '@/utils/reference/searchNames';
+import { countOf } from '@/utils/text/wording';
+
+const handleOpen = ({ mineral }: MineralName): void => openMineral(mineral.id);
+
+export default function ReferenceRoute(): ReactElement {
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [isFiltering, setIsFiltering] = useState(false);
+  const sought = useDeferredValue(query);
+  const items = useMemo(
+    () => searchMinerals(sought).filter(({ mineral }) => passesFilters(mineral, filters)),
+    [filters, sought],
+  );
+
+  const active = countFilters(filters);
+  const reset = {
+    label: 'Reset',
+    onPress: (): void => {
+      setQuery('');
+      setFilters(NO_FILTERS);
+    },
+  };
+
+  return (
+    <>
+      <ListPage
+        title="Reference"
+        aside={
+          <Button
+            kind="link"
+            icon={SlidersHorizontal}
+            label={active ? `Filters (${active})` : 'Filters'}
+            onPress={() => setIsFiltering(true)}
+            className="-mr-2"
+          />
+        }
+        items={items}
+        keyOf={({ mineral }) => mineral.id}
+        renderItem={(item) => <MineralRow item={item} onPress={handleOpen} />}
+        empty={
+          <EmptyState
+            icon={SearchX}
+            title="No minerals match these filters"
+            text="Try another spelling, or fewer filters."
+            action={reset}
+          />
+        }
+      >
+        <SearchBox label="Search name or variety" value={query} onChange={setQuery} />
+        {items.length > 0 && (
+          <View className="flex-row items-center justify-between">
+            <AppText size="caps" tone="quiet" aria-live="polite">
+              {countOf(items.length, 'mineral')}
+            </AppText>
+            {active > 0 && <Button kind="link" {...reset} className="-my-3 -mr-2" />}
+          </View>
+        )}
+      </ListPage>
+      {isFiltering && (
+        <FilterSheet
+          filters={filters}
+          matchCount={items.length}
+          onChange={(changes) => setFilters((before) => ({ ...before, ...changes }))}
+          onClose={() => setIsFiltering(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import '@/global.css';
+
+import type { ReactElement } from 'react';
+import { Stack } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+
+import { CrashPage } from '@/components/shell/CrashPage';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { useLaunch } from '@/hooks/useLaunch';
+
+void preventAutoHideAsync();
+
+/** A link straight to a detail screen still has the tabs to go back to. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootStack(): ReactElement | null {
+  if (!useLaunch()) return null;
+  return (
+    <ToastHost>
+      <StatusBar style="dark" />
+      <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashPage} />
+    </ToastHost>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import type { PressableProps } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { CARD_FRAME } from '@/components/ui/Card';
+import { GemDrawing } from '@/components/ui/GemDrawing';
+import { useDecimal, useSpecimen } from '@/hooks/storeHooks';
+import type { Session } from '@/types/session';
+import { specimenTitle } from '@/utils/collection/identity';
+import { summarizeReadings } from '@/utils/readings/formatReading';
+import { formatMoment } from '@/utils/text/dates';
+import { dotted } from '@/utils/text/wording';
+
+interface SessionRowProps extends Pick<
+  PressableProps,
+  'onPress' | 'accessibilityActions' | 'onAccessibilityAction'
+> {
+  session: Session;
+}
+
+export function SessionRow({ session, ...press }: SessionRowProps): ReactElement {
+  const specimen = useSpecimen(session.specimenId);
+  const readings = summarizeReadings(session, useDecimal());
+  return (
+    <Pressable
+      role="button"
+      {...press}
+      className={`${CARD_FRAME} flex-row items-center gap-3 py-3 pl-3 pr-4 active:bg-field`}
+    >
+      <GemDrawing mineralId={session.topMineralId} color={session.color} size={40} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row justify-between gap-2">
+          <AppText size="subhead" className="shrink">
+            {session.topTitle ?? 'No close matches'}
+          </AppText>
+          {session.topMatchPct !== null && (
+            <AppText size="subhead" tone="bronze">
+              {session.topMatchPct}%
+            </AppText>
+          )}
+        </View>
+        <AppText size="meta" weight="semi">
+          {dotted([readings, session.widenings > 0 && 'Widened'])}
+        </AppText>
+        <AppText size="meta" tone="quiet" numberOfLines={2}>
+          {dotted([formatMoment(session.createdAt), specimen && specimenTitle(specimen)])}
+        </AppText>
+      </View>
+    </Pressable>
+  );
+}

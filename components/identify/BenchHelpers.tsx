@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Scale from 'lucide-react-native/icons/scale';
+
+import { WeightsDialog } from '@/components/identify/WeightsDialog';
+import { Button } from '@/components/ui/Button';
+import { useAppSelector, useDecimal } from '@/hooks/storeHooks';
+import { useToast } from '@/hooks/useToast';
+import type { ParamDraft, ParamKey } from '@/types/reading';
+import { birefringenceDraft, overLimitDraft, spotDraft } from '@/utils/readings/benchHelpers';
+
+interface HelperProps {
+  draft: ParamDraft;
+  onChange: (draft: ParamDraft) => void;
+  onNeedValue: () => void;
+}
+
+function RiHelpers({ draft, onChange, onNeedValue }: HelperProps): ReactElement {
+  const decimal = useDecimal();
+  const showToast = useToast();
+  const handleSpot = (): void => {
+    const spot = draft.source === 'spot' ? draft : spotDraft(draft, decimal);
+    if (spot) return onChange(spot);
+    onNeedValue();
+    showToast({ message: 'Type the one value you read, then tap Spot reading' });
+  };
+  return (
+    <View className="shrink flex-row flex-wrap justify-end">
+      <Button
+        kind="helper"
+        label="Over the limit"
+        onPress={() => onChange(overLimitDraft(decimal))}
+      />
+      <Button kind="helper" label="Spot reading" onPress={handleSpot} />
+    </View>
+  );
+}
+
+function BirefringenceHelper({ draft, onChange }: HelperProps): ReactElement | null {
+  const ri = useAppSelector((state) => state.identify.ri);
+  const offer = birefringenceDraft(ri, useDecimal());
+  if (!offer || offer.value === draft.value) return null;
+  return (
+    <Button kind="helper" label={`Use ${offer.value} from RI`} onPress={() => onChange(offer)} />
+  );
+}
+
+function SgHelper({ onChange }: HelperProps): ReactElement {
+  const [isWeighing, setIsWeighing] = useState(false);
+  return (
+    <>
+      <Button kind="helper" icon={Scale} label="From weights" onPress={() => setIsWeighing(true)} />
+      {isWeighing && <WeightsDialog onUse={onChange} onClose={() => setIsWeighing(false)} />}
+    </>
+  );
+}
+
+const HELPERS = { ri: RiHelpers, birefringence: BirefringenceHelper, sg: SgHelper };
+
+/** A module's shortcuts. Each fills an ordinary value or range, and only when it is tapped. */
+export function BenchHelpers({ param, ...props }: HelperProps & { param: ParamKey }): ReactElement {
+  const Helper = HELPERS[param];
+  return <Helper {...props} />;
+}

@@ -1,0 +1,118 @@
+import { useRef, useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { TextInput } from 'react-native';
+import X from 'lucide-react-native/icons/x';
+
+import { BenchHelpers } from '@/components/identify/BenchHelpers';
+import { ParamError } from '@/components/identify/ParamError';
+import { AppText } from '@/components/ui/AppText';
+import { CARD_FRAME } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Input } from '@/components/ui/Input';
+import { Segmented } from '@/components/ui/Segmented';
+import type { Segment } from '@/components/ui/Segmented';
+import { PARAM_RULES } from '@/constants/readings';
+import { useAppDispatch, useAppSelector, useDecimal } from '@/hooks/storeHooks';
+import { useNumberKeyboard } from '@/hooks/useNumberKeyboard';
+import { useReveal } from '@/hooks/useReveal';
+import { useWantedInput } from '@/hooks/useWantedInput';
+import { identifyEdited } from '@/store/slices/identifySlice';
+import type { DraftField, ParamDraft, ParamKey, ParamMode } from '@/types/reading';
+import { localize } from '@/utils/numbers/formatNumber';
+import { checkParam, shownProblem } from '@/utils/readings/checkParam';
+import { clearDraft, toggleMode, typeInto } from '@/utils/readings/drafts';
+
+const MODES: Segment<ParamMode>[] = [
+  { value: 'single', label: 'Single' },
+  { value: 'range', label: 'Range' },
+];
+
+const FIELDS: Record<ParamMode, DraftField[]> = { single: ['value'], range: ['min', 'max'] };
+
+const PLACEHOLDERS: Record<DraftField, string> = { value: 'Value', min: 'Min', max: 'Max' };
+
+export function ReadingModule({ param }: { param: ParamKey }): ReactElement {
+  const dispatch = useAppDispatch();
+  const decimal = useDecimal();
+  const draft = useAppSelector((state) => state.identify[param]);
+  const showHints = useAppSelector((state) => state.settings.showHints);
+  const keyboard = useNumberKeyboard();
+  const { follow } = useReveal();
+  const [focusedIndex, setFocusedIndex] = useState(-1);
+  const frame = useRef<View>(null);
+  const firstInput = useRef<TextInput>(null);
+  const focusInput = (): void => firstInput.current?.focus();
+  useWantedInput(param, focusInput);
+
+  const { name, typicalText } = PARAM_RULES[param];
+  const check = checkParam(param, draft, decimal);
+  const problem = shownProblem(check, FIELDS[draft.mode][focusedIndex]);
+  const handleChange = (next: ParamDraft): void => void dispatch(identifyEdited({ [param]: next }));
+
+  return (
+    <View ref={frame} className={`${CARD_FRAME} px-3 pt-2`}>
+      <View className="flex-row flex-wrap items-center justify-between pb-2">
+        <AppText role="heading" aria-level={2} size="subhead">
+          {name}
+        </AppText>
+        <Segmented
+          label={`${PARAM_RULES[param].shortName} mode`}
+          segments={MODES}
+          value={draft.mode}
+          onChange={() => handleChange(toggleMode(draft))}
+        />
+      </View>
+
+      <View className="-mr-2 flex-row items-center">
+        <View className="flex-1 flex-row gap-2">
+          {FIELDS[draft.mode].map((field, index) => (
+            <Input
+              key={index}
+              ref={index === 0 ? firstInput : undefined}
+              {...keyboard}
+              label={field === 'value' ? name : `${name} ${field}`}
+              placeholder={PLACEHOLDERS[field]}
+              value={draft[field]}
+              isInvalid={problem?.field === field}
+              onChangeText={(text) => handleChange(typeInto(draft, field, text))}
+              onFocusChange={(isFocused) => {
+                setFocusedIndex(isFocused ? index : -1);
+                follow(isFocused ? frame.current : null);
+              }}
+              className="flex-1 px-3"
+            />
+          ))}
+        </View>
+        <IconButton
+          label={`Clear ${name}`}
+          icon={X}
+          tone="quiet"
+          isDisabled={check.status === 'blank'}
+          onPress={() => handleChange(clearDraft(draft))}
+        />
+      </View>
+
+      <View className="-mr-2 min-h-3 flex-row flex-wrap items-center justify-end">
+        {problem ? (
+          <ParamError problem={problem} onFix={handleChange} />
+        ) : (
+          <>
+            {showHints && (
+              <AppText size="meta" tone="quiet" className="shrink grow py-2 pr-1">
+                {localize(`Typical ${typicalText}`, decimal)}
+                {param === 'birefringence' && ' · Leave blank if not measurable'}
+              </AppText>
+            )}
+            <BenchHelpers
+              param={param}
+              draft={draft}
+              onChange={handleChange}
+              onNeedValue={focusInput}
+            />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Dialog } from '@/components/ui/Dialog';
+import { Field } from '@/components/ui/Field';
+import { HeroCard, HeroFigure } from '@/components/ui/HeroCard';
+import { InlineError } from '@/components/ui/InlineError';
+import { useDecimal } from '@/hooks/storeHooks';
+import { useNumberKeyboard } from '@/hooks/useNumberKeyboard';
+import type { ParamDraft } from '@/types/reading';
+import { localize } from '@/utils/numbers/formatNumber';
+import { rangeDraft } from '@/utils/readings/drafts';
+import { formatSpan, formatThousandths } from '@/utils/readings/formatReading';
+import { sgFromWeights } from '@/utils/readings/hydrostatic';
+import type { Weighing } from '@/utils/readings/hydrostatic';
+
+const WEIGHINGS: Weighing[] = ['air', 'water'];
+const PRECISIONS = ['0.001', '0.005', '0.01', '0.1'];
+
+interface WeightsDialogProps {
+  onUse: (sg: ParamDraft) => void;
+  onClose: () => void;
+}
+
+export function WeightsDialog({ onUse, onClose }: WeightsDialogProps): ReactElement {
+  const decimal = useDecimal();
+  const keyboard = useNumberKeyboard();
+  const [weights, setWeights] = useState({ air: '', water: '' });
+  const [precision, setPrecision] = useState('0.01');
+  const [focused, setFocused] = useState<Weighing | null>(null);
+
+  const result = sgFromWeights(weights, Number(precision), decimal);
+  const problem =
+    result.status === 'invalid' && !(result.isUnfinished && focused === result.field)
+      ? result
+      : null;
+  const handleUse = (): void => {
+    if (result.status === 'valid') onUse(rangeDraft('sg', result.span, decimal, 'weights'));
+    onClose();
+  };
+
+  return (
+    <Dialog
+      title="SG from weights"
+      text="Weigh the loose stone in air, then hanging in water. Use one unit throughout: carats or grams."
+      confirm={{
+        label: 'Use this range',
+        onPress: handleUse,
+        isDisabled: result.status !== 'valid',
+      }}
+      onCancel={onClose}
+    >
+      <View className="flex-row items-end gap-3">
+        {WEIGHINGS.map((weighing) => (
+          <Field
+            key={weighing}
+            {...keyboard}
+            label={`Weight in ${weighing}`}
+            autoFocus={weighing === 'air'}
+            value={weights[weighing]}
+            isInvalid={problem?.field === weighing}
+            onChangeText={(text) => setWeights({ ...weights, [weighing]: text })}
+            onFocusChange={(isFocused) => setFocused(isFocused ? weighing : null)}
+            className="flex-1"
+          />
+        ))}
+      </View>
+      {problem && <InlineError message={problem.message} />}
+      <ChipGroup
+        title="Scale precision"
+        options={PRECISIONS}
+        labelOf={(option) => localize(`±${option}`, decimal)}
+        selected={[precision]}
+        onPress={setPrecision}
+      />
+      {result.status === 'valid' && (
+        <HeroCard>
+          <View aria-live="polite" className="flex-row flex-wrap justify-between gap-3">
+            <HeroFigure label="SG" value={formatThousandths('sg', result.centre, decimal)} />
+            <HeroFigure label="Possible range" value={formatSpan('sg', result.span, decimal)} />
+          </View>
+        </HeroCard>
+      )}
+    </Dialog>
+  );
+}

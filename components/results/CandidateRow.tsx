@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { MatchBar } from '@/components/results/MatchBar';
+import { AppText } from '@/components/ui/AppText';
+import { CARD_FRAME } from '@/components/ui/Card';
+import { GemDrawing } from '@/components/ui/GemDrawing';
+import { KindBadge } from '@/components/ui/KindBadge';
+import { useDecimal } from '@/hooks/storeHooks';
+import type { GemColor } from '@/types/mineral';
+import type { Candidate } from '@/types/session';
+import { candidateTitle } from '@/utils/matching/candidates';
+import type { Reasons } from '@/utils/matching/reasons';
+import { formatFigures } from '@/utils/readings/formatReading';
+
+interface CandidateRowProps {
+  candidate: Candidate;
+  color: GemColor | null;
+  reasons?: Reasons;
+  onPress: () => void;
+  /** The control that chooses this candidate. */
+  children?: ReactNode;
+}
+
+export function CandidateRow({
+  candidate,
+  color,
+  reasons,
+  onPress,
+  children,
+}: CandidateRowProps): ReactElement {
+  const decimal = useDecimal();
+  const { mineralId, matchPct, kind } = candidate;
+  const title = candidateTitle(candidate);
+  const figures = candidate.figures && formatFigures(candidate.figures, decimal);
+  const spoken = [title, `${matchPct}%`, kind, figures, reasons?.fits, reasons?.misses];
+
+  return (
+    <View className={`${CARD_FRAME} flex-row`}>
+      <Pressable
+        role="button"
+        aria-label={spoken.filter(Boolean).join(', ')}
+        onPress={() => onPress()}
+        className={`flex-1 flex-row gap-3 py-3 pl-3 active:opacity-60 ${children ? 'pr-0' : 'pr-4'}`}
+      >
+        <GemDrawing mineralId={mineralId} color={color} size={40} />
+        <View className="flex-1 gap-1">
+          <View className="flex-row items-start gap-2">
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+              <AppText size="subhead" className="shrink">
+                {title}
+              </AppText>
+              <KindBadge kind={kind} />
+            </View>
+            <AppText size="subhead">{matchPct}%</AppText>
+          </View>
+          <MatchBar matchPct={matchPct} />
+          {figures && (
+            <AppText size="meta" tone="quiet">
+              {figures}
+            </AppText>
+          )}
+          {reasons && (
+            <AppText size="meta" weight="semi" tone="good">
+              {reasons.fits}
+              <AppText size="meta" weight="semi" tone="bad">
+                {reasons.fits && reasons.misses ? '\n' : ''}
+                {reasons.misses}
+              </AppText>
+            </AppText>
+          )}
+        </View>
+      </Pressable>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import Pencil from 'lucide-react-native/icons/pencil';
+
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { HeroCard, HeroFigure } from '@/components/ui/HeroCard';
+import { PALETTE } from '@/constants/tokens';
+import { useDecimal } from '@/hooks/storeHooks';
+import type { ParamKey, Readings } from '@/types/reading';
+import type { Candidate } from '@/types/session';
+import { candidateTitle } from '@/utils/matching/candidates';
+import { describeUnused, readingFacts, summarizeReadings } from '@/utils/readings/formatReading';
+import { widenReadings } from '@/utils/readings/spans';
+import { countOf, dotted } from '@/utils/text/wording';
+
+interface InputSummaryProps {
+  readings: Readings;
+  widenings: number;
+  unused?: readonly ParamKey[];
+  lead: Candidate | undefined;
+  leadLabel: string;
+  onPress?: () => void;
+}
+
+export function InputSummary({
+  readings,
+  widenings,
+  unused = [],
+  lead,
+  leadLabel,
+  onPress,
+}: InputSummaryProps): ReactElement {
+  const decimal = useDecimal();
+  const active = widenReadings(readings, widenings);
+  const leftOut = describeUnused(unused);
+
+  const card = (
+    <HeroCard>
+      <View className="flex-row items-center justify-between">
+        <AppText weight="strong" tone="card">
+          Input Summary
+        </AppText>
+        {onPress && <Pencil size={16} color={PALETTE.champagne} />}
+      </View>
+      <View className="-mt-1 flex-row flex-wrap gap-x-6 gap-y-2">
+        {readingFacts(active, decimal).map((fact) => (
+          <HeroFigure key={fact.label} size="subhead" {...fact} />
+        ))}
+      </View>
+      {leftOut !== '' && <Badge look="bad" label={leftOut} />}
+      {widenings > 0 && (
+        <AppText size="meta" tone="mist">
+          Widened {countOf(widenings, 'time')} from {summarizeReadings(readings, decimal)}
+        </AppText>
+      )}
+      {lead && (
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-moss pt-3">
+          <View className="shrink grow basis-32">
+            <HeroFigure size="heading" label={leadLabel} value={candidateTitle(lead)} />
+          </View>
+          <AppText size="hero" tone="champagne">
+            {lead.matchPct}%
+          </AppText>
+        </View>
+      )}
+    </HeroCard>
+  );
+
+  if (!onPress) return card;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Input Summary: ${dotted([summarizeReadings(active, decimal), leftOut])}`}
+      accessibilityHint="Goes back to edit the readings"
+      onPress={() => onPress()}
+      className="active:opacity-90"
+    >
+      {card}
+    </Pressable>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+
+import { Button } from '@/components/ui/Button';
+import { openSpecimenForm, specimenHref } from '@/hooks/navigation';
+import { useAppDispatch, useAppSelector, useSpecimen } from '@/hooks/storeHooks';
+import { useOncePerVisit } from '@/hooks/useOncePerVisit';
+import { applyIdentification, saveRun } from '@/store/actions/runActions';
+import { startSpecimenFromRun } from '@/store/actions/specimenActions';
+import { selectSession } from '@/store/selectors';
+import type { Run } from '@/types/session';
+
+export function RunActions({ run }: { run: Run }): ReactElement {
+  const dispatch = useAppDispatch();
+  const once = useOncePerVisit();
+  const specimen = useSpecimen(run.specimenId);
+  const isSaved = useAppSelector(
+    (state) => selectSession(state, run.id) !== undefined && !state.storage.hasWriteFailed,
+  );
+
+  const handleUse = (specimenId: string): void =>
+    once(async () => {
+      await dispatch(applyIdentification(run));
+      router.dismissTo(specimenHref(specimenId));
+    });
+  const handleAdd = (): void =>
+    once(async () => {
+      await dispatch(startSpecimenFromRun(run));
+      openSpecimenForm();
+    });
+
+  return (
+    <>
+      {isSaved ? (
+        <Button kind="done" icon={Check} label="Saved" className="min-w-[120px] grow" />
+      ) : (
+        <Button
+          kind="plain"
+          label="Save session"
+          onPress={() => dispatch(saveRun(run.id))}
+          className="min-w-[120px] grow"
+        />
+      )}
+      {!specimen && <Button label="Add to collection" onPress={handleAdd} className="grow" />}
+      {specimen && run.candidates.length > 0 && (
+        <Button
+          label="Use this identification"
+          onPress={() => handleUse(specimen.id)}
+          className="grow"
+        />
+      )}
+    </>
+  );
+}

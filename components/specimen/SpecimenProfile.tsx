@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+
+import { StatusBadge } from '@/components/collection/StatusBadge';
+import { PhotoPager } from '@/components/specimen/PhotoPager';
+import { Badge } from '@/components/ui/Badge';
+import { FactGrid } from '@/components/ui/FactGrid';
+import { GemDrawing } from '@/components/ui/GemDrawing';
+import { ListRow } from '@/components/ui/ListRow';
+import { TextCard } from '@/components/ui/TextCard';
+import { openMineral } from '@/hooks/navigation';
+import { useAppSelector } from '@/hooks/storeHooks';
+import type { Session } from '@/types/session';
+import type { Specimen } from '@/types/specimen';
+import { identityTitle } from '@/utils/collection/identity';
+import { formatGrams } from '@/utils/collection/measures';
+import { catalogFacts, measurementFacts } from '@/utils/collection/specimenFacts';
+import { readingFacts } from '@/utils/readings/formatReading';
+import { formatDay } from '@/utils/text/dates';
+
+interface SpecimenProfileProps {
+  specimen: Specimen;
+  latestSession: Session | undefined;
+}
+
+export function SpecimenProfile({ specimen, latestSession }: SpecimenProfileProps): ReactElement {
+  const settings = useAppSelector((state) => state.settings);
+  const { mineralId, color, carat } = specimen;
+  return (
+    <>
+      <PhotoPager specimen={specimen} />
+      <View className="flex-row flex-wrap gap-2">
+        <StatusBadge status={specimen.status} />
+        {specimen.authenticityConfirmed ? (
+          <Badge look="solid" icon={ShieldCheck} label="Authenticity confirmed" />
+        ) : (
+          <Badge look="neutral" label="Authenticity not confirmed" />
+        )}
+      </View>
+      {mineralId && (
+        <ListRow
+          title={identityTitle(specimen) ?? mineralId}
+          detail="Open in the reference"
+          picture={<GemDrawing mineralId={mineralId} color={color} size={40} />}
+          onPress={() => openMineral(mineralId)}
+        />
+      )}
+      <FactGrid
+        title="Measurements"
+        pill={carat === null ? null : formatGrams(carat, settings.decimal)}
+        facts={measurementFacts(specimen, settings)}
+      />
+      {latestSession && (
+        <FactGrid
+          title="Latest readings"
+          pill={formatDay(latestSession.createdAt)}
+          facts={readingFacts(latestSession, settings.decimal)}
+        />
+      )}
+      <FactGrid title="Catalog" facts={catalogFacts(specimen)} />
+      <TextCard title="Origin notes" text={specimen.originNotes} />
+      <TextCard title="Notes" text={specimen.notes} />
+    </>
+  );
+}

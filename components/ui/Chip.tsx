@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  swatch?: string;
+  isDisabled?: boolean;
+}
+
+/** The pill is slimmer than its target, so rows of chips need no gap between them. */
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  swatch,
+  isDisabled = false,
+}: ChipProps): ReactElement {
+  const resting = isDisabled ? 'border-track bg-track' : 'border-line bg-card';
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
+      disabled={isDisabled}
+      onPress={onPress}
+      className="min-h-11 justify-center py-1 active:opacity-70"
+    >
+      <View
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3 ${isSelected ? 'border-bronze bg-champagne' : resting}`}
+      >
+        {swatch && (
+          <View
+            className="h-3.5 w-3.5 rounded-full border border-ink/20"
+            style={{ backgroundColor: swatch }}
+          />
+        )}
+        <AppText weight="semi" tone={isSelected ? 'forest' : 'quiet'}>
+          {label}
+        </AppText>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { capitalize } from '@/utils/text/wording';
+
+interface ChipGroupProps<T extends string> {
+  title?: string;
+  options: readonly T[];
+  selected: readonly (T | null)[];
+  onPress: (option: T) => void;
+  labelOf?: (option: T) => string;
+  swatches?: Record<T, string>;
+  disabled?: T | null;
+  ref?: Ref<View>;
+}
+
+export function ChipGroup<T extends string>({
+  title,
+  options,
+  selected,
+  onPress,
+  labelOf = capitalize,
+  swatches,
+  disabled,
+  ref,
+}: ChipGroupProps<T>): ReactElement {
+  return (
+    <View ref={ref} role="group" aria-label={title} className="shrink gap-1">
+      {title && (
+        <AppText size="caps" tone="quiet">
+          {title}
+        </AppText>
+      )}
+      <View className="flex-row flex-wrap gap-x-2">
+        {options.map((option) => (
+          <Chip
+            key={option}
+            label={labelOf(option)}
+            swatch={swatches?.[option]}
+            isSelected={selected.includes(option)}
+            isDisabled={option === disabled}
+            onPress={() => onPress(option)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { PALETTE } from '@/constants/tokens';
+
+const BRILLIANT =
+  'M36 8H104L134 42L70 116L6 42ZM6 42H134M36 8L46 42L70 8L94 42L104 8M46 42L70 116L94 42';
+
+export function FacetMotif(): ReactElement {
+  return (
+    <View aria-hidden className="pointer-events-none absolute -right-4 -top-3 rotate-12">
+      <Svg width={140} height={120} viewBox="0 0 140 120">
+        <Path
+          d={BRILLIANT}
+          fill="none"
+          stroke={PALETTE.champagne}
+          strokeOpacity={0.45}
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}

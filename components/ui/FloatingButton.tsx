@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { PALETTE, SHADOWS } from '@/constants/tokens';
+import { useBottomClearance } from '@/hooks/useBottomClearance';
+import type { MessageAction } from '@/types/message';
+
+export function FloatingButton({ label, onPress }: MessageAction): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      className="absolute right-5 h-14 w-14 items-center justify-center rounded-full bg-forest active:opacity-80"
+      style={{ bottom: useBottomClearance() + 16, boxShadow: SHADOWS.float }}
+    >
+      <Plus size={26} color={PALETTE.champagne} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import type { LucideIcon } from 'lucide-react-native';
+
+import type { TextTone } from '@/components/ui/AppText';
+import { PALETTE } from '@/constants/tokens';
+
+interface IconButtonProps {
+  label: string;
+  icon: LucideIcon;
+  onPress: () => void;
+  tone?: TextTone;
+  size?: number;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  label,
+  icon: Icon,
+  onPress,
+  tone = 'ink',
+  size = 20,
+  isDisabled = false,
+}: IconButtonProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className="h-11 w-11 items-center justify-center rounded-full active:opacity-50"
+    >
+      <Icon size={size} color={PALETTE[isDisabled ? 'line' : tone]} />
+    </Pressable>
+  );
+}

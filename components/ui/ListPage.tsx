@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+
+import { Screen } from '@/components/ui/Screen';
+import type { ScreenProps } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import type { ScreenTitleProps } from '@/components/ui/ScreenTitle';
+import { METRICS } from '@/constants/tokens';
+import { useBottomClearance } from '@/hooks/useBottomClearance';
+
+interface ListPageProps<T> extends ScreenProps, ScreenTitleProps {
+  items: readonly T[];
+  keyOf: (item: T) => string;
+  renderItem: (item: T) => ReactElement;
+  /** Shown under the header when there are no items. */
+  empty?: ReactNode;
+  columns?: number;
+  /** Floats over the list, which leaves room for it at its end. */
+  floating?: ReactNode;
+}
+
+const CELL_PADDING = 6;
+const FLOATING_ROOM = 64;
+/** New records go on top, where they should come into view rather than push the list down. */
+const FROM_THE_TOP = { disabled: true };
+
+/** A page that mounts only the items in sight. Its children scroll with them, as their header. */
+export function ListPage<T>({
+  title,
+  subtitle,
+  aside,
+  children,
+  items,
+  keyOf,
+  renderItem,
+  empty,
+  columns = 1,
+  floating,
+  ...frame
+}: ListPageProps<T>): ReactElement {
+  const clearance = useBottomClearance();
+  const paddingBottom =
+    METRICS.gutter + (frame.footer ? 0 : clearance) + (floating ? FLOATING_ROOM : 0);
+  const cell = columns > 1 ? 'grow p-1.5' : 'px-1.5 py-1';
+  return (
+    <Screen {...frame}>
+      <FlashList
+        data={items}
+        numColumns={columns}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => <View className={cell}>{renderItem(item)}</View>}
+        maintainVisibleContentPosition={FROM_THE_TOP}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: METRICS.gutter - CELL_PADDING, paddingBottom }}
+        ListHeaderComponent={
+          <View className="gap-3 px-1.5 pb-2">
+            <ScreenTitle title={title} subtitle={subtitle} aside={aside} />
+            {children}
+            {items.length === 0 && empty}
+          </View>
+        }
+      />
+      {floating}
+    </Screen>
+  );
+}

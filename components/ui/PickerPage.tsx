@@ -1,0 +1,41 @@
+import { useDeferredValue, useState } from 'react';
+import type { ReactElement } from 'react';
+import { Modal } from 'react-native';
+
+import { ListPage } from '@/components/ui/ListPage';
+import { SearchBox } from '@/components/ui/SearchBox';
+
+interface PickerPageProps<T> {
+  title: string;
+  searchLabel: string;
+  search: (query: string) => readonly T[];
+  keyOf: (item: T) => string;
+  renderItem: (item: T) => ReactElement;
+  empty: ReactElement;
+  autoFocus?: boolean;
+  onClose: () => void;
+}
+
+/** A searchable list over the whole screen. It is open while it is mounted. */
+export function PickerPage<T>({
+  searchLabel,
+  search,
+  autoFocus,
+  onClose,
+  ...list
+}: PickerPageProps<T>): ReactElement {
+  const [query, setQuery] = useState('');
+  const items = search(useDeferredValue(query));
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={list.title}
+      onRequestClose={onClose}
+    >
+      <ListPage {...list} items={items} onBack={onClose}>
+        <SearchBox label={searchLabel} value={query} onChange={setQuery} autoFocus={autoFocus} />
+      </ListPage>
+    </Modal>
+  );
+}

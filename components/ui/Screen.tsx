@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FacetMotif } from '@/components/ui/FacetMotif';
+import { IconButton } from '@/components/ui/IconButton';
+import { PinnedActions } from '@/components/ui/PinnedActions';
+import { StorageNotice } from '@/components/ui/StorageNotice';
+import { useBottomClearance } from '@/hooks/useBottomClearance';
+
+export interface ScreenProps {
+  onBack?: () => void;
+  /** Icon buttons opposite the chevron. */
+  actions?: ReactNode;
+  /** Pinned under the content, above the keyboard and the tab bar. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The frame of every screen. `ScrollPage` and `ListPage` fill it. */
+export function Screen({ onBack, actions, footer, children }: ScreenProps): ReactElement {
+  const { top, left, right } = useSafeAreaInsets();
+  const clearance = useBottomClearance();
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 overflow-hidden bg-page">
+      <View
+        className="w-full max-w-content flex-1 self-center"
+        style={{ marginTop: top, paddingLeft: left, paddingRight: right }}
+      >
+        <FacetMotif />
+        <View className="min-h-4 flex-row items-center px-2">
+          {onBack && <IconButton label="Back" icon={ChevronLeft} size={26} onPress={onBack} />}
+          <View className="flex-1" />
+          {actions}
+        </View>
+        <StorageNotice />
+        <View className="flex-1">{children}</View>
+        {footer && <PinnedActions clearance={clearance}>{footer}</PinnedActions>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

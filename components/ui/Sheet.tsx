@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, View } from 'react-native';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { PinnedActions } from '@/components/ui/PinnedActions';
+
+const SNAP_POINTS = ['92%'];
+
+interface SheetProps {
+  title: string;
+  footer: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function Handle(): ReactElement {
+  return (
+    <View className="w-full max-w-content items-center self-center rounded-t-sheet bg-card py-3">
+      <View className="h-1 w-10 rounded-full bg-line" />
+    </View>
+  );
+}
+
+/** A bottom sheet, open while it is mounted. The modal lifts it over the tabs and takes Back. */
+export function Sheet({ title, footer, onClose, children }: SheetProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView>
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={onClose}
+          className="flex-1 bg-night/50"
+        />
+        <BottomSheet
+          snapPoints={SNAP_POINTS}
+          topInset={top}
+          enableDynamicSizing={false}
+          enableOverDrag={false}
+          enablePanDownToClose
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={null}
+          handleComponent={Handle}
+          onClose={onClose}
+        >
+          <View className="-mt-px w-full max-w-content flex-1 self-center bg-card">
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View className="gap-4 px-5 pb-5">
+                <AppText role="heading" aria-level={2} size="heading">
+                  {title}
+                </AppText>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+            <PinnedActions clearance={bottom}>{footer}</PinnedActions>
+          </View>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

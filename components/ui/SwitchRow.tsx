@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Platform, Pressable, Switch, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { PALETTE } from '@/constants/tokens';
+
+interface SwitchRowProps {
+  label: string;
+  hint: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+const BROWSER_LOOK = Platform.select({
+  web: { activeThumbColor: PALETTE.champagne, style: { width: 48, height: 26 } },
+});
+
+/** The words toggle the switch too, which makes the whole row the target. */
+export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): ReactElement {
+  return (
+    <View className="flex-row items-center">
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        className="min-h-11 flex-1 justify-center pr-4"
+      >
+        <AppText weight="strong">{label}</AppText>
+        <AppText size="meta" tone="quiet">
+          {hint}
+        </AppText>
+      </Pressable>
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        trackColor={{ true: PALETTE.forest, false: PALETTE.edge }}
+        thumbColor={PALETTE.card}
+        {...BROWSER_LOOK}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReferenceFilters } from '@/types/mineral';
+import type { ParamDraft } from '@/types/reading';
+import type { Decimal } from '@/types/settings';
+import { checkParam } from '@/utils/readings/checkParam';
+import type { ParamCheck } from '@/utils/readings/checkParam';
+import { BLANK_PARAM } from '@/utils/readings/drafts';
+
+interface RiBounds {
+  bounds: Pick<ReferenceFilters, 'riMin' | 'riMax'>;
+  check: ParamCheck;
+}
+
+/** The filter's RI fields follow the rules of a reading, except that either may stand alone. */
+export function checkRiBounds(draft: ParamDraft, decimal: Decimal): RiBounds {
+  const [riMin, riMax] = [draft.min, draft.max].map((value) => {
+    const end = checkParam('ri', { ...BLANK_PARAM, value }, decimal);
+    return end.status === 'valid' ? end.input.value : null;
+  });
+  const check = checkParam('ri', draft, decimal);
+  const isOneSided = check.status === 'invalid' && !draft[check.field].trim();
+  const isCrossed = riMin !== null && riMax !== null && riMin > riMax;
+  return {
+    bounds: { riMin, riMax: isCrossed ? null : riMax },
+    check: isOneSided ? { status: 'blank' } : check,
+  };
+}
