@@ -55,10 +55,7 @@ export const TYPE_SCALE = {
 
 export const CORNERS = { badge: '6px', control: '10px', card: '16px', sheet: '28px' } as const;
 
-export const SHADOWS = {
-  float: '0 6px 20px rgba(20, 26, 23, 0.14)',
-  thumb: '0 1px 3px rgba(20, 26, 23, 0.16)',
-} as const;
+export const FLOATING_SHADOW = '0 6px 20px rgba(20, 26, 23, 0.14)';
 
 export const METRICS = {
   gutter: 20,

@@ -17,6 +17,7 @@ import { linkIdentify } from '@/store/actions/runActions';
 export default function IdentifyRoute(): ReactElement {
   const dispatch = useAppDispatch();
   const specimen = useSpecimen(useAppSelector((state) => state.identify.specimenId));
+  const round = useAppSelector((state) => state.identify.round);
   const [isPicking, setIsPicking] = useState(false);
   const handlePick = (): void => setIsPicking(true);
   const handleLink = (id: string | null): void => dispatch(linkIdentify(id));
@@ -24,6 +25,7 @@ export default function IdentifyRoute(): ReactElement {
   return (
     <ScrollPage
       title="Identify"
+      scrollKey={round}
       aside={
         !specimen && (
           <Button

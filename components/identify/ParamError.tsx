@@ -12,7 +12,7 @@ interface ParamErrorProps {
 
 export function ParamError({ problem: { message, fix }, onFix }: ParamErrorProps): ReactElement {
   return (
-    <View className="min-h-11 w-full justify-center">
+    <View className="min-h-11 w-full justify-center py-1">
       <InlineError
         message={message}
         fix={fix && { label: fix.label, onPress: () => onFix(fix.draft) }}

@@ -93,26 +93,24 @@ export function ReadingModule({ param }: { param: ParamKey }): ReactElement {
         />
       </View>
 
-      <View className="-mr-2 min-h-3 flex-row flex-wrap items-center justify-end">
-        {problem ? (
-          <ParamError problem={problem} onFix={handleChange} />
-        ) : (
-          <>
-            {showHints && (
-              <AppText size="meta" tone="quiet" className="shrink grow py-2 pr-1">
-                {localize(`Typical ${typicalText}`, decimal)}
-                {param === 'birefringence' && ' · Leave blank if not measurable'}
-              </AppText>
-            )}
-            <BenchHelpers
-              param={param}
-              draft={draft}
-              onChange={handleChange}
-              onNeedValue={focusInput}
-            />
-          </>
-        )}
-      </View>
+      {problem ? (
+        <ParamError problem={problem} onFix={handleChange} />
+      ) : (
+        <View className="-mr-2 min-h-3 flex-row flex-wrap items-center justify-end">
+          {showHints && (
+            <AppText size="meta" tone="quiet" className="shrink grow py-2 pr-1">
+              {localize(`Typical ${typicalText}`, decimal)}
+              {param === 'birefringence' && ' · Leave blank if not measurable'}
+            </AppText>
+          )}
+          <BenchHelpers
+            param={param}
+            draft={draft}
+            onChange={handleChange}
+            onNeedValue={focusInput}
+          />
+        </View>
+      )}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { AppText } from '@/components/ui/AppText';
-import { METRICS, PALETTE, SHADOWS } from '@/constants/tokens';
+import { METRICS, PALETTE, FLOATING_SHADOW } from '@/constants/tokens';
 import { useTabBarOffset } from '@/hooks/useBottomClearance';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 
@@ -30,7 +30,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
         role="tablist"
         aria-label="Sections"
         className="w-full max-w-[480px] flex-row rounded-sheet bg-card px-1.5"
-        style={{ height: METRICS.tabBarHeight, boxShadow: SHADOWS.float }}
+        style={{ height: METRICS.tabBarHeight, boxShadow: FLOATING_SHADOW }}
       >
         {TABS.map(({ route, label, icon: Icon }) => {
           const isCurrent = state.routes[state.index].name === route;

@@ -8,7 +8,7 @@ const SIZES = {
   heading: 'text-heading',
   subhead: 'text-subhead',
   body: 'text-body',
-  meta: 'text-meta',
+  meta: 'text-meta tracking-[0.15px]',
   tab: 'text-caps',
   caps: 'text-caps uppercase tracking-[0.9px]',
 } as const;

@@ -15,6 +15,7 @@ const KINDS = {
   danger: { box: `${BOX} border-bad bg-bad`, tone: 'card' },
   warning: { box: `${BOX} border-bad-tint bg-bad-tint`, tone: 'bad' },
   off: { box: `${BOX} border-track bg-track`, tone: 'quiet' },
+  fix: { box: 'my-1 min-h-11 bg-champagne px-3', tone: 'forest' },
   link: { box: LINK, tone: 'bronze' },
   helper: { box: LINK, tone: 'bronze' },
   inkLink: { box: LINK, tone: 'forest' },

@@ -28,10 +28,10 @@ export function Chip({
       accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
       onPress={onPress}
-      className="min-h-11 justify-center py-1 active:opacity-70"
+      className={`min-h-11 justify-center py-1 active:opacity-70 ${swatch ? 'min-w-[21%] grow sm:min-w-[15%]' : ''}`}
     >
       <View
-        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3 ${isSelected ? 'border-bronze bg-champagne' : resting}`}
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1 rounded-full border ${swatch ? 'px-1.5' : 'px-3'} ${isSelected ? 'border-bronze bg-champagne' : resting}`}
       >
         {swatch && (
           <View
@@ -39,7 +39,11 @@ export function Chip({
             style={{ backgroundColor: swatch }}
           />
         )}
-        <AppText weight="semi" tone={isSelected ? 'forest' : 'quiet'}>
+        <AppText
+          size={swatch ? 'meta' : 'body'}
+          weight="semi"
+          tone={isSelected ? 'forest' : 'quiet'}
+        >
           {label}
         </AppText>
       </View>

@@ -33,7 +33,7 @@ export function ChipGroup<T extends string>({
           {title}
         </AppText>
       )}
-      <View className="flex-row flex-wrap gap-x-2">
+      <View className="flex-row flex-wrap gap-x-1.5">
         {options.map((option) => (
           <Chip
             key={option}

@@ -9,13 +9,13 @@ const BRILLIANT =
 
 export function FacetMotif(): ReactElement {
   return (
-    <View aria-hidden className="pointer-events-none absolute -right-4 -top-3 rotate-12">
-      <Svg width={140} height={120} viewBox="0 0 140 120">
+    <View aria-hidden className="pointer-events-none absolute -right-5 -top-5 rotate-12">
+      <Svg width={112} height={96} viewBox="0 0 140 120">
         <Path
           d={BRILLIANT}
           fill="none"
           stroke={PALETTE.champagne}
-          strokeOpacity={0.45}
+          strokeOpacity={0.35}
           strokeLinejoin="round"
         />
       </Svg>

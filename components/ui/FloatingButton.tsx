@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { PALETTE, SHADOWS } from '@/constants/tokens';
+import { PALETTE, FLOATING_SHADOW } from '@/constants/tokens';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import type { MessageAction } from '@/types/message';
 
@@ -13,7 +13,7 @@ export function FloatingButton({ label, onPress }: MessageAction): ReactElement 
       aria-label={label}
       onPress={() => onPress()}
       className="absolute right-5 h-14 w-14 items-center justify-center rounded-full bg-forest active:opacity-80"
-      style={{ bottom: useBottomClearance() + 16, boxShadow: SHADOWS.float }}
+      style={{ bottom: useBottomClearance() + 16, boxShadow: FLOATING_SHADOW }}
     >
       <Plus size={26} color={PALETTE.champagne} />
     </Pressable>

@@ -24,7 +24,7 @@ export function InlineError({ message, fix }: InlineErrorProps): ReactElement {
       >
         {message}
       </AppText>
-      {fix && <Button kind="inkLink" {...fix} />}
+      {fix && <Button kind="fix" {...fix} />}
     </View>
   );
 }

@@ -54,7 +54,7 @@ export function ListPage<T>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: METRICS.gutter - CELL_PADDING, paddingBottom }}
         ListHeaderComponent={
-          <View className="gap-3 px-1.5 pb-2">
+          <View className={`gap-3 px-1.5 pb-2 ${frame.onBack ? '' : 'pt-4'}`}>
             <ScreenTitle title={title} subtitle={subtitle} aside={aside} />
             {children}
             {items.length === 0 && empty}

@@ -29,11 +29,13 @@ export function Screen({ onBack, actions, footer, children }: ScreenProps): Reac
         style={{ marginTop: top, paddingLeft: left, paddingRight: right }}
       >
         <FacetMotif />
-        <View className="min-h-4 flex-row items-center px-2">
-          {onBack && <IconButton label="Back" icon={ChevronLeft} size={26} onPress={onBack} />}
-          <View className="flex-1" />
-          {actions}
-        </View>
+        {onBack && (
+          <View className="flex-row items-center px-2 pt-1">
+            <IconButton label="Back" icon={ChevronLeft} size={26} onPress={onBack} />
+            <View className="flex-1" />
+            {actions}
+          </View>
+        )}
         <StorageNotice />
         <View className="flex-1">{children}</View>
         {footer && <PinnedActions clearance={clearance}>{footer}</PinnedActions>}

@@ -10,13 +10,19 @@ import { METRICS } from '@/constants/tokens';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { RevealContext, useRevealer } from '@/hooks/useReveal';
 
+interface ScrollPageProps extends ScreenProps, ScreenTitleProps {
+  /** A new value starts the content afresh, from its top. */
+  scrollKey?: number;
+}
+
 export function ScrollPage({
   title,
   subtitle,
   aside,
+  scrollKey,
   children,
   ...frame
-}: ScreenProps & ScreenTitleProps): ReactElement {
+}: ScrollPageProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const { revealer, scrollProps } = useRevealer(scroller, content);
@@ -24,8 +30,19 @@ export function ScrollPage({
   const paddingBottom = METRICS.gutter + (frame.footer ? 0 : clearance);
   return (
     <Screen {...frame}>
-      <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled" {...scrollProps}>
-        <View ref={content} collapsable={false} className="gap-3 px-5" style={{ paddingBottom }}>
+      <ScrollView
+        key={scrollKey}
+        ref={scroller}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        {...scrollProps}
+      >
+        <View
+          ref={content}
+          collapsable={false}
+          className={`gap-3 px-5 ${frame.onBack ? '' : 'pt-4'}`}
+          style={{ paddingBottom }}
+        >
           <ScreenTitle title={title} subtitle={subtitle} aside={aside} />
           <RevealContext value={revealer}>{children}</RevealContext>
         </View>

@@ -18,7 +18,7 @@ interface SheetProps {
 
 function Handle(): ReactElement {
   return (
-    <View className="w-full max-w-content items-center self-center rounded-t-sheet bg-card py-3">
+    <View className="-mb-0.5 w-full max-w-content items-center self-center rounded-t-sheet bg-card py-3">
       <View className="h-1 w-10 rounded-full bg-line" />
     </View>
   );
@@ -55,7 +55,7 @@ export function Sheet({ title, footer, onClose, children }: SheetProps): ReactEl
           handleComponent={Handle}
           onClose={onClose}
         >
-          <View className="-mt-px w-full max-w-content flex-1 self-center bg-card">
+          <View className="w-full max-w-content flex-1 self-center bg-card">
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View className="gap-4 px-5 pb-5">
                 <AppText role="heading" aria-level={2} size="heading">

@@ -10,7 +10,7 @@ export function StorageNotice(): ReactElement | null {
   // Screens out of sight stay mounted, and would each announce it.
   if (!useIsFocused() || !message) return null;
   return (
-    <View className="px-5 pb-2">
+    <View className="px-5 pb-1 pt-2">
       <Notice {...message} />
     </View>
   );

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
-import { METRICS, SHADOWS } from '@/constants/tokens';
+import { METRICS, FLOATING_SHADOW } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTabBarOffset } from '@/hooks/useBottomClearance';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
@@ -41,7 +41,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
         {toast && (
           <View
             className="min-h-12 w-full max-w-[400px] flex-row items-center rounded-control border border-moss bg-night pl-4"
-            style={{ boxShadow: SHADOWS.float }}
+            style={{ boxShadow: FLOATING_SHADOW }}
           >
             <AppText tone="card" className="flex-1 py-2 pr-2">
               {toast.message}

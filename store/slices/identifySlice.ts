@@ -10,9 +10,11 @@ import { BLANK_IDENTIFY, clearDraft } from '@/utils/readings/drafts';
 interface IdentifyState extends IdentifyDraft {
   /** The input that "Next test" sent the user to, until the screen has shown it. */
   wanted: keyof Readings | null;
+  /** Counts the times that the form was cleared for the next stone. */
+  round: number;
 }
 
-const initialState: IdentifyState = { ...BLANK_IDENTIFY, wanted: null };
+const initialState: IdentifyState = { ...BLANK_IDENTIFY, wanted: null, round: 0 };
 
 export const identifySlice = createSlice({
   name: 'identify',
@@ -21,11 +23,12 @@ export const identifySlice = createSlice({
     identifyEdited(state, { payload }: PayloadAction<Partial<IdentifyState>>) {
       Object.assign(state, payload);
     },
-    identifyCleared: ({ ri, birefringence, sg }) => ({
+    identifyCleared: ({ ri, birefringence, sg, round }) => ({
       ...initialState,
       ri: clearDraft(ri),
       birefringence: clearDraft(birefringence),
       sg: clearDraft(sg),
+      round: round + 1,
     }),
   },
   extraReducers: (builder) => {
