@@ -1,41 +1,56 @@
 import type { Commonness, GemColor, Mineral } from '@/types/mineral';
 import type { Readings, Span } from '@/types/reading';
-import { isOpenEnded, measurementsOf, mineralSpan } from '@/utils/readings/spans';
+import { inputSpan, isOpenEnded, measurementsOf, mineralSpan } from '@/utils/readings/spans';
 import type { Measurement } from '@/utils/readings/spans';
 
 /** How often a material reaches the bench, beside a common one. */
-const PRIORS: Record<Commonness, number> = { common: 1, occasional: 0.2, rare: 0.04, exotic: 0.01 };
+const PRIORS: Record<Commonness, number> = { common: 1, occasional: 0.3, rare: 0.1, exotic: 0.03 };
 
 /** Instrument errors as standard deviations: RI in thousandths, SG as a share of the value. */
-const FACET_ERROR = 2;
+const FACET_ERROR = 1.5;
 const SPOT_ERROR = 6;
 const SG_ERROR = 0.008;
 
 /** The chance that an aggregate shows two edges, a birefringence or an optic figure. */
-const AGGREGATE_SHOWS_OPTICS = 0.1;
+const AGGREGATE_SHOWS_OPTICS = 0.2;
 /** The chance that a stone is read by the spot method. */
 const SPOT_SHARE = { aggregate: 0.8, crystal: 0.2 };
 /** The chance that a doubly refractive stone is entered with one RI and no birefringence. */
-const ONE_EDGE_SHARE = 0.5;
-/** The chance that a typed RI range is a margin of doubt rather than two edges. */
-const DOUBT_SHARE = 0.1;
+const ONE_EDGE_SHARE = 0.4;
+/** Beside two edges, how often a typed range is a margin of doubt, or copied from a table. */
+const DOUBT_SHARE = 0.02;
+const QUOTED_SHARE = 0.3;
+/** Tables disagree on the ends of a range by about this share of its width. */
+const QUOTED_SPREAD = 0.08;
 /** The chance that the facet shows less than the full birefringence. */
-const PARTIAL_SHARE = 0.1;
+const PARTIAL_SHARE = 0.05;
 /** The chance of a color that is possible but not typical, and of one that is not listed. */
-const UNUSUAL_COLOR = 0.03;
+const UNUSUAL_COLOR = 0.04;
 const UNLISTED_COLOR = 0.002;
 
 const centreOf = (span: Span): number => (span.low + span.high) / 2;
 const widthOf = (span: Span): number => span.high - span.low;
+const pointAt = (value: number): Span => ({ low: value, high: value });
+const showsOptics = ({ isAggregate }: Mineral): number =>
+  isAggregate ? AGGREGATE_SHOWS_OPTICS : 1;
 
 /**
  * The density of a reading for a material. Stones cluster toward the middle of their range, so
  * this is a bell curve, with heavy tails (Student's t, 7 degrees) for odd stones and odd readings.
  */
 function density(reading: Span, range: Span, error: number): number {
-  const variance = (widthOf(range) ** 2 + widthOf(reading) ** 2) / 14 + error ** 2;
+  const variance = (widthOf(range) ** 2 + widthOf(reading) ** 2) / 20 + error ** 2;
   const distance = (centreOf(reading) - centreOf(range)) ** 2 / variance;
   return 0.385 / Math.sqrt(variance) / (1 + distance / 7) ** 4;
+}
+
+/** The density of a range that was copied from a table: each end lies near the material's own. */
+function quotedDensity(reading: Span, range: Span): number {
+  const spread = FACET_ERROR + QUOTED_SPREAD * widthOf(reading);
+  return (
+    density(pointAt(reading.low), pointAt(range.low), spread) *
+    density(pointAt(reading.high), pointAt(range.high), spread)
+  );
 }
 
 function birefringenceDensity(reading: Span, mineral: Mineral): number {
@@ -44,26 +59,36 @@ function birefringenceDensity(reading: Span, mineral: Mineral): number {
     return density(reading, range, reading.low === 0 ? 0.4 : 0.2);
   }
   const partial = reading.low < range.low ? PARTIAL_SHARE / (range.low + FACET_ERROR) : 0;
-  const shows = mineral.isAggregate ? AGGREGATE_SHOWS_OPTICS : 1;
-  return shows * (density(reading, range, FACET_ERROR * 0.75) + partial);
+  return density(reading, range, FACET_ERROR) + partial;
 }
 
-/** A typed range is two shadow edges, or now and then a margin of doubt around one value. */
-function typedRangeDensity(reading: Span, mineral: Mineral, hasBirefringence: boolean): number {
+/** A typed range is two shadow edges, a range from a table, or a margin around one value. */
+function typedRangeDensity(reading: Span, mineral: Mineral, { birefringence }: Readings): number {
   const range = mineralSpan(mineral, 'ri');
   const distance = widthOf(reading);
+
   // With both edges inside the range, their middle has only this much room to move.
   const room = Math.max(0, widthOf(range) - distance) / 2;
-  const middle = density(
-    { low: centreOf(reading), high: centreOf(reading) },
-    { low: centreOf(range) - room, high: centreOf(range) + room },
-    FACET_ERROR,
+  const middles = { low: centreOf(range) - room, high: centreOf(range) + room };
+  // Two edges lie one birefringence apart: the entered one, or else the material's.
+  const apart = birefringence
+    ? density(pointAt(distance), inputSpan(birefringence), FACET_ERROR)
+    : birefringenceDensity(pointAt(distance), mineral) * showsOptics(mineral);
+
+  return (
+    density(pointAt(centreOf(reading)), middles, FACET_ERROR) * apart +
+    QUOTED_SHARE * quotedDensity(reading, range) +
+    (DOUBT_SHARE * density(reading, range, FACET_ERROR)) / (distance + 20)
   );
-  const asDoubt = DOUBT_SHARE * density(reading, range, FACET_ERROR);
-  // An entered birefringence already accounts for the distance between the edges.
-  if (hasBirefringence) return middle + asDoubt;
-  const apart = birefringenceDensity({ low: distance, high: distance }, mineral);
-  return middle * apart + asDoubt / (distance + 20);
+}
+
+/** One value for a doubly refractive stone is its lower edge, its upper edge or their mean. */
+function oneEdgeDensity(reading: Span, mineral: Mineral): number {
+  const { low, high } = mineralSpan(mineral, 'ri');
+  const apart = Math.min(high - low, centreOf(mineralSpan(mineral, 'birefringence')));
+  const shiftedBy = (shift: number): number =>
+    density(reading, { low: low + shift, high: high - apart + shift }, FACET_ERROR);
+  return (shiftedBy(0) + shiftedBy(apart / 2) + shiftedBy(apart)) / 3;
 }
 
 function riDensity({ input, span }: Measurement, mineral: Mineral, readings: Readings): number {
@@ -76,22 +101,22 @@ function riDensity({ input, span }: Measurement, mineral: Mineral, readings: Rea
 
   const spotShare = mineral.isAggregate ? SPOT_SHARE.aggregate : SPOT_SHARE.crystal;
   if (input.source === 'spot') return spotShare * density(span, range, FACET_ERROR);
-  if (widthOf(span) > 0) return typedRangeDensity(span, mineral, Boolean(readings.birefringence));
+  if (widthOf(span) > 0) return typedRangeDensity(span, mineral, readings);
 
   const hasTwoEdges = mineral.opticCharacter !== 'isotropic' && !mineral.isAggregate;
-  const oneValueShare = hasTwoEdges && !readings.birefringence ? ONE_EDGE_SHARE : 1;
-  const onFacet = (1 - spotShare) * oneValueShare * density(span, range, FACET_ERROR);
+  const onFacet = hasTwoEdges
+    ? oneEdgeDensity(span, mineral) * (readings.birefringence ? 1 : ONE_EDGE_SHARE)
+    : density(span, range, FACET_ERROR);
   // Every spot reading ends on a hundredth; one facet reading in ten does.
   const bySpot = span.low % 10 === 0 ? 10 * spotShare * density(span, range, SPOT_ERROR) : 0;
-  return onFacet + (readings.birefringence ? 0 : bySpot);
+  return (1 - spotShare) * onFacet + (readings.birefringence ? 0 : bySpot);
 }
 
-/** Typical colors are listed most characteristic first, and share the odds in that order. */
+/** Typical colors are listed most characteristic first, and each is less likely than the last. */
 function colorChance(color: GemColor, { colors, typicalColors = colors }: Mineral): number {
   const place = typicalColors.indexOf(color);
   if (place < 0) return colors.includes(color) ? UNUSUAL_COLOR : UNLISTED_COLOR;
-  const count = typicalColors.length;
-  return (2 * count - place) / ((count * (3 * count + 1)) / 2);
+  return 1 / (place + 2);
 }
 
 /**
@@ -109,7 +134,7 @@ export function likelihoodScorer(readings: Readings): (mineral: Mineral) => numb
       else odds *= density(span, mineralSpan(mineral, key), centreOf(span) * SG_ERROR);
     }
     if (readings.color) odds *= colorChance(readings.color, mineral);
-    if (readings.opticCharacter && mineral.isAggregate) odds *= AGGREGATE_SHOWS_OPTICS;
+    if (readings.opticCharacter || readings.birefringence) odds *= showsOptics(mineral);
     return odds;
   };
 }

@@ -8,23 +8,31 @@ import type { Measurement } from '@/utils/readings/spans';
 const MEASURED_POINTS = 100;
 const OPTIONAL_POINTS = 50;
 
-export function measuredPoints({ key, span }: Measurement, mineral: Mineral): number {
-  const gap = gapBetween(span, mineralSpan(mineral, key));
-  return Math.max(0, MEASURED_POINTS - (gap * MEASURED_POINTS) / PARAM_RULES[key].tolerance);
+function measuredScorer({ key, span }: Measurement): (mineral: Mineral) => number {
+  const pointsPerThousandth = MEASURED_POINTS / PARAM_RULES[key].tolerance;
+  return (mineral) =>
+    Math.max(
+      0,
+      MEASURED_POINTS - gapBetween(span, mineralSpan(mineral, key)) * pointsPerThousandth,
+    );
+}
+
+export function measuredPoints(measurement: Measurement, mineral: Mineral): number {
+  return measuredScorer(measurement)(mineral);
 }
 
 /** Makes the function that gives a mineral's Match % for these readings, rounded half up. */
 export function matchScorer(readings: Readings): (mineral: Mineral) => number {
   const { color, opticCharacter } = readings;
-  const measurements = measurementsOf(readings);
+  const scorers = measurementsOf(readings).map(measuredScorer);
   const total =
-    measurements.length * MEASURED_POINTS +
+    scorers.length * MEASURED_POINTS +
     (color ? OPTIONAL_POINTS : 0) +
     (opticCharacter ? OPTIONAL_POINTS : 0);
 
   return (mineral) => {
     let points = 0;
-    for (const measurement of measurements) points += measuredPoints(measurement, mineral);
+    for (const score of scorers) points += score(mineral);
     if (color && mineral.colors.includes(color)) points += OPTIONAL_POINTS;
     if (opticCharacter === mineral.opticCharacter) points += OPTIONAL_POINTS;
     return points && Math.floor((200 * points + total) / (2 * total));

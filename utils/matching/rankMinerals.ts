@@ -1,7 +1,7 @@
 import { MAX_RESULTS, MIN_MATCH_PCT } from '@/constants/limits';
 import { PARAM_KEYS } from '@/constants/readings';
 import type { Mineral } from '@/types/mineral';
-import type { Readings } from '@/types/reading';
+import type { Readings, Span } from '@/types/reading';
 import type { ResultItem } from '@/types/session';
 import { inputSpan, mineralSpan } from '@/utils/readings/spans';
 import { compareText } from '@/utils/text/foldText';
@@ -34,12 +34,16 @@ function readsTheSame(a: Mineral, b: Mineral): boolean {
   });
 }
 
-/** A synthetic comes in fewer colors, which must not lift it over a twin that reads the same. */
+/**
+ * Narrower ranges and fewer colors must not make a natural stone look lab-grown. A synthetic may
+ * pass its twin only if it is as common and reads differently, as flame-fusion spinel does.
+ */
 function holdBehindTwins(contenders: readonly Contender[]): void {
   for (const synthetic of contenders) {
-    const { syntheticOf } = synthetic.mineral;
+    const { syntheticOf, commonness } = synthetic.mineral;
     const twin = syntheticOf && contenders.find(({ mineral }) => mineral.id === syntheticOf);
-    if (twin && readsTheSame(twin.mineral, synthetic.mineral)) {
+    if (!twin || twin.matchPct !== synthetic.matchPct) continue;
+    if (commonness !== twin.mineral.commonness || readsTheSame(twin.mineral, synthetic.mineral)) {
       synthetic.odds = Math.min(synthetic.odds, twin.odds);
     }
   }
@@ -54,10 +58,9 @@ function byRank(a: Contender, b: Contender): number {
   );
 }
 
-function riDistance({ ri }: Readings, mineral: Mineral): number {
-  if (!ri) return 0;
-  const [input, range] = [inputSpan(ri), mineralSpan(mineral, 'ri')];
-  return Math.abs(input.low + input.high - range.low - range.high) / 2000;
+function riDistance(reading: Span, mineral: Mineral): number {
+  const range = mineralSpan(mineral, 'ri');
+  return Math.abs(reading.low + reading.high - range.low - range.high) / 2000;
 }
 
 /** The candidates for a stone: highest Match % first, and the likeliest first among equals. */
@@ -73,12 +76,13 @@ export function rankMinerals(readings: Readings, minerals: readonly Mineral[]): 
   });
   holdBehindTwins(contenders);
 
+  const ri = readings.ri && inputSpan(readings.ri);
   return contenders
     .sort(byRank)
     .slice(0, MAX_RESULTS)
     .map(({ mineral, matchPct }) => ({
       mineralId: mineral.id,
       matchPct,
-      riDistance: riDistance(readings, mineral),
+      riDistance: ri ? riDistance(ri, mineral) : 0,
     }));
 }
