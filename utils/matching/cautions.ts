@@ -1,14 +1,32 @@
 import type { Mineral } from '@/types/mineral';
-import type { Readings } from '@/types/reading';
-import { inputSpan } from '@/utils/readings/spans';
+import type { ParamInput, Readings } from '@/types/reading';
+import { inputSpan, isOpenEnded } from '@/utils/readings/spans';
 
+import { likelihoodScorer } from './likelihood';
 import { matchScorer } from './matchScore';
 import { rankMinerals } from './rankMinerals';
 
 const MAX_AGGREGATES = 3;
 
+/** How many times likelier than rank 1 a near miss must be before it is pointed out. */
+const CLEARLY_LIKELIER = 3;
+/** How many points of Match % it may trail by. */
+const NEAR_MISS_PCT = 15;
+
+/** The least distance, in thousandths, at which two shadow edges are surely two. */
+const DISTINCT_EDGES = 4;
+
+/** A typed range that ends on hundredths, such as 1.50–1.52, may be only a margin of doubt. */
+function showsTwoEdges(ri: ParamInput | null): boolean {
+  if (!ri || ri.source || isOpenEnded(ri)) return false;
+  const { low, high } = inputSpan(ri);
+  return high - low >= DISTINCT_EDGES && (low % 10 !== 0 || high % 10 !== 0);
+}
+
 /** Glass is made to many recipes, so it ranks low among ties even when every reading allows it. */
 export function isGlassPossible(readings: Readings, minerals: readonly Mineral[]): boolean {
+  if (!readings.birefringence && !readings.opticCharacter && showsTwoEdges(readings.ri))
+    return false;
   const score = matchScorer(readings);
   return minerals.some((mineral) => mineral.isGlass && score(mineral) === 100);
 }
@@ -21,4 +39,20 @@ export function overlookedAggregates(readings: Readings, minerals: readonly Mine
     .filter(({ matchPct }) => matchPct === 100 && (readings.ri || readings.sg))
     .slice(0, MAX_AGGREGATES)
     .flatMap(({ mineralId }) => aggregates.filter(({ id }) => id === mineralId));
+}
+
+/**
+ * A reading that is a hair off costs a narrow material Match % and a wide one nothing: quartz
+ * weighed at 2.67 falls behind scapolite. Takes the listed minerals in Match % order.
+ */
+export function likelierNearMiss(readings: Readings, ranked: readonly Mineral[]): Mineral | null {
+  const odds = ranked.map(likelihoodScorer(readings));
+  const likeliest = odds.indexOf(Math.max(...odds));
+  if (likeliest < 1 || odds[likeliest] < CLEARLY_LIKELIER * odds[0]) return null;
+
+  const species = ranked[likeliest].syntheticOf ?? ranked[likeliest].id;
+  const [nearMiss] = ranked.filter(({ id, syntheticOf }) => (syntheticOf ?? id) === species);
+  const score = matchScorer(readings);
+  const behind = score(ranked[0]) - score(nearMiss);
+  return behind > 0 && behind <= NEAR_MISS_PCT ? nearMiss : null;
 }

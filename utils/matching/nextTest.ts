@@ -3,8 +3,10 @@ import type { Mineral } from '@/types/mineral';
 import type { ParamKey, Readings } from '@/types/reading';
 import type { Decimal } from '@/types/settings';
 import { formatSpan } from '@/utils/readings/formatReading';
-import { gapBetween, isOpenEnded, mineralSpan } from '@/utils/readings/spans';
+import { gapBetween, inputSpan, mineralSpan } from '@/utils/readings/spans';
 import { capitalize } from '@/utils/text/wording';
+
+import { likelihoodScorer } from './likelihood';
 
 export type TestKey = keyof Readings;
 
@@ -21,13 +23,25 @@ const TESTS: readonly TestKey[] = ['ri', 'opticCharacter', 'birefringence', 'sg'
 /** Two ranges must be this many thousandths apart for a bench instrument to part them surely. */
 const RESOLUTION: Record<ParamKey, number> = { ri: 3, birefringence: 2, sg: 30 };
 
-/** Color can be dyed and is judged by eye, so it counts for less than an instrument. */
-const COLOR_WORTH = 0.5;
+/** SG needs a loose stone of some size. Color can be dyed and is judged by eye. */
+const PRACTICALITY: Record<TestKey, number> = {
+  ri: 1,
+  opticCharacter: 1,
+  birefringence: 1,
+  sg: 0.8,
+  color: 0.5,
+};
+
+/** An aggregate shows one blurred edge and stays bright in the polariscope, but not always. */
+const AGGREGATE_SPLIT = 0.5;
 /** A test that parts no pair at least this often is not worth suggesting. */
-const USEFUL_CHANCE = 0.25;
+const USEFUL_CHANCE = 0.3;
 
 const isOverLimit = (mineral: Mineral): boolean =>
   mineralSpan(mineral, 'ri').low >= REFRACTOMETER_LIMIT;
+
+const losesAnEdge = (mineral: Mineral): boolean =>
+  mineralSpan(mineral, 'ri').low + mineralSpan(mineral, 'birefringence').low >= REFRACTOMETER_LIMIT;
 
 const speciesOf = (mineral: Mineral): string => mineral.syntheticOf ?? mineral.id;
 
@@ -47,39 +61,49 @@ function splitChance(test: TestKey, a: Mineral, b: Mineral): number {
     const telling = (own: Mineral, other: Mineral): number =>
       own.typicalColors.filter((color) => !other.colors.includes(color)).length /
       own.typicalColors.length;
-    return speciesOf(a) === speciesOf(b) ? 0 : (COLOR_WORTH * (telling(a, b) + telling(b, a))) / 2;
+    return speciesOf(a) === speciesOf(b) ? 0 : (telling(a, b) + telling(b, a)) / 2;
   }
   if (test === 'sg') return rangeSplit(test, a, b);
-  if (test === 'ri') return isOverLimit(a) && isOverLimit(b) ? 0 : rangeSplit(test, a, b);
-  if (a.isAggregate || b.isAggregate) return 0;
+  if (test === 'ri') {
+    if (isOverLimit(a) && isOverLimit(b)) return 0;
+    // The refractometer shows birefringence and optic character in the same sitting.
+    const optics = [splitChance('birefringence', a, b), splitChance('opticCharacter', a, b)];
+    return Math.max(rangeSplit(test, a, b), ...optics);
+  }
+  if (test === 'birefringence' && (losesAnEdge(a) || losesAnEdge(b))) return 0;
+  if (a.isAggregate || b.isAggregate) return a.isAggregate === b.isAggregate ? 0 : AGGREGATE_SPLIT;
   if (test === 'birefringence') return rangeSplit(test, a, b);
   return a.opticCharacter === b.opticCharacter ? 0 : 1;
 }
 
 /** How much a test settles. Parting two likely candidates counts for more than two unlikely ones. */
-function worthOf(test: TestKey, leaders: readonly Mineral[]): number {
+function worthOf(test: TestKey, leaders: readonly Mineral[], odds: readonly number[]): number {
   let worth = 0;
   leaders.forEach((later, place) => {
     leaders.slice(0, place).forEach((earlier, earlierPlace) => {
       const chance = splitChance(test, earlier, later);
-      if (chance >= USEFUL_CHANCE) worth += chance / ((place + 1) * (earlierPlace + 1));
+      if (chance >= USEFUL_CHANCE) worth += chance * odds[place] * odds[earlierPlace];
     });
   });
-  return worth;
+  return worth * PRACTICALITY[test];
 }
 
 /** What to do about the candidates that share the lead, given likeliest first. */
 export function chooseNextStep(readings: Readings, leaders: readonly Mineral[]): NextStep {
+  const species = distinctSpecies(leaders);
+  if (species.length === 1 && leaders.length > 1) return { kind: 'origin' };
+
+  const { ri } = readings;
   // Birefringence is read from two shadow edges, which these stones do not show.
-  const hasNoEdges = isOpenEnded(readings.ri) || readings.ri?.source === 'spot';
+  const hasNoEdges = ri && (ri.source === 'spot' || inputSpan(ri).high > REFRACTOMETER_LIMIT);
+  const odds = species.map(likelihoodScorer(readings));
   const [best] = TESTS.filter(
     (test) => !readings[test] && !(test === 'birefringence' && hasNoEdges),
   )
-    .map((test) => ({ test, worth: worthOf(test, leaders) }))
+    .map((test) => ({ test, worth: worthOf(test, species, odds) }))
     .sort((a, b) => b.worth - a.worth);
 
-  if (best?.worth) return { kind: 'test', test: best.test };
-  return { kind: new Set(leaders.map(speciesOf)).size === 1 ? 'origin' : 'none' };
+  return best?.worth ? { kind: 'test', test: best.test } : { kind: 'none' };
 }
 
 /** The likeliest leader of each species, since a twin would only repeat its line. */
