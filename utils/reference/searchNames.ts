@@ -32,8 +32,15 @@ const NAMES: IndexedName[] = MINERALS.flatMap((mineral) =>
   }),
 );
 
-const fuse = new Fuse(NAMES, {
-  keys: ['joined'],
+/** Each whole name and each word of one, with the names that it belongs to. */
+const SPELLINGS = new Map<string, IndexedName[]>();
+for (const name of NAMES) {
+  for (const text of new Set([name.joined, ...name.words])) {
+    SPELLINGS.set(text, [...(SPELLINGS.get(text) ?? []), name]);
+  }
+}
+
+const fuse = new Fuse([...SPELLINGS.keys()], {
   threshold: 0.3,
   ignoreLocation: true,
   includeScore: true,
@@ -41,13 +48,23 @@ const fuse = new Fuse(NAMES, {
 
 const COMMONNESS_ORDER = ['common', 'occasional', 'rare', 'exotic'];
 
-/** 0 for the exact name, then its start, the start of its words, and any part of it. */
-function closeness({ words, joined }: IndexedName, typed: readonly string[]): number | null {
+/**
+ * 0 for the exact name, then the start of the name or of its words, then any part of a word, and
+ * last a name with a color that the material comes in ("blue sapphire").
+ */
+function closeness(
+  { mineral, words, joined }: IndexedName,
+  typed: readonly string[],
+): number | null {
   const query = typed.join('');
   if (joined === query) return 0;
-  if (joined.startsWith(query)) return 1;
-  if (typed.every((part) => words.some((word) => word.startsWith(part)))) return 2;
-  return joined.includes(query) ? 3 : null;
+  const unmatched = typed.filter((part) => !words.some((word) => word.startsWith(part)));
+  if (joined.startsWith(query) || unmatched.length === 0) return 1;
+  if (words.some((word) => word.includes(query))) return 2;
+
+  const named = typed.length - unmatched.length;
+  const isColored = unmatched.every((part) => mineral.colors.some((color) => color === part));
+  return named > 0 && isColored ? 3 + words.length : null;
 }
 
 interface Hit {
@@ -56,14 +73,19 @@ interface Hit {
 }
 
 /** A misspelling is usually right in its first letter and near in its length. */
+function unlikeness(query: string, text: string): number {
+  return (text[0] === query[0] ? 0 : 0.1) + Math.abs(text.length - query.length) / 100;
+}
+
 function misspelledHits(query: string): Hit[] {
-  return fuse.search(query).map(({ item, score = 0 }) => ({
-    item,
-    score:
-      score +
-      (item.joined[0] === query[0] ? 0 : 0.1) +
-      Math.abs(item.joined.length - query.length) / 100,
-  }));
+  const best = new Map<IndexedName, number>();
+  for (const { item: text, score = 0 } of fuse.search(query)) {
+    for (const name of SPELLINGS.get(text) ?? []) {
+      const distance = score + unlikeness(query, text) + (text === name.joined ? 0 : 0.005);
+      best.set(name, Math.min(distance, best.get(name) ?? Infinity));
+    }
+  }
+  return [...best].map(([item, score]) => ({ item, score }));
 }
 
 /** The names that match, best first. Spelling is forgiven when nothing matches as typed. */
@@ -83,7 +105,13 @@ export function searchNames(query: string): MineralName[] {
   const isOwnName = ({ item, score }: Hit): number => Number(score === 0 && !item.variety);
 
   return (hits.length ? hits : misspelledHits(typed.join('')))
-    .sort((a, b) => a.score - b.score || isOwnName(b) - isOwnName(a) || standing(a) - standing(b))
+    .sort(
+      (a, b) =>
+        a.score - b.score ||
+        isOwnName(b) - isOwnName(a) ||
+        standing(a) - standing(b) ||
+        a.item.words.length - b.item.words.length,
+    )
     .map(({ item }) => item);
 }
 
