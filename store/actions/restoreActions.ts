@@ -24,7 +24,7 @@ export interface RestoreResult {
 
 function planFor({ contents, photos }: FoundExport): AppThunk<Promise<RestorePlan>> {
   return async (_dispatch, getState, { files, keeper }) => {
-    // A photo without its thumbnail is what an interrupted copy leaves, and is copied again.
+    // A photo without its thumbnail is what an interrupted copy leaves, and has to be finished.
     const thumbnails = new Set(await files.list(THUMBNAIL_FOLDER));
     const whole = (await files.list(PHOTO_FOLDER)).filter((path) =>
       thumbnails.has(thumbnailOf(path)),
@@ -52,15 +52,17 @@ export function restoreExport(
   found: FoundExport,
   onProgress?: OnProgress,
 ): AppThunk<Promise<RestoreResult>> {
-  return async (dispatch, _getState, { keeper }) => {
+  return async (dispatch, _getState, { keeper, files }) => {
     const restoring = keeper.alone(async () => {
       const { photosToCopy } = await dispatch(planFor(found));
       const wanted = [...found.photos].filter(([path]) => photosToCopy.has(path));
+      const present = new Set(await files.list(PHOTO_FOLDER));
       let copied = 0;
       for (const [done, [path, file]] of wanted.entries()) {
         onProgress?.({ done, total: wanted.length });
         try {
-          await keeper.photos.importExported(path, await file.uri());
+          if (present.has(path)) await keeper.photos.addThumbnail(path);
+          else await keeper.photos.importExported(path, await file.uri());
           copied += 1;
         } catch (error) {
           if (!(error instanceof NotAnImage)) throw error;

@@ -36,6 +36,14 @@ export class PhotoKeeper {
     await this.addThumbnail(path);
   }
 
+  async addThumbnail(path: string): Promise<void> {
+    await this.saveEncoded(
+      thumbnailOf(path),
+      await this.services.files.locate(path),
+      THUMBNAIL_EDGE,
+    );
+  }
+
   track(holders: readonly PhotoHolder[]): void {
     for (const { photos } of holders) for (const path of photos) this.known.add(path);
   }
@@ -56,14 +64,6 @@ export class PhotoKeeper {
       }
       this.known.delete(path);
     }
-  }
-
-  private async addThumbnail(path: string): Promise<void> {
-    await this.saveEncoded(
-      thumbnailOf(path),
-      await this.services.files.locate(path),
-      THUMBNAIL_EDGE,
-    );
   }
 
   private async saveEncoded(path: string, uri: string, maxEdge: number): Promise<void> {
