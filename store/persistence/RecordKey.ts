@@ -43,10 +43,13 @@ export class RecordKey<K extends RecordKind> extends StoredKey {
     this.held = new Set(records);
   }
 
-  /** Saves the key's one record, or removes the key when there is none. */
+  /** Saves the key's one record if it differs, or removes the key when there is none. */
   async saveOnly(record: StoredRecords[K] | null): Promise<void> {
-    if (record !== null) return this.save([record]);
-    this.held = null;
-    if (this.isWritable) await this.remove();
+    if (record === null) {
+      this.held = null;
+      if (this.isWritable) await this.remove();
+    } else if (sealRecords([record]) !== sealRecords([...(this.held ?? [])])) {
+      await this.save([record]);
+    }
   }
 }

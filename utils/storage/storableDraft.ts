@@ -8,26 +8,20 @@ const OVERRUN = 4;
 const NUMBER_LENGTH = 200;
 
 function cutForm(form: SpecimenForm): SpecimenForm {
-  let isCut = false;
-  const cut = (text: string, length: number): string => {
-    isCut ||= text.length > length;
-    return text.slice(0, length);
-  };
-  const short = { ...form, carat: cut(form.carat, NUMBER_LENGTH) };
+  const cut = { ...form, carat: form.carat.slice(0, NUMBER_LENGTH) };
   for (const key of DIMENSION_KEYS) {
-    short[key] = { ...form[key], text: cut(form[key].text, NUMBER_LENGTH) };
+    cut[key] = { ...form[key], text: form[key].text.slice(0, NUMBER_LENGTH) };
   }
   for (const key of Object.keys(TEXT_LIMITS) as TextKey[]) {
-    short[key] = cut(form[key], TEXT_LIMITS[key] * OVERRUN);
+    cut[key] = form[key].slice(0, TEXT_LIMITS[key] * OVERRUN);
   }
-  return isCut ? short : form;
+  return cut;
 }
 
 /**
- * A form takes a paste of any length, and Android could never read such a value back. Text far
- * past its limit is cut from the stored copy. Any other draft is returned as it is.
+ * A form takes a paste of any length, and Android could never read such a value back. So text far
+ * past its limit is cut from the stored copy.
  */
 export function storableDraft(draft: SpecimenDraft): SpecimenDraft {
-  const [form, initial] = [cutForm(draft.form), cutForm(draft.initial)];
-  return form === draft.form && initial === draft.initial ? draft : { ...draft, form, initial };
+  return { ...draft, form: cutForm(draft.form), initial: cutForm(draft.initial) };
 }
