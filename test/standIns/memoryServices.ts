@@ -5,10 +5,12 @@ import { MemoryFiles } from './memoryFiles';
 import { createMemoryEncoder, MemoryPicker } from './memoryPhotos';
 import { MemoryStorage } from './memoryStorage';
 
+/** Shared, so that two phones never make the same id. */
+let ids = 0;
+
 /** A phone in memory. A second store on the same services is the app launched again. */
 export function createMemoryServices() {
   const files = new MemoryFiles();
-  let ids = 0;
   const device: DeviceInfo = {
     appVersion: '1.0.0',
     regionDecimal: 'dot',
