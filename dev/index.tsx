@@ -4,5 +4,21 @@ import { createBrowserServices } from '@/dev/standIns/browserServices';
 import { LoupebookApp } from '@/LoupebookApp';
 
 const services = createBrowserServices();
+const address = new URL(window.location.href);
+const sampleName = address.searchParams.get('sample');
 
-registerRootComponent(() => <LoupebookApp services={services} />);
+function showApp(): void {
+  registerRootComponent(() => <LoupebookApp services={services} />);
+}
+
+if (sampleName === null) {
+  showApp();
+} else {
+  void import('@/dev/sample/storeSample')
+    .then(({ storeSample }) => storeSample(sampleName, services))
+    .finally(() => {
+      address.searchParams.delete('sample');
+      window.history.replaceState(null, '', address);
+      showApp();
+    });
+}
