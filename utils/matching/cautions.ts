@@ -43,7 +43,7 @@ export function overlookedAggregates(readings: Readings, minerals: readonly Mine
 
 /**
  * A reading that is a hair off costs a narrow material Match % and a wide one nothing: quartz
- * weighed at 2.67 falls behind scapolite. Takes the listed minerals in Match % order.
+ * weighed at 2.69 falls behind scapolite. Takes the listed minerals in Match % order.
  */
 export function likelierNearMiss(readings: Readings, ranked: readonly Mineral[]): Mineral | null {
   const odds = ranked.map(likelihoodScorer(readings));
