@@ -9,7 +9,7 @@ import { useAppDispatch } from '@/hooks/storeHooks';
 import { widenRun } from '@/store/actions/runActions';
 import type { Mineral } from '@/types/mineral';
 import type { Run } from '@/types/session';
-import { isGlassPossible, overlookedAggregates } from '@/utils/matching/cautions';
+import { isGlassPossible, likelierNearMiss, overlookedAggregates } from '@/utils/matching/cautions';
 import type { TestKey } from '@/utils/matching/nextTest';
 import { scoresOnMeasurement } from '@/utils/matching/reasons';
 import { widenReadings } from '@/utils/readings/spans';
@@ -31,6 +31,7 @@ export function RunAdvice({ run, onTest }: RunAdviceProps): ReactElement {
     (mineral, rank) => candidates[rank].matchPct === candidates[0].matchPct && isMeasured(mineral),
   );
   const aggregates = listOf(overlookedAggregates(readings, MINERALS).map(({ name }) => name));
+  const nearMiss = likelierNearMiss(readings, listed);
   const widen = { label: 'Widen the ranges', onPress: () => dispatch(widenRun(run)) };
 
   return (
@@ -52,6 +53,12 @@ export function RunAdvice({ run, onTest }: RunAdviceProps): ReactElement {
       )}
       {leaders.length > 1 && (
         <NextTestCard readings={run.readings} leaders={leaders} onPress={onTest} />
+      )}
+      {nearMiss && isMeasured(nearMiss) && (
+        <Notice
+          look="info"
+          text={`${nearMiss.name} misses narrowly, but is the likelier stone. Take the reading that misses again.`}
+        />
       )}
       {isGlassPossible(readings, MINERALS) && (
         <Notice

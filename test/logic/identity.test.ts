@@ -22,6 +22,8 @@ test('Ruby is red corundum', () => {
 test.each([
   ['corundum', 'Star ruby', null, 'red'],
   ['quartz', 'Citrine', 'orange', 'orange'],
+  ['quartz', 'Citrine', null, 'yellow'],
+  ['corundum', 'Star sapphire', 'black', 'black'],
   ['quartz', 'Ametrine', 'purple', 'purple'],
   ['corundum', null, 'green', 'green'],
 ])('picking %s as %s for a stone colored %s gives %s', (id, variety, before, after) => {

@@ -1,5 +1,4 @@
 import { MINERALS_BY_ID } from '@/constants/library';
-import { GEM_COLORS } from '@/constants/vocabulary';
 import type { GemColor, Mineral } from '@/types/mineral';
 import type { SpecimenFacts, StoneIdentity } from '@/types/specimen';
 import { candidateTitle } from '@/utils/matching/candidates';
@@ -8,14 +7,17 @@ export function varietiesOf(mineral: Mineral): string[] {
   return mineral.variety?.split(', ') ?? [];
 }
 
-/** Ruby is red, and so is Star ruby; Blue amber says its color itself. */
-function colorOfVariety({ colors, colorVarieties }: Mineral, variety: string): GemColor | null {
+/** The color of a stone that is picked as this variety, given the color that it had. */
+function colorAsVariety(mineral: Mineral, variety: string, own: GemColor | null): GemColor | null {
+  const { typicalColors, colors, colorVarieties } = mineral;
+  const choices = [...(own ? [own] : []), ...typicalColors, ...colors];
   const words = variety.toLowerCase().split(' ');
-  const lastWord = words[words.length - 1];
   return (
-    GEM_COLORS.find((color) => colorVarieties[color] === variety) ??
-    colors.find((color) => words.includes(color)) ??
-    colors.find((color) => colorVarieties[color]?.toLowerCase() === lastWord) ??
+    // Ruby is red, and Blue amber says its color itself.
+    choices.find((color) => colorVarieties[color] === variety || words.includes(color)) ??
+    own ??
+    // A star sapphire is only probably blue.
+    choices.find((color) => colorVarieties[color]?.toLowerCase() === words[words.length - 1]) ??
     null
   );
 }
@@ -26,12 +28,11 @@ export function pickedIdentity(
   variety: string | null,
   color: GemColor | null,
 ): StoneIdentity {
-  const isImplied = !variety || (color !== null && mineral.colorVarieties[color] === variety);
   return {
     mineralId: mineral.id,
     mineralName: mineral.name,
     variety,
-    color: isImplied ? color : (colorOfVariety(mineral, variety) ?? color),
+    color: variety ? colorAsVariety(mineral, variety, color) : color,
   };
 }
 

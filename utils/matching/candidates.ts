@@ -1,4 +1,5 @@
 import { MINERALS, MINERALS_BY_ID } from '@/constants/library';
+import { GEM_COLORS } from '@/constants/vocabulary';
 import type { GemColor, ManMadeKind, Mineral } from '@/types/mineral';
 import type { Readings } from '@/types/reading';
 import type { Candidate, ResultItem, ResultOrder } from '@/types/session';
@@ -35,15 +36,14 @@ export function findCandidates(readings: Readings, widenings: number): Candidate
   );
 }
 
-/** Variety names that begin with a place or a person keep their capital. */
-const PROPER_NAME =
-  /^(Para[ií]ba|Mali|Malaia|Baltic|Dominican|Tahitian|Akoya|South|Mexican|Maxixe)\b/;
+/** Varieties that surely begin with no place or person, as "Paraíba tourmaline" does. */
+const COMMON_NOUN = new RegExp(`^([A-Z][a-z'-]+$|(Star|${GEM_COLORS.map(capitalize).join('|')}) )`);
 
 /** "Corundum", or with a color "Corundum, ruby". */
 export function candidateTitle({ name, variety }: Pick<Candidate, 'name' | 'variety'>): string {
   if (!variety) return name;
   const bare = variety.replace(/^Synthetic /, '');
-  return `${name}, ${PROPER_NAME.test(bare) ? bare : bare.charAt(0).toLowerCase() + bare.slice(1)}`;
+  return `${name}, ${COMMON_NOUN.test(bare) ? bare.toLowerCase() : bare}`;
 }
 
 /** Rearranges a ranked list. The sort is stable, so ties stay in Match % order. */
