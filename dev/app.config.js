@@ -5,5 +5,5 @@ module.exports = {
   slug: 'loupebook-preview',
   version,
   platforms: ['web'],
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: '../assets/images/favicon.png' },
 };
