@@ -25,6 +25,8 @@ interface Stone {
 
 const SEED = 1_762_177;
 const DAYS_OF_COLLECTING = 2_500;
+/** A browser takes minutes to store thousands of files, so the stones of a color share these. */
+const FILES_PER_COLOR = 16;
 
 const SHARES: Record<Commonness, number> = { common: 30, occasional: 8, rare: 2, exotic: 1 };
 const MARKET = MINERALS.flatMap((each) => Array<Mineral>(SHARES[each.commonness]).fill(each));
@@ -37,7 +39,6 @@ const OVER_LIMIT: ParamInput = {
 const chance = (random: Random, share: number): boolean => random.between(0, 1) < share;
 
 function specimenOf({ mineral, color, daysAgo }: Stone, place: number, random: Random): Specimen {
-  const id = `sample-specimen-${place}`;
   const status = chance(random, 0.7)
     ? 'identified'
     : random.pick(['unknown', 'needs_testing'] as const);
@@ -50,12 +51,13 @@ function specimenOf({ mineral, color, daysAgo }: Stone, place: number, random: R
   const length = cut === 'round' ? width : rounded(width * random.between(1.05, 1.4), 2);
   const depth = rounded(width * random.between(0.58, 0.72), 2);
   const createdAt = benchTime(daysAgo, place % 60);
+  const photo = photoPath(`sample-${color}-${place % FILES_PER_COLOR}.jpg`);
 
   return {
     ...BLANK_SPECIMEN,
     ...(status === 'unknown' ? { color } : identity),
     ...measured(cut, [length, width, depth], (mineral.sgMin + mineral.sgMax) / 2),
-    id,
+    id: `sample-specimen-${place}`,
     catalogNumber: formatCatalogNumber(place),
     name: `${capitalize(kind)} from ${locality.split(',')[0]}`,
     status,
@@ -63,7 +65,7 @@ function specimenOf({ mineral, color, daysAgo }: Stone, place: number, random: R
     originNotes: `${locality}. ${random.pick(SOURCES)}`,
     authenticityConfirmed: status === 'identified' && chance(random, 0.25),
     notes: random.pick(OBSERVATIONS),
-    photos: chance(random, 0.4) ? [photoPath(`${id}.jpg`)] : [],
+    photos: chance(random, 0.4) ? [photo] : [],
     createdAt,
     updatedAt: createdAt,
   };
@@ -107,7 +109,7 @@ export function generatedSample(size: { specimens: number; sessions: number }): 
 
   const pictures = Object.entries(COLOR_PICTURES).map(([color, picture]) => ({
     picture,
-    paths: specimens.flatMap((specimen) => (specimen.color === color ? specimen.photos : [])),
+    paths: [...new Set(specimens.flatMap((each) => (each.color === color ? each.photos : [])))],
   }));
   return { specimens, sessions, pictures: pictures.filter(({ paths }) => paths.length > 0) };
 }
