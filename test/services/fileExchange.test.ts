@@ -1,0 +1,127 @@
+import { Platform } from 'react-native';
+
+import { codedError } from './doubles/codedError';
+import { fileSystemModule } from './doubles/fileSystem';
+import { disk, documentPicker, system } from './doubles/phone';
+import { fileExchange } from '@/services/fileExchange';
+import { photoFiles } from '@/services/photoFiles';
+import type { PickedFile, PickedFolder } from '@/types/services';
+
+describe('sharing', () => {
+  it('opens the sheet with the latest text under the given name', async () => {
+    await fileExchange.shareJson('export.json', '{"specimens":[1,2]}');
+    await fileExchange.shareJson('export.json', '{}');
+    expect(system.shared[1]).toEqual({
+      name: 'export.json',
+      content: '{}',
+      options: { mimeType: 'application/json', UTI: 'public.json' },
+    });
+    expect(disk.contents(disk.cache)).toEqual({ 'exports/export.json': '{}' });
+  });
+
+  it('opens no sheet when the file cannot be written', async () => {
+    disk.isFull = true;
+    await expect(fileExchange.shareJson('export.json', '{}')).rejects.toThrow('No space');
+    expect(system.shared).toEqual([]);
+  });
+});
+
+describe.each([
+  ['createExportFolder', () => fileExchange.createExportFolder('Export')],
+  ['pickFolder', () => fileExchange.pickFolder()],
+])('%s', (_name, ask) => {
+  it('resolves to null on cancel', async () => {
+    expect(await ask()).toBeNull();
+  });
+
+  it('rejects on any other failure', async () => {
+    documentPicker.answer = codedError('ERR_PICKING_IN_PROGRESS');
+    await expect(ask()).rejects.toThrow('ERR_PICKING_IN_PROGRESS');
+  });
+});
+
+describe('pickFile', () => {
+  it('resolves to null on cancel', async () => {
+    expect(await fileExchange.pickFile()).toBeNull();
+  });
+
+  it('gives the size in bytes and the text', async () => {
+    documentPicker.answer = disk.put(disk.userFolder(), 'export.json', '"Paraíba"');
+    const file = (await fileExchange.pickFile())!;
+    expect(file.name).toBe('export.json');
+    expect(await file.size()).toBe(10);
+    expect(await file.text()).toBe('"Paraíba"');
+  });
+});
+
+describe.each(['storage', 'downloads'] as const)('a folder in %s', (provider) => {
+  let picked: string;
+  beforeEach(() => {
+    picked = disk.userFolder(provider);
+    documentPicker.answer = picked;
+  });
+
+  it('takes the photos, in one folder, and the JSON', async () => {
+    disk.put(disk.documents, 'photos/a.jpg', 'ruby');
+    disk.put(disk.documents, 'photos/b.jpg', 'opal');
+    const folder = (await fileExchange.createExportFolder('My export'))!;
+    await Promise.all([folder.addPhoto('photos/a.jpg'), folder.addPhoto('photos/b.jpg')]);
+    await folder.addJson('export.json', '{}');
+    expect(disk.contents(picked)).toEqual({
+      'My export/photos/a.jpg': 'ruby',
+      'My export/photos/b.jpg': 'opal',
+      'My export/export.json': '{}',
+    });
+  });
+
+  it('leaves earlier exports of the same name alone', async () => {
+    for (const text of ['first', 'second', 'third']) {
+      await (await fileExchange.createExportFolder('Export'))!.addJson('export.json', text);
+    }
+    expect(Object.entries(disk.contents(picked))).toEqual([
+      ['Export/export.json', 'first'],
+      [expect.stringMatching(/^Export \(\d\)\/export\.json$/), 'second'],
+      [expect.stringMatching(/^Export \(\d\)\/export\.json$/), 'third'],
+    ]);
+  });
+
+  it('gets no empty file for a photo that is missing', async () => {
+    const folder = (await fileExchange.createExportFolder('Export'))!;
+    await expect(folder.addPhoto('photos/gone.jpg')).rejects.toThrow('No such file');
+    expect(disk.contents(picked)).toEqual({});
+  });
+
+  it('rejects when it is full', async () => {
+    disk.put(disk.documents, 'photos/a.jpg', 'ruby');
+    const folder = (await fileExchange.createExportFolder('Export'))!;
+    disk.isFull = true;
+    await expect(folder.addPhoto('photos/a.jpg')).rejects.toThrow('No space');
+    await expect(folder.addJson('export.json', '{}')).rejects.toThrow('No space');
+  });
+
+  it('is listed by real names, and its photos can be copied in', async () => {
+    disk.put(picked, 'My export.json', '{}');
+    disk.put(picked, 'photos/a.jpg', 'ruby');
+
+    const entries = await (await fileExchange.pickFolder())!.list();
+    expect(entries).toMatchObject([
+      { kind: 'file', name: 'My export.json' },
+      { kind: 'folder', name: 'photos' },
+    ]);
+
+    const [photo] = (await (entries[1] as PickedFolder).list()) as PickedFile[];
+    await photoFiles.save(`photos/${photo.name}`, await photo.uri());
+    expect(disk.contents(disk.documents)).toEqual({ 'photos/a.jpg': 'ruby' });
+  });
+});
+
+if (Platform.OS === 'android') {
+  it('does not guess names when a Downloads folder changes between the two listings', async () => {
+    documentPicker.answer = disk.userFolder('downloads');
+    disk.put(documentPicker.answer, 'b.jpg', 'opal');
+    jest
+      .spyOn(fileSystemModule.FileSystemDirectory.prototype, 'info')
+      .mockReturnValueOnce({ files: ['a.jpg', 'b.jpg'] });
+    await expect((await fileExchange.pickFolder())!.list()).rejects.toThrow('folder changed');
+  });
+}
