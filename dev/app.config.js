@@ -5,5 +5,9 @@ module.exports = {
   slug: 'loupebook-preview',
   version,
   platforms: ['web'],
-  web: { bundler: 'metro', output: 'single', favicon: '../assets/images/favicon.png' },
+  web: {
+    bundler: 'metro',
+    output: 'single',
+    favicon: require.resolve('../assets/images/favicon.png'),
+  },
 };
