@@ -5,6 +5,7 @@ module.exports = {
   slug: 'loupebook-preview',
   version,
   platforms: ['web'],
+  userInterfaceStyle: 'light',
   web: {
     bundler: 'metro',
     output: 'single',
