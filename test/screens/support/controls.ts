@@ -1,0 +1,83 @@
+import { DeviceEventEmitter, Modal, Platform } from 'react-native';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+
+import { pass } from './launch';
+
+/** What a finger can reach: the topmost modal, or else the screen in front. */
+export function front() {
+  const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  return modal ? within(modal) : screen;
+}
+
+export const control = (role, name) => front().queryByRole(role, { name });
+export const button = (name) => control('button', name);
+export const heading = (name) => control('heading', name);
+export const text = (words) => front().queryByText(words);
+export const field = (name) => front().getByLabelText(name);
+
+/** A virtualised list reuses its cells, so only their `index` tells the order on screen. */
+const placeInList = (node) => (node ? (node.props.index ?? placeInList(node.parent)) : 0);
+
+/** The accessible names of the matching buttons, top to bottom. */
+export const buttonNames = (pattern) =>
+  front()
+    .queryAllByRole('button')
+    .filter(({ props }) => pattern.test(props.accessibilityLabel))
+    .sort((a, b) => placeInList(a) - placeInList(b))
+    .map(({ props }) => props.accessibilityLabel);
+
+async function press(role, name, times) {
+  const target = front().getByRole(role, { name, disabled: false });
+  for (let count = 0; count < times; count += 1) fireEvent.press(target);
+  await pass();
+}
+
+export const tap = (name) => press('button', name, 1);
+export const choose = (name) => press('radio', name, 1);
+export const openTab = (name) => press('tab', name, 1);
+
+/** The second tap lands before any work that the first one started is done. */
+export const doubleTap = (name) => press('button', name, 2);
+
+export async function send(element, event, data) {
+  fireEvent(element, event, data);
+  await pass();
+}
+
+/** By label, since the testing library gives Android's switch no role. */
+export const setSwitch = (name, isOn) => send(field(name), 'valueChange', isOn);
+
+/** Replaces a field's text, and stays in the field. */
+export async function type(name, value) {
+  const input = field(name);
+  fireEvent(input, 'focus');
+  await send(input, 'changeText', value);
+}
+
+export const leave = (name) => send(field(name), 'blur');
+
+export async function fill(values) {
+  for (const [name, value] of Object.entries(values)) {
+    await type(name, value);
+    await leave(name);
+  }
+}
+
+/** Android's Back button, or the swipe from the edge on iOS. */
+export async function goBackBySystem() {
+  if (Platform.OS === 'android') {
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    return pass();
+  }
+  const top = screen.UNSAFE_getAllByType('RNSScreen').at(-1);
+  const event = top.props.preventNativeDismiss ? 'nativeDismissCancelled' : 'dismissed';
+  return send(top, event, { nativeEvent: { dismissCount: 1 } });
+}
+
+/** 'Show' or 'Hide'. Android tells of the keyboard only once it has moved. */
+export async function moveKeyboard(move) {
+  const endCoordinates = { screenX: 0, screenY: 500, width: 400, height: 300 };
+  for (const moment of Platform.OS === 'ios' ? ['Will', 'Did'] : ['Did']) {
+    await act(async () => DeviceEventEmitter.emit(`keyboard${moment}${move}`, { endCoordinates }));
+  }
+}
