@@ -10,6 +10,16 @@ const project = (displayName, platform, folders) => ({
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
   resolver: '<rootDir>/test/harness/resolver.js',
   setupFiles: ['<rootDir>/test/harness/setup.js'],
+  transform: {
+    // The one file that calls Metro's require.context.
+    'LoupebookApp\\.tsx$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'metro', platform },
+        plugins: [require.resolve('./test/harness/requireContext.js')],
+      },
+    ],
+  },
   transformIgnorePatterns: [first.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`), ...rest],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/harness/styles.js',
