@@ -1,6 +1,7 @@
 import '@/global.css';
 
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Stack } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -14,12 +15,18 @@ void preventAutoHideAsync();
 /** A link straight to a detail screen still has the tabs to go back to. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // Otherwise a browser drops a covered screen from layout, and its list loses its place.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
+
 export default function RootStack(): ReactElement | null {
   if (!useLaunch()) return null;
   return (
     <ToastHost>
       <StatusBar style="dark" />
-      <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashPage} />
+      <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={CrashPage} />
     </ToastHost>
   );
 }

@@ -1,7 +1,10 @@
 import { registerRootComponent } from 'expo';
 
 import { createBrowserServices } from '@/dev/standIns/browserServices';
+import { behaveLikeAPhone } from '@/dev/standIns/phoneManners';
 import { LoupebookApp } from '@/LoupebookApp';
+
+behaveLikeAPhone();
 
 const services = createBrowserServices();
 const address = new URL(window.location.href);

@@ -37,6 +37,7 @@ const selectNumberHolder = createSelector(
     (state: AppState) => state.draft?.form.catalogNumber ?? '',
   ],
   (specimens, id, catalogNumber) => findNumberHolder(specimens, id, catalogNumber),
+  { memoize: lruMemoize },
 );
 
 export const selectCheckedDraft = createSelector(

@@ -66,7 +66,7 @@ export default function ReferenceRoute(): ReactElement {
         <SearchBox label="Search name or variety" value={query} onChange={setQuery} />
         {items.length > 0 && (
           <View className="flex-row items-center justify-between">
-            <AppText size="caps" tone="quiet" aria-live="polite">
+            <AppText size="caps" tone="quiet" accessibilityLiveRegion="polite">
               {countOf(items.length, 'mineral')}
             </AppText>
             {active > 0 && <Button kind="link" {...reset} className="-my-3 -mr-2" />}

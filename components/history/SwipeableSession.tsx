@@ -54,9 +54,11 @@ export const SwipeableSession = memo(function SwipeableSession({
       onSwipeableOpenStartDrag={() => {
         isSwiped.current = true;
       }}
-      onSwipeableClose={() => {
-        isSwiped.current = false;
-      }}
+      onSwipeableClose={() =>
+        setTimeout(() => {
+          isSwiped.current = false;
+        })
+      }
       onSwipeableOpen={handleOpen}
     >
       <SessionRow

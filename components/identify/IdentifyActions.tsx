@@ -40,7 +40,7 @@ export function IdentifyActions(): ReactElement {
           weight="semi"
           tone="quiet"
           numberOfLines={2}
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           className="w-full"
         >
           <AppText size="meta" weight="strong" tone="bad">

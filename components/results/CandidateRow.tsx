@@ -32,8 +32,8 @@ export function CandidateRow({
   const decimal = useDecimal();
   const { mineralId, matchPct, kind } = candidate;
   const title = candidateTitle(candidate);
-  const figures = candidate.figures && formatFigures(candidate.figures, decimal);
-  const spoken = [title, `${matchPct}%`, kind, figures, reasons?.fits, reasons?.misses];
+  const figures = candidate.figures ? formatFigures(candidate.figures, decimal) : [];
+  const spoken = [title, kind, `${matchPct}%`, ...figures, reasons?.fits, reasons?.misses];
 
   return (
     <View className={`${CARD_FRAME} flex-row`}>
@@ -55,11 +55,13 @@ export function CandidateRow({
             <AppText size="subhead">{matchPct}%</AppText>
           </View>
           <MatchBar matchPct={matchPct} />
-          {figures && (
-            <AppText size="meta" tone="quiet">
-              {figures}
-            </AppText>
-          )}
+          <View className="flex-row flex-wrap gap-x-3">
+            {figures.map((figure) => (
+              <AppText key={figure} size="meta" tone="quiet">
+                {figure}
+              </AppText>
+            ))}
+          </View>
           {reasons && (
             <AppText size="meta" weight="semi" tone="good">
               {reasons.fits}

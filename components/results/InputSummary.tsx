@@ -12,7 +12,7 @@ import type { Candidate } from '@/types/session';
 import { candidateTitle } from '@/utils/matching/candidates';
 import { describeUnused, readingFacts, summarizeReadings } from '@/utils/readings/formatReading';
 import { widenReadings } from '@/utils/readings/spans';
-import { countOf, dotted } from '@/utils/text/wording';
+import { countOf } from '@/utils/text/wording';
 
 interface InputSummaryProps {
   readings: Readings;
@@ -35,15 +35,15 @@ export function InputSummary({
   const active = widenReadings(readings, widenings);
   const leftOut = describeUnused(unused);
 
-  const card = (
-    <HeroCard>
+  const inputs = (
+    <View className="gap-2">
       <View className="flex-row items-center justify-between">
         <AppText weight="strong" tone="card">
           Input Summary
         </AppText>
         {onPress && <Pencil size={16} color={PALETTE.champagne} />}
       </View>
-      <View className="-mt-1 flex-row flex-wrap gap-x-6 gap-y-2">
+      <View className="flex-row flex-wrap gap-x-6 gap-y-2">
         {readingFacts(active, decimal).map((fact) => (
           <HeroFigure key={fact.label} size="subhead" {...fact} />
         ))}
@@ -54,29 +54,39 @@ export function InputSummary({
           Widened {countOf(widenings, 'time')} from {summarizeReadings(readings, decimal)}
         </AppText>
       )}
+    </View>
+  );
+
+  return (
+    <HeroCard>
+      {onPress ? (
+        <Pressable
+          role="button"
+          accessibilityHint="Goes back to edit the readings"
+          onPress={() => onPress()}
+          className="-mx-5 -my-3 px-5 py-3 active:opacity-70"
+        >
+          {inputs}
+        </Pressable>
+      ) : (
+        inputs
+      )}
       {lead && (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-moss pt-3">
+        // The whole card answers a tap. A screen reader is offered the action once, above.
+        <Pressable
+          tabIndex={-1}
+          accessible={false}
+          onPress={() => onPress?.()}
+          className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-moss pt-3"
+        >
           <View className="shrink grow basis-32">
             <HeroFigure size="heading" label={leadLabel} value={candidateTitle(lead)} />
           </View>
           <AppText size="hero" tone="champagne">
             {lead.matchPct}%
           </AppText>
-        </View>
+        </Pressable>
       )}
     </HeroCard>
-  );
-
-  if (!onPress) return card;
-  return (
-    <Pressable
-      role="button"
-      aria-label={`Input Summary: ${dotted([summarizeReadings(active, decimal), leftOut])}`}
-      accessibilityHint="Goes back to edit the readings"
-      onPress={() => onPress()}
-      className="active:opacity-90"
-    >
-      {card}
-    </Pressable>
   );
 }

@@ -9,6 +9,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { AppText } from '@/components/ui/AppText';
+import { tabRole } from '@/components/ui/tabRole';
 import { METRICS, PALETTE, FLOATING_SHADOW } from '@/constants/tokens';
 import { useTabBarOffset } from '@/hooks/useBottomClearance';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
@@ -37,9 +38,8 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
           return (
             <Pressable
               key={route}
-              role="tab"
+              {...tabRole(isCurrent)}
               aria-label={label}
-              aria-selected={isCurrent}
               onPress={() => navigation.navigate(route)}
               className="grow items-center justify-center gap-0.5 active:opacity-60"
             >

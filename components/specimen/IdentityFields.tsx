@@ -53,8 +53,7 @@ export function IdentityFields(): ReactElement {
       <DraftTextField name="name" label="Name" placeholder="What you call this stone" />
       <ListRow
         title={title}
-        label={`Identified mineral: ${title}`}
-        detail={stone.mineralId ? 'Identified mineral' : 'From the reference, if you know it'}
+        detail={stone.mineralId ? 'Identified mineral' : 'Identified mineral, if you know it'}
         picture={<GemDrawing mineralId={stone.mineralId} color={stone.color} size={40} />}
         control={
           stone.mineralId && (

@@ -71,7 +71,7 @@ export function PhotoViewer({ photos, firstIndex, onClose }: PhotoViewerProps): 
               tone="card"
               onPress={() => step(-1)}
             />
-            <AppText weight="strong" tone="card" aria-live="polite">
+            <AppText weight="strong" tone="card" accessibilityLiveRegion="polite">
               {index + 1} / {photos.length}
             </AppText>
             <IconButton

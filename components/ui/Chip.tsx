@@ -31,7 +31,7 @@ export function Chip({
       className={`min-h-11 justify-center py-1 active:opacity-70 ${swatch ? 'min-w-[21%] grow sm:min-w-[15%]' : ''}`}
     >
       <View
-        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1 rounded-full border ${swatch ? 'px-1.5' : 'px-3'} ${isSelected ? 'border-bronze bg-champagne' : resting}`}
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1 rounded-full border ${swatch ? 'px-1.5' : 'px-2.5'} ${isSelected ? 'border-bronze bg-champagne' : resting}`}
       >
         {swatch && (
           <View

@@ -7,9 +7,12 @@ import { PALETTE } from '@/constants/tokens';
 const BRILLIANT =
   'M36 8H104L134 42L70 116L6 42ZM6 42H134M36 8L46 42L70 8L94 42L104 8M46 42L70 116L94 42';
 
+/** Not a class: Tailwind's transforms need its base layer, and break on phones without it. */
+const TILT = { transform: [{ rotate: '12deg' }] };
+
 export function FacetMotif(): ReactElement {
   return (
-    <View aria-hidden className="pointer-events-none absolute -right-5 -top-5 rotate-12">
+    <View aria-hidden className="pointer-events-none absolute -right-5 -top-5" style={TILT}>
       <Svg width={112} height={96} viewBox="0 0 140 120">
         <Path
           d={BRILLIANT}

@@ -11,8 +11,6 @@ interface ListRowProps {
   detail?: string | null;
   picture: ReactNode;
   onPress: () => void;
-  /** The row's accessible name, where its text alone would not do. */
-  label?: string;
   badge?: ReactNode;
   /** A control of its own, in place of the chevron. */
   control?: ReactNode;
@@ -23,7 +21,6 @@ export function ListRow({
   detail,
   picture,
   onPress,
-  label,
   badge,
   control,
 }: ListRowProps): ReactElement {
@@ -31,7 +28,6 @@ export function ListRow({
     <View className={`${CARD_FRAME} flex-row items-center`}>
       <Pressable
         role="button"
-        aria-label={label}
         onPress={() => onPress()}
         className="min-h-16 flex-1 flex-row items-center gap-3 px-3 py-2.5 active:opacity-60"
       >

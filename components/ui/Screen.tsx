@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,9 +22,14 @@ export interface ScreenProps {
 /** The frame of every screen. `ScrollPage` and `ListPage` fill it. */
 export function Screen({ onBack, actions, footer, children }: ScreenProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
+  // Screens out of sight stay mounted. They must not take focus or announce anything.
+  const isFocused = useIsFocused();
   const clearance = useBottomClearance();
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 overflow-hidden bg-page">
+    <KeyboardAvoidingView
+      behavior="padding"
+      className={`flex-1 overflow-hidden bg-page ${isFocused ? '' : 'web:invisible'}`}
+    >
       <View
         className="w-full max-w-content flex-1 self-center"
         style={{ marginTop: top, paddingLeft: left, paddingRight: right }}
@@ -36,7 +42,7 @@ export function Screen({ onBack, actions, footer, children }: ScreenProps): Reac
             {actions}
           </View>
         )}
-        <StorageNotice />
+        {isFocused && <StorageNotice />}
         <View className="flex-1">{children}</View>
         {footer && <PinnedActions clearance={clearance}>{footer}</PinnedActions>}
       </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { tabRole } from '@/components/ui/tabRole';
 
 export interface Segment<T> {
   value: T;
@@ -36,8 +37,7 @@ export function Segmented<T extends string>({
         return (
           <Pressable
             key={segment.value}
-            role={isTabs ? 'tab' : 'radio'}
-            {...(isTabs ? { 'aria-selected': isOn } : { 'aria-checked': isOn })}
+            {...(isTabs ? tabRole(isOn) : { role: 'radio', 'aria-checked': isOn })}
             onPress={() => isOn || onChange(segment.value)}
             className="min-h-11 grow p-[3px] active:opacity-70"
           >

@@ -31,7 +31,8 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
         </AppText>
       </Pressable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
+        className="self-center"
         value={value}
         onValueChange={onChange}
         trackColor={{ true: PALETTE.forest, false: PALETTE.edge }}

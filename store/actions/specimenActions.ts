@@ -1,7 +1,7 @@
 import type { AppThunk } from '@/store/createAppStore';
 import { specimenDeleted, specimenSaved } from '@/store/events';
 import { selectCheckedDraft, selectSpecimen } from '@/store/selectors';
-import { draftClosed, draftEdited, draftOpened } from '@/store/slices/draftSlice';
+import { draftClosed, draftEdited, draftOpened, draftSaved } from '@/store/slices/draftSlice';
 import type { Run, Session } from '@/types/session';
 import type { Specimen } from '@/types/specimen';
 import { formatCatalogNumber } from '@/utils/collection/catalogNumbers';
@@ -55,6 +55,7 @@ export function startSpecimenFromRun(run: Run): AppThunk<Promise<void>> {
 /** Saves the open form. Resolves to false as well when the form has problems. */
 export function saveDraft(): SavingThunk {
   return async (dispatch, getState, { keeper }) => {
+    if (!getState().specimens.isLoaded) await keeper.load();
     const state = getState();
     const checked = selectCheckedDraft(state);
     if (!checked || Object.keys(checked.problems).length > 0) return false;
@@ -63,7 +64,9 @@ export function saveDraft(): SavingThunk {
     const stored = selectSpecimen(state, specimen.id);
     const updatedAt = timestamp();
     const catalogNumber =
-      specimen.catalogNumber || formatCatalogNumber(state.specimens.lastCatalogNumber + 1);
+      specimen.catalogNumber ||
+      stored?.catalogNumber ||
+      formatCatalogNumber(state.specimens.lastCatalogNumber + 1);
     dispatch(
       specimenSaved({
         ...specimen,
@@ -72,6 +75,7 @@ export function saveDraft(): SavingThunk {
         updatedAt,
       }),
     );
+    dispatch(draftSaved());
 
     const session = state.draft?.session;
     if (session) {
@@ -95,7 +99,8 @@ export function leaveDraft(id: string): AppThunk {
 }
 
 export function deleteSpecimen(id: string): SavingThunk {
-  return (dispatch, _getState, { keeper }) => {
+  return async (dispatch, getState, { keeper }) => {
+    if (!getState().specimens.isLoaded) await keeper.load();
     dispatch(specimenDeleted(id));
     return keeper.flush();
   };

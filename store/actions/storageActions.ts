@@ -19,9 +19,9 @@ export function clearStored(scope: 'history' | 'all'): SavingThunk {
 }
 
 export function changeSettings(changes: Partial<Settings>): SavingThunk {
-  return (dispatch, getState, { keeper }) => {
+  return async (dispatch, getState, { keeper }) => {
     dispatch(settingsChanged({ before: getState().settings, changes }));
-    return keeper.flush();
+    return (await keeper.flush()) && keeper.logbook.settings.isWritable;
   };
 }
 

@@ -1,8 +1,8 @@
-import { createSlice, current } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
 import { MAX_PHOTOS } from '@/constants/photos';
-import { allDataCleared, specimenDeleted, specimenSaved } from '@/store/events';
+import { allDataCleared, specimenDeleted } from '@/store/events';
 import type { SpecimenDraft, SpecimenForm } from '@/types/specimen';
 
 export const draftSlice = createSlice({
@@ -19,16 +19,14 @@ export const draftSlice = createSlice({
         draft.form.photos.push(payload.path);
       }
     },
+    draftSaved: (draft) => draft && { ...draft, initial: draft.form },
     draftClosed: () => null,
   },
   extraReducers: (builder) => {
     builder
-      .addCase(specimenSaved, (draft, { payload }) => {
-        if (draft?.form.id === payload.id) draft.initial = current(draft.form);
-      })
       .addCase(specimenDeleted, (draft, { payload }) => (draft?.form.id === payload ? null : draft))
       .addCase(allDataCleared, () => null);
   },
 });
 
-export const { draftOpened, draftEdited, photoAdded, draftClosed } = draftSlice.actions;
+export const { draftOpened, draftEdited, photoAdded, draftSaved, draftClosed } = draftSlice.actions;

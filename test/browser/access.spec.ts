@@ -36,7 +36,6 @@ for (const tour of TOUR_NAMES) {
   test(`no WCAG AA violation and no target under 44 px: ${tour}`, async ({ app, page }) => {
     await page.addInitScript(axe.source);
     const findings = await takeTour(tour, app, inspect);
-    test.fail(/empty|Results|Collection/.test(tour), 'Some labels leave out visible words');
     expect(findings).toEqual([]);
   });
 }

@@ -18,7 +18,6 @@ test('the collection keeps its scroll position', async ({ app, page }) => {
   await expect(app.heading('Stone 31')).toBeVisible();
   await app.button('Back').click();
   await restingBox(app.specimens.first());
-  test.fail(true, 'A covered screen is not displayed, so its list measures zero and starts over');
   expect(await card.count()).toBe(1);
   expect(await restingBox(card)).toEqual(before);
 });

@@ -47,7 +47,6 @@ for (const device of ['mouse', 'touch']) {
     test('a swipe to the right neither deletes nor opens', async ({ app, page }) => {
       await swipe(rowOf(app, '1.762'), device, { x: 200 });
       await restingBox(page.getByRole('heading').first());
-      test.fail(device === 'mouse', 'The row reports that it closed before the click arrives');
       expect(await app.sessions.count()).toBe(3);
     });
   });

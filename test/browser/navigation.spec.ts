@@ -32,12 +32,16 @@ test.describe('the browser’s Back button', () => {
 
   test('asks before leaving a changed form, each time', async ({ app, page }) => {
     // `page.goBack` would wait for a navigation that the form holds back.
-    const pressBack = () => page.evaluate(() => history.back());
+    // Unlike page.goBack, this does not wait for a navigation that is meant not to happen.
+    const devtools = await page.context().newCDPSession(page);
+    const pressBack = async () => {
+      const { entries, currentIndex } = await devtools.send('Page.getNavigationHistory');
+      await devtools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+    };
     await page.goto('/');
     await app.startSpecimen({ Name: 'Half typed' });
     await pressBack();
     await expect(app.button('Keep editing').or(app.heading('My Collection'))).toBeVisible();
-    test.fail(true, 'The router resets its state on Back, which passes by usePreventRemove');
     expect(await app.button('Keep editing').count()).toBe(1);
     await app.button('Keep editing').click();
     await expect(app.field('Name')).toHaveValue('Half typed');

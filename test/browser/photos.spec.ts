@@ -62,7 +62,6 @@ test('a text file and a corrupt JPEG do not cost the photos picked with them', a
 }) => {
   await page.goto('/edit-specimen');
   await app.chooseFiles('Gallery', [TEXT_FILE, ...(await smallPhotos('red')), CORRUPT_JPEG]);
-  test.fail(true, 'In a browser, expo-image-picker rejects the whole batch over a text file');
   expect(await app.alert(/./).textContent()).toBe('2 files could not be read as an image.');
   await expect(app.heading('Photos (1 of 6)')).toBeVisible();
 });

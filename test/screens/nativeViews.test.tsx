@@ -45,7 +45,7 @@ test('no screen has a class that NativeWind passes over, or words outside a Text
 });
 
 // A transform class needs the variables of Tailwind's base layer, which global.css leaves out.
-test.failing('React Native accepts every style of every screen', async () => {
+test('React Native accepts every style of every screen', async () => {
   const refused = new Set();
   await tour(({ props }) => {
     for (const [name, value] of Object.entries(StyleSheet.flatten(props.style) ?? {})) {
@@ -63,20 +63,20 @@ describe('a switch', () => {
   const NAME = 'Auto-save Sessions';
 
   // Switch hands aria-label on untranslated, and the native view ignores it.
-  test.failing('has a name for the screen reader', async () => {
+  test('has a name for the screen reader', async () => {
     await openApp('/settings');
     expect(field(NAME)).toHaveProp('accessibilityLabel', NAME);
   });
 
   // On iOS, Switch aligns itself to the top of its row unless it is told otherwise.
-  test.failing('is centred beside its words', async () => {
+  test('is centred beside its words', async () => {
     await openApp('/settings');
     expect(field(NAME)).toHaveStyle({ alignSelf: 'center' });
   });
 });
 
 // View translates aria-live, and Text does not.
-test.failing('TalkBack is told when a reading is left out', async () => {
+test('TalkBack is told when a reading is left out', async () => {
   await openApp();
   await fill({ ...DIAMOND, [SG]: '9' });
   const region = nativeViews().find(({ props }) => props.accessibilityLiveRegion === 'polite');
@@ -85,7 +85,7 @@ test.failing('TalkBack is told when a reading is left out', async () => {
 
 if (Platform.OS === 'ios') {
   // iOS has no trait for the tab role, so VoiceOver reads a tab as plain words.
-  test.failing('VoiceOver says that a section is a tab', async () => {
+  test('VoiceOver says that a section is a tab', async () => {
     await openApp();
     expect(control('tab', 'History')).toHaveAccessibilityValue({ text: /tab/ });
   });

@@ -72,7 +72,7 @@ describe('photos', () => {
 
 test('picking Ruby gives a red corundum, and the mineral can be cleared again', async () => {
   const phone = await openNewSpecimen();
-  await tap(/^Identified mineral/);
+  await tap(/Identified mineral/);
   await type('Search name or variety', 'ruby');
   await tap('Ruby');
   await tap('Save');

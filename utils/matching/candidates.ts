@@ -43,7 +43,10 @@ const COMMON_NOUN = new RegExp(`^([A-Z][a-z'-]+$|(Star|${GEM_COLORS.map(capitali
 export function candidateTitle({ name, variety }: Pick<Candidate, 'name' | 'variety'>): string {
   if (!variety) return name;
   const bare = variety.replace(/^Synthetic /, '');
-  return `${name}, ${COMMON_NOUN.test(bare) ? bare.toLowerCase() : bare}`;
+  const title = COMMON_NOUN.test(bare) ? bare.toLowerCase() : bare;
+  // "Spinel, red spinel" says it twice.
+  const repeated = ` ${name.toLowerCase()}`;
+  return `${name}, ${title.endsWith(repeated) ? title.slice(0, -repeated.length) : title}`;
 }
 
 /** Rearranges a ranked list. The sort is stable, so ties stay in Match % order. */

@@ -40,7 +40,13 @@ export function readingFacts(readings: Readings, decimal: Decimal): Fact[] {
 }
 
 export function summarizeReadings(readings: Readings, decimal: Decimal): string {
-  return dotted(readingFacts(readings, decimal).map(({ label, value }) => `${label} ${value}`));
+  // A figure needs its label. "Uniaxial" and "Red" speak for themselves.
+  const figures = measurementsOf(readings).length;
+  return dotted(
+    readingFacts(readings, decimal).map(({ label, value }, index) =>
+      index < figures ? `${label} ${value}` : value,
+    ),
+  );
 }
 
 /** "SG not used", or empty when every typed reading counts. */
@@ -52,7 +58,7 @@ export function describeUnused(unused: readonly ParamKey[]): string {
 export function formatFigures(
   { riMin, riMax, sgMin, sgMax }: ResultFigures,
   decimal: Decimal,
-): string {
+): string[] {
   const ri = formatSpan('ri', spanBetween(riMin, riMax), decimal);
-  return `RI ${ri} · SG ${formatSpan('sg', spanBetween(sgMin, sgMax), decimal)}`;
+  return [`RI ${ri}`, `SG ${formatSpan('sg', spanBetween(sgMin, sgMax), decimal)}`];
 }
