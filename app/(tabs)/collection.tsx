@@ -1,9 +1,8 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { CollectionControls } from '@/components/collection/CollectionControls';
-import type { CollectionView } from '@/components/collection/CollectionControls';
 import { CollectionEmpty } from '@/components/collection/CollectionEmpty';
 import { SpecimenCard } from '@/components/collection/SpecimenCard';
 import { FloatingButton } from '@/components/ui/FloatingButton';
@@ -12,6 +11,7 @@ import { METRICS } from '@/constants/tokens';
 import { openSpecimenForm } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { startSpecimen } from '@/store/actions/specimenActions';
+import type { CollectionOrder, CollectionTab } from '@/types/specimen';
 import { filterByTab, searchSpecimens, sortSpecimens } from '@/utils/collection/browseCollection';
 
 /** The window width that each column needs, at the normal text size. */
@@ -20,9 +20,11 @@ const COLUMN_WIDTH = 160;
 export default function CollectionRoute(): ReactElement {
   const dispatch = useAppDispatch();
   const specimens = useAppSelector((state) => state.specimens.list);
-  const [view, setView] = useState<CollectionView>({ tab: 'all', query: '', order: 'newest' });
-  const { tab, order } = view;
-  const query = useDeferredValue(view.query);
+  const [tab, setTab] = useState<CollectionTab>('all');
+  const [order, setOrder] = useState<CollectionOrder>('newest');
+  const [query, setQuery] = useState('');
+  // An empty collection has no search box, so no search may linger.
+  if (query && specimens.length === 0) setQuery('');
   const sorted = useMemo(
     () => sortSpecimens(filterByTab(specimens, tab), order),
     [order, specimens, tab],
@@ -47,7 +49,13 @@ export default function CollectionRoute(): ReactElement {
         />
       }
     >
-      <CollectionControls view={view} onChange={(changes) => setView({ ...view, ...changes })} />
+      <CollectionControls
+        tab={tab}
+        order={order}
+        onTab={setTab}
+        onOrder={setOrder}
+        onSearch={setQuery}
+      />
     </ListPage>
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -14,7 +14,7 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { openMineral } from '@/hooks/navigation';
 import { countFilters, NO_FILTERS, passesFilters } from '@/utils/reference/filterMinerals';
 import { searchMinerals } from '@/utils/reference/searchNames';
-import type { MineralName } from '@/utils/reference/searchNames';
+import type { MineralName } from '@/utils/reference/nameIndex';
 import { countOf } from '@/utils/text/wording';
 
 const handleOpen = ({ mineral }: MineralName): void => openMineral(mineral.id);
@@ -23,10 +23,10 @@ export default function ReferenceRoute(): ReactElement {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isFiltering, setIsFiltering] = useState(false);
-  const sought = useDeferredValue(query);
+  const [resets, setResets] = useState(0);
   const items = useMemo(
-    () => searchMinerals(sought).filter(({ mineral }) => passesFilters(mineral, filters)),
-    [filters, sought],
+    () => searchMinerals(query).filter(({ mineral }) => passesFilters(mineral, filters)),
+    [filters, query],
   );
 
   const active = countFilters(filters);
@@ -34,6 +34,7 @@ export default function ReferenceRoute(): ReactElement {
     label: 'Reset',
     onPress: (): void => {
       setQuery('');
+      setResets(resets + 1);
       setFilters(NO_FILTERS);
     },
   };
@@ -63,7 +64,7 @@ export default function ReferenceRoute(): ReactElement {
           />
         }
       >
-        <SearchBox label="Search name or variety" value={query} onChange={setQuery} />
+        <SearchBox key={resets} label="Search name or variety" onSearch={setQuery} />
         {items.length > 0 && (
           <View className="flex-row items-center justify-between">
             <AppText size="caps" tone="quiet" accessibilityLiveRegion="polite">

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -15,60 +15,47 @@ import { formatNumber } from '@/utils/numbers/formatNumber';
 const TABS: CollectionTab[] = ['all', 'unknown', 'needs_testing'];
 const ORDERS: CollectionOrder[] = ['newest', 'name', 'carat', 'number'];
 
-export interface CollectionView {
-  tab: CollectionTab;
-  query: string;
-  order: CollectionOrder;
-}
-
 interface CollectionControlsProps {
-  view: CollectionView;
-  onChange: (changes: Partial<CollectionView>) => void;
+  tab: CollectionTab;
+  order: CollectionOrder;
+  onTab: (tab: CollectionTab) => void;
+  onOrder: (order: CollectionOrder) => void;
+  onSearch: (query: string) => void;
 }
 
-export function CollectionControls({ view, onChange }: CollectionControlsProps): ReactElement {
+export const CollectionControls = memo(function CollectionControls({
+  tab,
+  order,
+  onTab,
+  onOrder,
+  onSearch,
+}: CollectionControlsProps): ReactElement {
   const decimal = useDecimal();
   const specimens = useAppSelector((state) => state.specimens.list);
-  const carats = useMemo(() => totalCarats(specimens), [specimens]);
-  const tabs = useMemo(
-    () =>
-      TABS.map((tab) => ({
-        value: tab,
-        label: tab === 'all' ? 'All' : STATUS_LABELS[tab],
-        count: filterByTab(specimens, tab).length,
-      })),
-    [specimens],
-  );
+  const tabs = TABS.map((value) => ({
+    value,
+    label: value === 'all' ? 'All' : STATUS_LABELS[value],
+    count: filterByTab(specimens, value).length,
+  }));
 
   return (
     <>
       <HeroCard>
         <View className="-my-1 flex-row flex-wrap gap-x-10 gap-y-2">
           <HeroFigure label="Specimens" value={String(specimens.length)} />
-          <HeroFigure label="Total carats" value={formatNumber(carats, decimal, 2)} />
+          <HeroFigure
+            label="Total carats"
+            value={formatNumber(totalCarats(specimens), decimal, 2)}
+          />
         </View>
       </HeroCard>
-      <Segmented
-        isTabs
-        label="Status"
-        segments={tabs}
-        value={view.tab}
-        onChange={(tab) => onChange({ tab })}
-      />
+      <Segmented isTabs label="Status" segments={tabs} value={tab} onChange={onTab} />
       {specimens.length > 0 && (
         <View className="-mb-1 gap-2">
-          <SearchBox
-            label="Search specimens"
-            value={view.query}
-            onChange={(query) => onChange({ query })}
-          />
-          <ChipGroup
-            options={ORDERS}
-            selected={[view.order]}
-            onPress={(order) => onChange({ order })}
-          />
+          <SearchBox label="Search specimens" onSearch={onSearch} />
+          <ChipGroup options={ORDERS} selected={[order]} onPress={onOrder} />
         </View>
       )}
     </>
   );
-}
+});

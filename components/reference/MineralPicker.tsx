@@ -5,7 +5,7 @@ import { MineralRow } from '@/components/reference/MineralRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PickerPage } from '@/components/ui/PickerPage';
 import { searchNames } from '@/utils/reference/searchNames';
-import type { MineralName } from '@/utils/reference/searchNames';
+import type { MineralName } from '@/utils/reference/nameIndex';
 
 interface MineralPickerProps {
   onPick: (item: MineralName) => void;

@@ -9,7 +9,7 @@ import { pickedIdentity } from '@/utils/collection/identity';
 import { candidateTitle, manMadeKind } from '@/utils/matching/candidates';
 import { formatSpan } from '@/utils/readings/formatReading';
 import { mineralSpan } from '@/utils/readings/spans';
-import type { MineralName } from '@/utils/reference/searchNames';
+import type { MineralName } from '@/utils/reference/nameIndex';
 import { capitalize, dotted } from '@/utils/text/wording';
 
 interface MineralRowProps {

@@ -1,23 +1,15 @@
-import { useEffect } from 'react';
+import { useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { PALETTE } from '@/constants/tokens';
+import { GrowingFill } from '@/components/results/GrowingFill';
 
-const FILL = { height: 4, backgroundColor: PALETTE.forest, transformOrigin: 'left' } as const;
-
-/** Reanimated skips the growth when the system asks for reduced motion. */
+/** The bar starts empty, so its first frame need not wait for Reanimated to load. */
 export function MatchBar({ matchPct }: { matchPct: number }): ReactElement {
-  const share = useSharedValue(0);
-  useEffect(() => {
-    share.set(withTiming(matchPct / 100, { duration: 450 }));
-  }, [matchPct, share]);
-  const grown = useAnimatedStyle(() => ({ transform: [{ scaleX: share.get() }] }));
-
+  const hasOpened = useDeferredValue(true, false);
   return (
-    <View className="overflow-hidden rounded-full bg-track">
-      <Animated.View style={[FILL, grown]} />
+    <View className="h-1 overflow-hidden rounded-full bg-track">
+      {hasOpened && <GrowingFill matchPct={matchPct} />}
     </View>
   );
 }

@@ -17,7 +17,7 @@ import { STATUS_LABELS } from '@/constants/vocabulary';
 import { useDraftField, useEditDraft, useFieldProblem } from '@/hooks/draftHooks';
 import type { SpecimenStatus, StoneIdentity } from '@/types/specimen';
 import { identityTitle, pickedIdentity, recolor } from '@/utils/collection/identity';
-import type { MineralName } from '@/utils/reference/searchNames';
+import type { MineralName } from '@/utils/reference/nameIndex';
 
 const STATUSES = Object.entries(STATUS_LABELS).map(([value, label]) => ({
   value: value as SpecimenStatus,

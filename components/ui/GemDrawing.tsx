@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
@@ -18,7 +19,11 @@ export function gemTint(color: GemColor | null, mineralId: string | null): strin
   return shown ? GEM_TINTS[shown] : PALETTE.mist;
 }
 
-export function GemDrawing({ mineralId, color, size }: GemDrawingProps): ReactElement {
+export const GemDrawing = memo(function GemDrawing({
+  mineralId,
+  color,
+  size,
+}: GemDrawingProps): ReactElement {
   const { outline, shades } = GEM_CUTS[cutOf(MINERALS_BY_ID.get(mineralId))];
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
@@ -39,4 +44,4 @@ export function GemDrawing({ mineralId, color, size }: GemDrawingProps): ReactEl
       ))}
     </Svg>
   );
-}
+});

@@ -21,6 +21,8 @@ interface ListPageProps<T> extends ScreenProps, ScreenTitleProps {
 }
 
 const CELL_PADDING = 6;
+/** Every row drawn beyond the screen is redrawn on each key of a search. */
+const DRAW_DISTANCE = 100;
 const FLOATING_ROOM = 64;
 /** New records go on top, where they should come into view rather than push the list down. */
 const FROM_THE_TOP = { disabled: true };
@@ -48,6 +50,7 @@ export function ListPage<T>({
       <FlashList
         data={items}
         numColumns={columns}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={keyOf}
         renderItem={({ item }) => <View className={cell}>{renderItem(item)}</View>}
         maintainVisibleContentPosition={FROM_THE_TOP}

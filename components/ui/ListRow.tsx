@@ -6,6 +6,8 @@ import { AppText } from '@/components/ui/AppText';
 import { CARD_FRAME } from '@/components/ui/Card';
 import { PALETTE } from '@/constants/tokens';
 
+const CHEVRON = <ChevronRight size={18} color={PALETTE.edge} />;
+
 interface ListRowProps {
   title: string;
   detail?: string | null;
@@ -45,7 +47,7 @@ export function ListRow({
             </AppText>
           ) : null}
         </View>
-        {!control && <ChevronRight size={18} color={PALETTE.edge} />}
+        {!control && CHEVRON}
       </Pressable>
       {control}
     </View>

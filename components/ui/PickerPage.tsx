@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Modal } from 'react-native';
 
@@ -25,7 +25,7 @@ export function PickerPage<T>({
   ...list
 }: PickerPageProps<T>): ReactElement {
   const [query, setQuery] = useState('');
-  const items = search(useDeferredValue(query));
+  const items = search(query);
   return (
     <Modal
       statusBarTranslucent
@@ -34,7 +34,7 @@ export function PickerPage<T>({
       onRequestClose={onClose}
     >
       <ListPage {...list} items={items} onBack={onClose}>
-        <SearchBox label={searchLabel} value={query} onChange={setQuery} autoFocus={autoFocus} />
+        <SearchBox label={searchLabel} onSearch={setQuery} autoFocus={autoFocus} />
       </ListPage>
     </Modal>
   );

@@ -1,3 +1,4 @@
+import { startTransition, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Search from 'lucide-react-native/icons/search';
@@ -9,31 +10,36 @@ import { PALETTE } from '@/constants/tokens';
 
 interface SearchBoxProps {
   label: string;
-  value: string;
-  onChange: (value: string) => void;
+  onSearch: (query: string) => void;
   autoFocus?: boolean;
 }
 
-export function SearchBox({ label, value, onChange, autoFocus }: SearchBoxProps): ReactElement {
+const LENS = <Search size={18} color={PALETTE.quiet} />;
+
+/** It holds its own text, so a key shows at once and the list follows when it can. */
+export function SearchBox({ label, onSearch, autoFocus }: SearchBoxProps): ReactElement {
+  const [value, setValue] = useState('');
+  const handleChange = (text: string): void => {
+    setValue(text);
+    startTransition(() => onSearch(text));
+  };
   return (
     <View className="justify-center">
       <Input
         label={label}
         placeholder={label}
         value={value}
-        onChangeText={onChange}
+        onChangeText={handleChange}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
         className={value ? 'pl-10 pr-11' : 'pl-10 pr-2'}
       />
-      <View className="pointer-events-none absolute left-3">
-        <Search size={18} color={PALETTE.quiet} />
-      </View>
+      <View className="pointer-events-none absolute left-3">{LENS} </View>
       {value !== '' && (
         <View className="absolute right-0.5">
-          <IconButton label="Clear search" icon={X} tone="quiet" onPress={() => onChange('')} />
+          <IconButton label="Clear search" icon={X} tone="quiet" onPress={() => handleChange('')} />
         </View>
       )}
     </View>

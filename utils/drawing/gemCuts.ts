@@ -17,7 +17,7 @@ interface Facet {
 }
 
 const EIGHT = [0, 1, 2, 3, 4, 5, 6, 7];
-const LIGHT_STEP = 0.14;
+const LIGHT_STEP = 0.2;
 
 const pathOf = (points: readonly Point[]): string =>
   `M${points.map(([x, y]) => `${(50 + x).toFixed(1)} ${(50 + y).toFixed(1)}`).join('L')}Z`;
@@ -33,6 +33,7 @@ function assemble(outline: Point[], facets: Facet[]): GemCut {
   const paths = new Map<number, string>();
   for (const { points, light } of facets)
     paths.set(light, (paths.get(light) ?? '') + pathOf(points));
+  paths.delete(0);
   return { outline: pathOf(outline), shades: [...paths].map(([light, path]) => ({ light, path })) };
 }
 

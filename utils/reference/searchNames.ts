@@ -1,50 +1,11 @@
-import Fuse from 'fuse.js/basic';
-
-import { MINERALS } from '@/constants/library';
 import type { Mineral } from '@/types/mineral';
-import { varietiesOf } from '@/utils/collection/identity';
-import { foldText } from '@/utils/text/foldText';
 
-/** A name that a material goes by: its own, or one of its varieties. */
-export interface MineralName {
-  mineral: Mineral;
-  variety: string | null;
-}
-
-interface IndexedName extends MineralName {
-  words: string[];
-  /** The words run together, so that "aqua marine" and "tigers eye" match as typed. */
-  joined: string;
-}
+import { misspelledHits } from './misspellings';
+import { NAMES, wordsOf } from './nameIndex';
+import type { Hit, IndexedName, MineralName } from './nameIndex';
 
 /** No name is nearly this long, and a fuzzy search for a pasted page would stall. */
 const MAX_QUERY = 60;
-
-const wordsOf = (text: string): string[] =>
-  foldText(text)
-    .replace(/'/g, '')
-    .match(/[^\s,()-]+/g) ?? [];
-
-const NAMES: IndexedName[] = MINERALS.flatMap((mineral) =>
-  [null, ...varietiesOf(mineral)].map((variety) => {
-    const words = wordsOf(variety ?? mineral.name);
-    return { mineral, variety, words, joined: words.join('') };
-  }),
-);
-
-/** Each whole name and each word of one, with the names that it belongs to. */
-const SPELLINGS = new Map<string, IndexedName[]>();
-for (const name of NAMES) {
-  for (const text of new Set([name.joined, ...name.words])) {
-    SPELLINGS.set(text, [...(SPELLINGS.get(text) ?? []), name]);
-  }
-}
-
-const fuse = new Fuse([...SPELLINGS.keys()], {
-  threshold: 0.3,
-  ignoreLocation: true,
-  includeScore: true,
-});
 
 const COMMONNESS_ORDER = ['common', 'occasional', 'rare', 'exotic'];
 
@@ -65,27 +26,6 @@ function closeness(
   const named = typed.length - unmatched.length;
   const isColored = unmatched.every((part) => mineral.colors.some((color) => color === part));
   return named > 0 && isColored ? 3 + words.length : null;
-}
-
-interface Hit {
-  item: IndexedName;
-  score: number;
-}
-
-/** A misspelling is usually right in its first letter and near in its length. */
-function unlikeness(query: string, text: string): number {
-  return (text[0] === query[0] ? 0 : 0.1) + Math.abs(text.length - query.length) / 100;
-}
-
-function misspelledHits(query: string): Hit[] {
-  const best = new Map<IndexedName, number>();
-  for (const { item: text, score = 0 } of fuse.search(query)) {
-    for (const name of SPELLINGS.get(text) ?? []) {
-      const distance = score + unlikeness(query, text) + (text === name.joined ? 0 : 0.005);
-      best.set(name, Math.min(distance, best.get(name) ?? Infinity));
-    }
-  }
-  return [...best].map(([item, score]) => ({ item, score }));
 }
 
 /** The names that match, best first. Spelling is forgiven when nothing matches as typed. */

@@ -16,7 +16,8 @@ type PackedCandidate = [
  */
 export function packCandidates(candidates: readonly Candidate[]): string {
   return JSON.stringify(
-    candidates.map(({ figures: shown, ...row }): PackedCandidate => {
+    candidates.map((row): PackedCandidate => {
+      const shown = row.figures;
       const figures = shown ? [shown.riMin, shown.riMax, shown.sgMin, shown.sgMax] : [];
       return [
         row.mineralId,

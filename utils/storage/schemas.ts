@@ -9,10 +9,13 @@ import { isPhotoPath } from '@/utils/collection/photoPaths';
 /** An id, or a name that comes from the library. */
 export const label = z.string().min(1).max(80);
 
+/** Made once: zod's own `datetime` builds this pattern anew for every value. */
+const ISO_MOMENT = z.datetimeRegex({ offset: true, local: true });
+
 /** Any ISO moment, kept in the one form that sorts as text. */
 export const moment = z
   .string()
-  .datetime({ offset: true, local: true })
+  .regex(ISO_MOMENT, 'Invalid datetime')
   .pipe(z.coerce.date())
   .transform((date) => date.toISOString());
 
