@@ -8,10 +8,11 @@ import { RunAdvice } from '@/components/results/RunAdvice';
 import { MissingPage } from '@/components/ui/MissingPage';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { goBack, openIdentify } from '@/hooks/navigation';
-import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useAppDispatch, useAppSelector, useSpecimen } from '@/hooks/storeHooks';
 import { useSaveOffer } from '@/hooks/useSaveOffer';
 import { resumeRun } from '@/store/actions/runActions';
 import { selectRun } from '@/store/selectors';
+import { specimenTitle } from '@/utils/collection/identity';
 import type { TestKey } from '@/utils/matching/nextTest';
 import { chosenCandidate } from '@/utils/sessions/sessionOfRun';
 
@@ -19,6 +20,7 @@ export default function ResultsRoute(): ReactElement {
   const dispatch = useAppDispatch();
   const runId = useLocalSearchParams<{ run: string }>().run;
   const run = useAppSelector((state) => selectRun(state, runId));
+  const specimen = useSpecimen(run?.specimenId ?? null);
   useSaveOffer(runId);
   if (!run) {
     return (
@@ -36,7 +38,12 @@ export default function ResultsRoute(): ReactElement {
   };
 
   return (
-    <ScrollPage title="Results" onBack={goBack} footer={<RunActions run={run} />}>
+    <ScrollPage
+      title="Results"
+      subtitle={specimen && `For ${specimenTitle(specimen)} · #${specimen.catalogNumber}`}
+      onBack={goBack}
+      footer={<RunActions run={run} />}
+    >
       <InputSummary
         readings={run.readings}
         widenings={run.widenings}

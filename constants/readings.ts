@@ -1,6 +1,6 @@
 import type { ParamKey } from '@/types/reading';
 
-export interface ParamRule {
+interface ParamRule {
   name: string;
   shortName: string;
   /** The input limits and the match tolerance, in thousandths. */

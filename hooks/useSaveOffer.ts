@@ -20,7 +20,7 @@ export function useSaveOffer(runId: string): void {
         if (await store.dispatch(saveRun(runId)))
           showToast({ message: 'Session added to History' });
       };
-      showToast({ message: 'Session discarded', action: { label: 'Save', onPress: save } });
+      showToast({ message: 'Not added to History', action: { label: 'Save', onPress: save } });
     };
   }, [runId, showToast, store]);
 }

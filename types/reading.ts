@@ -32,6 +32,8 @@ export type DraftField = 'value' | 'min' | 'max';
 export interface ParamDraft extends Record<DraftField, string> {
   mode: ParamMode;
   source?: RangeSource;
+  /** A birefringence that was worked out from the RI readings, and goes when they change. */
+  isFromRi?: boolean;
 }
 
 export interface IdentifyDraft extends Record<ParamKey, ParamDraft> {

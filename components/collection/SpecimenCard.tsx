@@ -32,10 +32,12 @@ export const SpecimenCard = memo(function SpecimenCard({
         <AppText weight="strong" numberOfLines={2}>
           {title}
         </AppText>
-        <AppText size="meta" tone="quiet" numberOfLines={2} className="mb-auto pb-1.5">
+        <AppText size="meta" tone="quiet" numberOfLines={2}>
           {caption}
         </AppText>
-        <StatusBadge status={specimen.status} />
+        <View className="mt-auto pt-1.5">
+          <StatusBadge status={specimen.status} />
+        </View>
       </View>
     </Pressable>
   );

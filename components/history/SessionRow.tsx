@@ -5,6 +5,7 @@ import type { PressableProps } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { CARD_FRAME } from '@/components/ui/Card';
 import { GemDrawing } from '@/components/ui/GemDrawing';
+import { ScoreLine } from '@/components/ui/ScoreLine';
 import { useDecimal, useSpecimen } from '@/hooks/storeHooks';
 import type { Session } from '@/types/session';
 import { specimenTitle } from '@/utils/collection/identity';
@@ -30,16 +31,17 @@ export function SessionRow({ session, ...press }: SessionRowProps): ReactElement
     >
       <GemDrawing mineralId={session.topMineralId} color={session.color} size={40} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row justify-between gap-2">
-          <AppText size="subhead" className="shrink">
-            {session.topTitle ?? 'No close matches'}
-          </AppText>
-          {session.topMatchPct !== null && (
-            <AppText size="subhead" tone="bronze">
-              {session.topMatchPct}%
-            </AppText>
-          )}
-        </View>
+        <ScoreLine
+          score={
+            session.topMatchPct !== null && (
+              <AppText size="subhead" tone="bronze">
+                {session.topMatchPct}%
+              </AppText>
+            )
+          }
+        >
+          <AppText size="subhead">{session.topTitle ?? 'No close matches'}</AppText>
+        </ScoreLine>
         <AppText size="meta" weight="semi">
           {dotted([readings, session.widenings > 0 && 'Widened'])}
         </AppText>

@@ -42,7 +42,11 @@ function BirefringenceHelper({ draft, onChange }: HelperProps): ReactElement | n
   const offer = birefringenceDraft(ri, useDecimal());
   if (!offer || offer.value === draft.value) return null;
   return (
-    <Button kind="helper" label={`Use ${offer.value} from RI`} onPress={() => onChange(offer)} />
+    <Button
+      kind="helper"
+      label={`Use ${offer.value} from RI`}
+      onPress={() => onChange({ ...offer, isFromRi: true })}
+    />
   );
 }
 

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { CARD_FRAME } from '@/components/ui/Card';
 import { GemDrawing } from '@/components/ui/GemDrawing';
 import { KindBadge } from '@/components/ui/KindBadge';
+import { ScoreLine } from '@/components/ui/ScoreLine';
 import { useDecimal } from '@/hooks/storeHooks';
 import type { GemColor } from '@/types/mineral';
 import type { Candidate } from '@/types/session';
@@ -45,15 +46,14 @@ export function CandidateRow({
       >
         <GemDrawing mineralId={mineralId} color={color} size={40} />
         <View className="flex-1 gap-1">
-          <View className="flex-row items-start gap-2">
-            <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <ScoreLine score={<AppText size="subhead">{matchPct}%</AppText>}>
+            <View className="flex-row flex-wrap items-center gap-x-2">
               <AppText size="subhead" className="shrink">
                 {title}
               </AppText>
               <KindBadge kind={kind} />
             </View>
-            <AppText size="subhead">{matchPct}%</AppText>
-          </View>
+          </ScoreLine>
           <MatchBar matchPct={matchPct} />
           <View className="flex-row flex-wrap gap-x-3">
             {figures.map((figure) => (

@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { HeroCard, HeroFigure } from '@/components/ui/HeroCard';
+import { ScoreLine } from '@/components/ui/ScoreLine';
 import { PALETTE } from '@/constants/tokens';
 import { useDecimal } from '@/hooks/storeHooks';
 import type { ParamKey, Readings } from '@/types/reading';
@@ -77,14 +78,17 @@ export function InputSummary({
           tabIndex={-1}
           accessible={false}
           onPress={() => onPress?.()}
-          className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-moss pt-3"
+          className="border-t border-moss pt-3"
         >
-          <View className="shrink grow basis-32">
+          <ScoreLine
+            score={
+              <AppText size="hero" tone="champagne">
+                {lead.matchPct}%
+              </AppText>
+            }
+          >
             <HeroFigure size="heading" label={leadLabel} value={candidateTitle(lead)} />
-          </View>
-          <AppText size="hero" tone="champagne">
-            {lead.matchPct}%
-          </AppText>
+          </ScoreLine>
         </Pressable>
       )}
     </HeroCard>

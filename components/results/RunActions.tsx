@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 
+import { UseIdentificationButton } from '@/components/results/UseIdentificationButton';
 import { Button } from '@/components/ui/Button';
-import { openSpecimenForm, specimenHref } from '@/hooks/navigation';
+import { openSpecimenForm } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector, useSpecimen } from '@/hooks/storeHooks';
 import { useOncePerVisit } from '@/hooks/useOncePerVisit';
-import { applyIdentification, saveRun } from '@/store/actions/runActions';
+import { saveRun } from '@/store/actions/runActions';
 import { startSpecimenFromRun } from '@/store/actions/specimenActions';
 import { selectSession } from '@/store/selectors';
 import type { Run } from '@/types/session';
@@ -19,11 +19,6 @@ export function RunActions({ run }: { run: Run }): ReactElement {
     (state) => selectSession(state, run.id) !== undefined && !state.storage.hasWriteFailed,
   );
 
-  const handleUse = (specimenId: string): void =>
-    once(async () => {
-      await dispatch(applyIdentification(run));
-      router.dismissTo(specimenHref(specimenId));
-    });
   const handleAdd = (): void =>
     once(async () => {
       await dispatch(startSpecimenFromRun(run));
@@ -42,13 +37,10 @@ export function RunActions({ run }: { run: Run }): ReactElement {
           className="min-w-[120px] grow"
         />
       )}
-      {!specimen && <Button label="Add to collection" onPress={handleAdd} className="grow" />}
-      {specimen && run.candidates.length > 0 && (
-        <Button
-          label="Use this identification"
-          onPress={() => handleUse(specimen.id)}
-          className="grow"
-        />
+      {specimen ? (
+        <UseIdentificationButton run={run} specimen={specimen} />
+      ) : (
+        <Button label="Add to collection" onPress={handleAdd} className="grow" />
       )}
     </>
   );

@@ -9,6 +9,7 @@ import { useAppDispatch } from '@/hooks/storeHooks';
 import { widenRun } from '@/store/actions/runActions';
 import type { Mineral } from '@/types/mineral';
 import type { Run } from '@/types/session';
+import { leadersOf } from '@/utils/matching/candidates';
 import { isGlassPossible, likelierNearMiss, overlookedAggregates } from '@/utils/matching/cautions';
 import type { TestKey } from '@/utils/matching/nextTest';
 import { scoresOnMeasurement } from '@/utils/matching/reasons';
@@ -27,9 +28,7 @@ export function RunAdvice({ run, onTest }: RunAdviceProps): ReactElement {
   const readings = widenReadings(run.readings, run.widenings);
   const listed = candidates.flatMap(({ mineralId }) => MINERALS_BY_ID.get(mineralId) ?? []);
   const isMeasured = (mineral: Mineral): boolean => scoresOnMeasurement(readings, mineral);
-  const leaders = listed.filter(
-    (mineral, rank) => candidates[rank].matchPct === candidates[0].matchPct && isMeasured(mineral),
-  );
+  const leaders = leadersOf(candidates).filter(isMeasured);
   const aggregates = listOf(overlookedAggregates(readings, MINERALS).map(({ name }) => name));
   const nearMiss = likelierNearMiss(readings, listed);
   const widen = { label: 'Widen the ranges', onPress: () => dispatch(widenRun(run)) };

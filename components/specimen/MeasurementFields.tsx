@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useDraftField, useDraftNotation, useEditDraft } from '@/hooks/draftHooks';
 import { useAppSelector } from '@/hooks/storeHooks';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useNumberKeyboard } from '@/hooks/useNumberKeyboard';
 import type { DimensionKey } from '@/types/specimen';
 import { checkCarat } from '@/utils/collection/checkSpecimen';
@@ -66,7 +67,7 @@ function DimensionField({ name }: { name: DimensionKey }): ReactElement {
       value={current}
       onChangeText={handleChange}
       onFocusChange={(isFocused) => isFocused || spread(current)}
-      className="grow basis-24"
+      className={useIsCramped() ? 'w-full' : 'grow basis-24'}
     />
   );
 }

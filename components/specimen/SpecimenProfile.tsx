@@ -7,8 +7,10 @@ import { PhotoPager } from '@/components/specimen/PhotoPager';
 import { Badge } from '@/components/ui/Badge';
 import { FactGrid } from '@/components/ui/FactGrid';
 import { GemDrawing } from '@/components/ui/GemDrawing';
+import { KindBadge } from '@/components/ui/KindBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { TextCard } from '@/components/ui/TextCard';
+import { MINERALS_BY_ID } from '@/constants/library';
 import { openMineral } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/storeHooks';
 import type { Session } from '@/types/session';
@@ -16,6 +18,7 @@ import type { Specimen } from '@/types/specimen';
 import { identityTitle } from '@/utils/collection/identity';
 import { formatGrams } from '@/utils/collection/measures';
 import { catalogFacts, measurementFacts } from '@/utils/collection/specimenFacts';
+import { manMadeKind } from '@/utils/matching/candidates';
 import { readingFacts } from '@/utils/readings/formatReading';
 import { formatDay } from '@/utils/text/dates';
 
@@ -27,6 +30,7 @@ interface SpecimenProfileProps {
 export function SpecimenProfile({ specimen, latestSession }: SpecimenProfileProps): ReactElement {
   const settings = useAppSelector((state) => state.settings);
   const { mineralId, color, carat } = specimen;
+  const mineral = MINERALS_BY_ID.get(mineralId);
   return (
     <>
       <PhotoPager specimen={specimen} />
@@ -42,6 +46,7 @@ export function SpecimenProfile({ specimen, latestSession }: SpecimenProfileProp
         <ListRow
           title={identityTitle(specimen) ?? mineralId}
           detail="Open in the reference"
+          badge={mineral && <KindBadge kind={manMadeKind(mineral)} />}
           picture={<GemDrawing mineralId={mineralId} color={color} size={40} />}
           onPress={() => openMineral(mineralId)}
         />

@@ -13,7 +13,7 @@ const LOOKS = {
   solid: { box: 'bg-forest', tone: 'card' },
 } as const;
 
-export interface BadgeProps {
+interface BadgeProps {
   label: string;
   look: keyof typeof LOOKS;
   icon?: LucideIcon;

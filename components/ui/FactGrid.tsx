@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { CARD_FRAME } from '@/components/ui/Card';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import type { Fact } from '@/utils/readings/formatReading';
 
 interface FactGridProps {
@@ -12,12 +13,8 @@ interface FactGridProps {
   facts: readonly Fact[];
 }
 
-/** The narrowest window, in points of normal text, in which two columns of figures fit. */
-const TWO_COLUMN_WIDTH = 300;
-
 export function FactGrid({ title, pill, facts }: FactGridProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const cellWidth = width / fontScale < TWO_COLUMN_WIDTH ? 'w-full' : 'w-1/2';
+  const cellWidth = useIsCramped() ? 'w-full' : 'w-1/2';
   return (
     <View className={`${CARD_FRAME} overflow-hidden`}>
       <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-3">

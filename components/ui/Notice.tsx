@@ -26,7 +26,9 @@ export function Notice({ look, text, actions = [] }: Message): ReactElement {
       className={`flex-row flex-wrap items-center justify-end rounded-control px-1 ${box}`}
     >
       <View className="max-w-full grow flex-row gap-2 px-2 py-3">
-        <Icon size={20} color={color} />
+        <View>
+          <Icon size={20} color={color} />
+        </View>
         <AppText className="shrink">{text}</AppText>
       </View>
       {actions.map((action) => (

@@ -36,7 +36,7 @@ export function SearchBox({ label, onSearch, autoFocus }: SearchBoxProps): React
         returnKeyType="search"
         className={value ? 'pl-10 pr-11' : 'pl-10 pr-2'}
       />
-      <View className="pointer-events-none absolute left-3">{LENS} </View>
+      <View className="pointer-events-none absolute left-3">{LENS}</View>
       {value !== '' && (
         <View className="absolute right-0.5">
           <IconButton label="Clear search" icon={X} tone="quiet" onPress={() => handleChange('')} />

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Modal, Pressable, useWindowDimensions, View } from 'react-native';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { PinnedActions } from '@/components/ui/PinnedActions';
 
-const SNAP_POINTS = ['92%'];
+/** On a tablet the sheet stops at this height. */
+const MAX_HEIGHT = 720;
 
 interface SheetProps {
   title: string;
@@ -27,6 +28,7 @@ function Handle(): ReactElement {
 /** A bottom sheet, open while it is mounted. The modal lifts it over the tabs and takes Back. */
 export function Sheet({ title, footer, onClose, children }: SheetProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   return (
     <Modal
       transparent
@@ -43,7 +45,7 @@ export function Sheet({ title, footer, onClose, children }: SheetProps): ReactEl
           className="flex-1 bg-night/50"
         />
         <BottomSheet
-          snapPoints={SNAP_POINTS}
+          snapPoints={[Math.min(MAX_HEIGHT, 0.92 * (height - top))]}
           topInset={top}
           enableDynamicSizing={false}
           enableOverDrag={false}

@@ -11,7 +11,7 @@ export interface SharedExport {
   photos: string[];
 }
 
-export interface SavedFolder {
+interface SavedFolder {
   copied: number;
   missing: number;
 }

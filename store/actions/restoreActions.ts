@@ -17,7 +17,7 @@ export interface RestoreOffer {
   plan: RestorePlan;
 }
 
-export interface RestoreResult {
+interface RestoreResult {
   counts: RestoreCounts;
   isStored: boolean;
 }

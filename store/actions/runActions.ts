@@ -5,8 +5,8 @@ import { identifyCleared, identifyEdited } from '@/store/slices/identifySlice';
 import { runChanged, runStarted } from '@/store/slices/runsSlice';
 import type { Readings } from '@/types/reading';
 import type { Run, Session } from '@/types/session';
-import { identifiedAs } from '@/utils/collection/identity';
-import { findCandidates } from '@/utils/matching/candidates';
+import { identifiedAs, overturnsConfirmation } from '@/utils/collection/identity';
+import { findCandidates, leadersOf } from '@/utils/matching/candidates';
 import { draftFromReadings } from '@/utils/readings/drafts';
 import { chosenCandidate, readingsOf, sessionOfRun } from '@/utils/sessions/sessionOfRun';
 import { timestamp } from '@/utils/text/dates';
@@ -27,7 +27,12 @@ function startRun(
   return (dispatch, getState, { device }) => {
     const id = device.newId();
     const candidates = findCandidates(input.readings, input.widenings);
-    dispatch(runStarted({ ...input, id, createdAt: timestamp(), candidates, chosenId: null }));
+    // A stone known to be synthetic stays so: these readings cannot show that it is natural.
+    const knownId = selectSpecimen(getState(), input.specimenId)?.mineralId;
+    const [first, ...tied] = leadersOf(candidates);
+    const twin = tied.find((mineral) => mineral.id === knownId && mineral.syntheticOf === first.id);
+    const chosenId = twin?.id ?? null;
+    dispatch(runStarted({ ...input, id, createdAt: timestamp(), candidates, chosenId }));
     if (getState().settings.autoSave) void dispatch(saveRun(id));
     return id;
   };
@@ -105,15 +110,23 @@ export function linkIdentify(specimenId: string | null): AppThunk {
   };
 }
 
-/** Saves the session and gives its specimen the chosen mineral. It never sets authenticity. */
+/** Saves the session and gives its specimen the chosen mineral. It never confirms authenticity. */
 export function applyIdentification(run: Run): SavingThunk {
   return async (dispatch, getState) => {
     const specimen = selectSpecimen(getState(), run.specimenId);
     const candidate = chosenCandidate(run);
     if (!specimen || !candidate) return false;
+    const authenticityConfirmed =
+      specimen.authenticityConfirmed && !overturnsConfirmation(specimen, candidate.mineralId);
     const identity = identifiedAs(candidate, run.readings.color, specimen);
     dispatch(
-      specimenSaved({ ...specimen, ...identity, status: 'identified', updatedAt: timestamp() }),
+      specimenSaved({
+        ...specimen,
+        ...identity,
+        authenticityConfirmed,
+        status: 'identified',
+        updatedAt: timestamp(),
+      }),
     );
     dispatch(finishRun(run.id));
     return dispatch(saveRun(run.id));

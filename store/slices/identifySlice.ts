@@ -5,7 +5,7 @@ import { PARAM_KEYS } from '@/constants/readings';
 import { allDataCleared, settingsChanged, specimenDeleted } from '@/store/events';
 import type { IdentifyDraft, Readings } from '@/types/reading';
 import { swapSeparators } from '@/utils/numbers/formatNumber';
-import { BLANK_IDENTIFY, clearDraft } from '@/utils/readings/drafts';
+import { BLANK_IDENTIFY, BLANK_PARAM, clearDraft } from '@/utils/readings/drafts';
 
 interface IdentifyState extends IdentifyDraft {
   /** The input that "Next test" sent the user to, until the screen has shown it. */
@@ -21,6 +21,7 @@ export const identifySlice = createSlice({
   initialState,
   reducers: {
     identifyEdited(state, { payload }: PayloadAction<Partial<IdentifyState>>) {
+      if (payload.ri && state.birefringence.isFromRi) state.birefringence = BLANK_PARAM;
       Object.assign(state, payload);
     },
     identifyCleared: ({ ri, birefringence, sg, round }) => ({

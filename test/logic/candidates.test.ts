@@ -52,3 +52,12 @@ test.each([
 test('an id that the library lacks still gives a readable row', () => {
   expect(row('lost-stone')).toMatchObject({ name: 'Lost stone', figures: null });
 });
+
+test.each([
+  ['Spinel', 'Red spinel', 'Spinel, red'],
+  ['Synthetic spinel (flux)', 'Flux-grown synthetic blue spinel', 'Synthetic spinel (flux), blue'],
+  ['Tourmaline', 'Paraíba tourmaline', 'Tourmaline, Paraíba'],
+  ['Cubic zirconia', 'CZ', 'Cubic zirconia, CZ'],
+])('%s as %s is titled %s', (name, variety, title) => {
+  expect(candidateTitle({ name, variety })).toBe(title);
+});

@@ -59,7 +59,7 @@ test.each([
   ['diamond', 'ri', 'Over the limit'],
   ['quartz', 'ri', '1,544–1,553'],
   ['corundum', 'opticCharacter', 'Uniaxial'],
-  ['jadeite', 'birefringence', 'Aggregate'],
+  ['jadeite', 'birefringence', 'Aggregate: leave blank'],
   ['peridot', 'color', 'Green'],
 ])('%s would show %s "%s"', (id, next, outcome) => {
   expect(expectedOutcome(next, libraryRow(id), 'comma')).toBe(outcome);

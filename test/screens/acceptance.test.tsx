@@ -49,7 +49,7 @@ test('Acceptance 3: comma decimals', async () => {
   await choose('Comma');
   await openTab('Identify');
   await identify({ [RI]: '1,544' });
-  expect(button(/^Input Summary\s*RI\s*1,544$/)).toBeVisible();
+  expect(button(/^Input Summary/)).toHaveTextContent(/RI\s*1,544$/);
   expect(candidates()).toContain('Quartz, 100%');
 });
 

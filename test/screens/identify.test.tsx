@@ -73,7 +73,7 @@ test('an invalid reading beside a valid one is left out in plain sight', async (
   await fill({ ...DIAMOND, [SG]: '9' });
   expect(front().getAllByText('SG not used')[0]).toBeVisible();
   await tap('Identify');
-  expect(button(/^Input Summary\s*RI\s*2\.417/)).toHaveTextContent(/SG not used/);
+  expect(button(/^Input Summary/)).toHaveTextContent(/RI\s*2\.417\s*SG not used/);
   expect(candidates()[0]).toBe('Diamond, 100%');
 });
 
@@ -105,7 +105,7 @@ describe('the bench shortcuts', () => {
     await tap('Over the limit');
     expect(rangeOf(RI).map(Number)).toEqual([1.81, 3]);
     await tap('Identify');
-    expect(button(/^Input Summary\s*RI\s*Over the limit$/)).toBeVisible();
+    expect(button(/^Input Summary/)).toHaveTextContent(/RI\s*Over the limit$/);
   });
 
   test('Spot reading asks for a value, then allows 0.01 on each side of it', async () => {

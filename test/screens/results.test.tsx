@@ -85,7 +85,7 @@ describe('widening', () => {
     await tap('Save session');
     await tap('Widen the ranges');
 
-    expect(button(/^Input Summary\s*RI\s*1\.300–1\.320/)).toBeVisible();
+    expect(button(/^Input Summary/)).toHaveTextContent(/RI\s*1\.300–1\.320/);
     expect(candidates()[0]).toMatch(/^Villiaumite/);
     expect(stored(phone, 'sessions')).toMatchObject([{ ri: { value: 1.3 }, widenings: 1 }]);
     await tap(/^Input Summary/);
@@ -127,6 +127,13 @@ describe('advice', () => {
     expect(text(/^Glass is not ruled out/)).toBeVisible();
   });
 
+  test('names a likelier stone that misses by a hair', async () => {
+    await openApp();
+    await tap('Purple');
+    await identify({ [RI]: '1.548', Birefringence: '0.009', [SG]: '2.69' });
+    expect(text(/^Quartz misses narrowly/)).toBeVisible();
+  });
+
   test('names an aggregate that misses only by a birefringence of 0', async () => {
     await openApp();
     await tap('Green');
@@ -146,14 +153,18 @@ describe('into the collection', () => {
     await tap('Red');
     await identify(CORUNDUM);
     await tap('Add to collection');
-    expect(button(/ruby.*Identified mineral/i)).toBeVisible();
+    expect(button(/Identified mineral/)).toHaveTextContent(/ruby/);
     await tap('Save');
 
     const [specimen] = stored(phone, 'specimens');
-    expect(specimen).toMatchObject({ mineralId: 'corundum', color: 'red', status: 'identified' });
+    expect(specimen).toMatchObject({
+      mineralId: 'corundum',
+      color: 'red',
+      status: 'needs_testing',
+    });
     expect(stored(phone, 'sessions')).toMatchObject([{ specimenId: specimen.id }]);
     expect(heading('Latest readings')).toBeVisible();
-    expect(text('Session discarded')).toBeNull();
+    expect(text('Not added to History')).toBeNull();
 
     await tap('Back');
     expectBlankIdentify();

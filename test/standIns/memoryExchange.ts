@@ -2,7 +2,7 @@ import type { FileExchange, PickedFile, PickedFolder } from '@/types/services';
 
 import type { MemoryFiles } from './memoryFiles';
 
-export interface MemoryFile {
+interface MemoryFile {
   name: string;
   text: string;
   /** The size to report, where it is not that of the text. */
@@ -10,11 +10,11 @@ export interface MemoryFile {
 }
 
 /** Each entry is a file's bytes or another folder. */
-export interface FolderEntries {
+interface FolderEntries {
   [name: string]: string | FolderEntries;
 }
 
-export interface MemoryFolder {
+interface MemoryFolder {
   name: string;
   entries: FolderEntries;
 }

@@ -31,4 +31,4 @@ export function createMemoryServices() {
   return services satisfies Services;
 }
 
-export type MemoryServices = ReturnType<typeof createMemoryServices>;
+type MemoryServices = ReturnType<typeof createMemoryServices>;

@@ -1,11 +1,18 @@
 import { recoverDraft } from '@/store/actions/photoActions';
-import { saveDraft, startSpecimen, startSpecimenFromRun } from '@/store/actions/specimenActions';
+import { applyIdentification } from '@/store/actions/runActions';
+import {
+  deleteSpecimen,
+  editSpecimen,
+  saveDraft,
+  startSpecimen,
+  startSpecimenFromRun,
+} from '@/store/actions/specimenActions';
 import { changeSettings } from '@/store/actions/storageActions';
 import { selectRun } from '@/store/selectors';
 import { draftClosed, draftEdited } from '@/store/slices/draftSlice';
 import { image } from '@/test/standIns/memoryPhotos';
 
-import { launch } from './support/app';
+import { launch, start } from './support/app';
 
 async function launchWithForm(fields = {}) {
   const app = await launch();
@@ -90,4 +97,43 @@ test('an Imperial edit converts only the dimension that was typed', async () => 
   expect((await launch(app.phone)).specimens()).toMatchObject([
     { name: 'Renamed', lengthMm: 7, widthMm: 5.01, depthMm: 2.54, createdAt: specimen.createdAt },
   ]);
+});
+
+describe('an unfinished edit', () => {
+  async function leaveEdit() {
+    const app = await launch();
+    const specimen = await app.add({ name: 'Before' });
+    app.dispatch(editSpecimen(specimen));
+    app.dispatch(draftEdited({ name: 'After' }));
+    await app.idle();
+    return { app, specimen };
+  }
+
+  test('saved before loading ends keeps its date and number', async () => {
+    const { app, specimen } = await leaveEdit();
+    const early = start(app.phone);
+    await early.dispatch(saveDraft());
+    expect(early.specimens()).toEqual([
+      { ...specimen, name: 'After', updatedAt: expect.any(String) },
+    ]);
+  });
+
+  test('deleted before loading ends stays deleted', async () => {
+    const { app, specimen } = await leaveEdit();
+    await start(app.phone).dispatch(deleteSpecimen(specimen.id));
+    expect((await launch(app.phone)).specimens()).toEqual([]);
+  });
+
+  test('stays unfinished when its specimen is identified', async () => {
+    const { app, specimen } = await leaveEdit();
+    const runId = app.identify('1.762', { specimenId: specimen.id });
+    await app.dispatch(applyIdentification(selectRun(app.getState(), runId)));
+    expect(await app.dispatch(recoverDraft())).toBe(true);
+  });
+});
+
+test('saving a form with a blank number twice uses up one number', async () => {
+  const app = await launchWithForm({ catalogNumber: '' });
+  await Promise.all([app.dispatch(saveDraft()), app.dispatch(saveDraft())]);
+  expect(app.specimens().map(({ catalogNumber }) => catalogNumber)).toEqual(['0001']);
 });

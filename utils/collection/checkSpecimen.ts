@@ -26,9 +26,9 @@ export interface FormProblem {
   fix?: string;
 }
 
-export type FormProblems = Partial<Record<CheckedKey, FormProblem>>;
+type FormProblems = Partial<Record<CheckedKey, FormProblem>>;
 
-export interface Measure {
+interface Measure {
   value: number | null;
   problem?: FormProblem;
 }

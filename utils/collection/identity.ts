@@ -56,6 +56,11 @@ export function identifiedAs(
   return recolor({ mineralId, mineralName, variety, color }, color ?? before?.color ?? null);
 }
 
+/** A stone that was confirmed as one mineral is not thereby confirmed as another. */
+export function overturnsConfirmation(specimen: SpecimenFacts, mineralId: string): boolean {
+  return specimen.authenticityConfirmed && (specimen.mineralId ?? mineralId) !== mineralId;
+}
+
 export function specimenTitle(specimen: SpecimenFacts): string {
   return specimen.name || specimen.variety || specimen.mineralName || 'Unidentified';
 }

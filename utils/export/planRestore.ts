@@ -14,7 +14,7 @@ import { newestFirst } from '@/utils/text/dates';
 import type { ExportContents } from './readExport';
 import type { Logbook } from './writeExport';
 
-export interface PhotoSupply {
+interface PhotoSupply {
   /** The photo files that the phone has. */
   stored: ReadonlySet<string>;
   /** The photo files that can be copied from the export. */

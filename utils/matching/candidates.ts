@@ -1,5 +1,4 @@
 import { MINERALS, MINERALS_BY_ID } from '@/constants/library';
-import { GEM_COLORS } from '@/constants/vocabulary';
 import type { GemColor, ManMadeKind, Mineral } from '@/types/mineral';
 import type { Readings } from '@/types/reading';
 import type { Candidate, ResultItem, ResultOrder } from '@/types/session';
@@ -36,17 +35,28 @@ export function findCandidates(readings: Readings, widenings: number): Candidate
   );
 }
 
-/** Varieties that surely begin with no place or person, as "Paraíba tourmaline" does. */
-const COMMON_NOUN = new RegExp(`^([A-Z][a-z'-]+$|(Star|${GEM_COLORS.map(capitalize).join('|')}) )`);
+/** Varieties that begin with a place, a person or an acronym keep their capital. */
+const PROPER_NAME =
+  /^([A-Z]{2}|(Akoya|Apache|Baltic|Biron|Bohemian|Chatham|Dominican|Eilat|Ethiopian|French|Gilson|Hetian|Iceland|Inca|London|Malaya|Oregon|Paraíba|Persian|Qingtian|Shoushan|Slocum|South|Swiss|Tahitian|Transvaal|Welo|Whitby)\b)/;
 
-/** "Corundum", or with a color "Corundum, ruby". */
+const stemsOf = (text: string): string[] => text.toLowerCase().split(/[\s()-]+/);
+
+/** "Corundum", or with a variety "Corundum, ruby". No word stands twice: "Spinel, red". */
 export function candidateTitle({ name, variety }: Pick<Candidate, 'name' | 'variety'>): string {
-  if (!variety) return name;
-  const bare = variety.replace(/^Synthetic /, '');
-  const title = COMMON_NOUN.test(bare) ? bare.toLowerCase() : bare;
-  // "Spinel, red spinel" says it twice.
-  const repeated = ` ${name.toLowerCase()}`;
-  return `${name}, ${title.endsWith(repeated) ? title.slice(0, -repeated.length) : title}`;
+  const said = stemsOf(name);
+  const rest = variety
+    ?.split(' ')
+    .filter((word) => !said.includes(stemsOf(word)[0]))
+    .join(' ');
+  if (!rest) return name;
+  return `${name}, ${PROPER_NAME.test(rest) ? rest : rest.charAt(0).toLowerCase() + rest.slice(1)}`;
+}
+
+/** The minerals that share the highest Match %, likeliest first. */
+export function leadersOf(candidates: readonly Candidate[]): Mineral[] {
+  return candidates
+    .filter(({ matchPct }) => matchPct === candidates[0].matchPct)
+    .flatMap(({ mineralId }) => MINERALS_BY_ID.get(mineralId) ?? []);
 }
 
 /** Rearranges a ranked list. The sort is stable, so ties stay in Match % order. */

@@ -10,7 +10,7 @@ import { likelihoodScorer } from './likelihood';
 
 export type TestKey = keyof Readings;
 
-export type NextStep =
+type NextStep =
   | { kind: 'test'; test: TestKey }
   /** Only natural against synthetic is left. */
   | { kind: 'origin' }
@@ -93,13 +93,18 @@ export function chooseNextStep(readings: Readings, leaders: readonly Mineral[]):
   const species = distinctSpecies(leaders);
   if (species.length === 1 && leaders.length > 1) return { kind: 'origin' };
 
-  const { ri } = readings;
+  const { ri, opticCharacter } = readings;
   // Birefringence is read from two shadow edges, which these stones do not show.
-  const hasNoEdges = ri && (ri.source === 'spot' || inputSpan(ri).high > REFRACTOMETER_LIMIT);
+  const hasNoEdges =
+    opticCharacter === 'isotropic' ||
+    (ri && (ri.source === 'spot' || inputSpan(ri).high > REFRACTOMETER_LIMIT));
   const odds = species.map(likelihoodScorer(readings));
   const [best] = TESTS.filter(
     (test) => !readings[test] && !(test === 'birefringence' && hasNoEdges),
   )
+    .filter((test) =>
+      species.some((rival) => splitChance(test, species[0], rival) >= USEFUL_CHANCE),
+    )
     .map((test) => ({ test, worth: worthOf(test, species, odds) }))
     .sort((a, b) => b.worth - a.worth);
 
@@ -116,7 +121,7 @@ export function distinctSpecies(leaders: readonly Mineral[]): Mineral[] {
 export function expectedOutcome(test: TestKey, mineral: Mineral, decimal: Decimal): string {
   if (test === 'color') return capitalize(mineral.typicalColors.slice(0, 3).join(', '));
   if (test === 'ri' && isOverLimit(mineral)) return 'Over the limit';
-  if (test !== 'ri' && test !== 'sg' && mineral.isAggregate) return 'Aggregate';
+  if (test !== 'ri' && test !== 'sg' && mineral.isAggregate) return 'Aggregate: leave blank';
   if (test === 'opticCharacter') return capitalize(mineral.opticCharacter);
   return formatSpan(test, mineralSpan(mineral, test), decimal);
 }

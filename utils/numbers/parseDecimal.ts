@@ -8,7 +8,7 @@ export interface TypedNumber {
   decimals: number;
 }
 
-export type ParsedDecimal =
+type ParsedDecimal =
   | { kind: 'blank' }
   | ({ kind: 'number' } & TypedNumber)
   | ({ kind: 'otherSeparator'; message: string } & TypedNumber)

@@ -16,8 +16,6 @@ import { toThousandths } from './spans';
 import { suggestRange, suggestValue } from './suggestFix';
 import type { DraftFix } from './suggestFix';
 
-export const MIN_ABOVE_MAX = 'Min must not exceed max';
-
 export interface ParamProblem {
   status: 'invalid';
   field: DraftField;
@@ -89,7 +87,7 @@ function checkRange(key: ParamKey, draft: ParamDraft, decimal: Decimal): ParamCh
     return {
       status: 'invalid',
       field: 'max',
-      message: MIN_ABOVE_MAX,
+      message: 'Min must not exceed max',
       fix: { label: 'Swap', draft: { ...draft, min: draft.max, max: draft.min } },
       quietWhile: canReach(max, toThousandths(min.value)) ? ['max'] : [],
     };
@@ -115,7 +113,7 @@ export function shownProblem(
     : null;
 }
 
-export interface CheckedForm {
+interface CheckedForm {
   readings: Readings;
   /** Readings that are typed but invalid, and so left out. */
   unused: ParamKey[];

@@ -8,7 +8,7 @@ import { growSpan } from './spans';
 
 export type Weighing = 'air' | 'water';
 
-export type HydrostaticResult =
+type HydrostaticResult =
   | { status: 'incomplete' }
   | { status: 'invalid'; field: Weighing; message: string; isUnfinished: boolean }
   | { status: 'valid'; centre: number; span: Span };

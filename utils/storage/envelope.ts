@@ -13,7 +13,7 @@ export function sealRecords(records: readonly unknown[]): string {
   return JSON.stringify({ version: FORMAT_VERSION, records }).padEnd(SAFE_LENGTH);
 }
 
-export interface OpenedValue<T> {
+interface OpenedValue<T> {
   condition: 'whole' | 'damaged' | 'newer';
   /** The sound records, which a damaged value may still have. */
   records: T[];

@@ -18,7 +18,10 @@ export async function identify(readings = DIAMOND) {
 }
 
 /** The rows of Results, each as "Corundum, 100%". */
-export const candidates = () => buttonNames(/, \d+%/).map((name) => name.match(/^.*?%/)[0]);
+export const candidates = () =>
+  buttonNames(/, \d+%/).map(
+    (name) => name.replace(/, (synthetic|imitation),/, ',').match(/^.*?%/)[0],
+  );
 
 /** The titles of the cards in the collection. */
 export const cards = () => buttonNames(/#\d+, /).map((name) => name.replace(/, [^,]*#.*/, ''));

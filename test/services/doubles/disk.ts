@@ -12,7 +12,7 @@ export interface DiskEntry {
 }
 
 /** Android's own storage puts the path in a document's id. Downloads gives it a number. */
-export type Provider = 'storage' | 'downloads';
+type Provider = 'storage' | 'downloads';
 
 const STORAGE_TREE =
   'content://com.android.externalstorage.documents/tree/primary%3AGems/document/primary%3AGems';
