@@ -6,6 +6,7 @@ module.exports = {
   version,
   platforms: ['web'],
   userInterfaceStyle: 'light',
+  plugins: [['expo-router', { sitemap: false }]],
   web: {
     bundler: 'metro',
     output: 'single',

@@ -33,9 +33,9 @@ export function PhotoEditor({ intake }: { intake: PhotoIntake }): ReactElement {
                 specimen={{ photos: [path], color: null, mineralId: null }}
                 className="h-[100px] rounded-control"
               />
-              <View className="flex-row items-center justify-between">
+              <View className="flex-row flex-wrap items-center justify-between">
                 {index === 0 ? (
-                  <View className="shrink">
+                  <View>
                     <Badge look="accent" label="Cover" />
                   </View>
                 ) : (

@@ -25,7 +25,7 @@ export function Notice({ look, text, actions = [] }: Message): ReactElement {
       role={isNews ? 'alert' : undefined}
       className={`flex-row flex-wrap items-center justify-end rounded-control px-1 ${box}`}
     >
-      <View className="max-w-full grow flex-row gap-2 px-2 py-3">
+      <View className="shrink grow basis-56 flex-row gap-2 px-2 py-3">
         <View>
           <Icon size={20} color={color} />
         </View>

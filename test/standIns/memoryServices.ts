@@ -30,5 +30,3 @@ export function createMemoryServices() {
   };
   return services satisfies Services;
 }
-
-type MemoryServices = ReturnType<typeof createMemoryServices>;
