@@ -57,7 +57,8 @@ export class PagedRecords<K extends PagedKind> {
     // An empty page below a used one stays, and pages go from the end, so no gap ever opens.
     const spare = keys.slice(keys.findLastIndex((key) => !key.isWritable || contents.has(key)) + 1);
     for (const page of this.series.usable()) {
-      if (!spare.includes(page)) await page.save(contents.get(page) ?? []);
+      const due = contents.get(page) ?? [];
+      if (!page.holds(due) && !spare.includes(page)) await page.save(due);
     }
     for (const page of spare.reverse()) await page.saveOnly(null);
     this.written = records;

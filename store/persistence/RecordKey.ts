@@ -34,10 +34,13 @@ export class RecordKey<K extends RecordKind> extends StoredKey {
     return records;
   }
 
-  async save(records: readonly StoredRecords[K][]): Promise<void> {
+  holds(records: readonly StoredRecords[K][]): boolean {
     const { held } = this;
-    const isCurrent = held?.size === records.length && records.every((each) => held.has(each));
-    if (isCurrent || !this.isWritable) return;
+    return held?.size === records.length && records.every((each) => held.has(each));
+  }
+
+  async save(records: readonly StoredRecords[K][]): Promise<void> {
+    if (this.holds(records) || !this.isWritable) return;
     this.held = null;
     await this.write(sealRecords(records));
     this.held = new Set(records);
