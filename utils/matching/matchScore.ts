@@ -1,20 +1,17 @@
 import { PARAM_RULES } from '@/constants/readings';
 import type { Mineral } from '@/types/mineral';
 import type { Readings } from '@/types/reading';
-import { gapBetween, measurementsOf, mineralSpan } from '@/utils/readings/spans';
+import { gapMeter, measurementsOf } from '@/utils/readings/spans';
 import type { Measurement } from '@/utils/readings/spans';
 
 /** Weights of 1 and 0.5 as whole points. Each tolerance divides 100, so no fraction arises. */
 const MEASURED_POINTS = 100;
 const OPTIONAL_POINTS = 50;
 
-function measuredScorer({ key, span }: Measurement): (mineral: Mineral) => number {
-  const pointsPerThousandth = MEASURED_POINTS / PARAM_RULES[key].tolerance;
-  return (mineral) =>
-    Math.max(
-      0,
-      MEASURED_POINTS - gapBetween(span, mineralSpan(mineral, key)) * pointsPerThousandth,
-    );
+function measuredScorer(measurement: Measurement): (mineral: Mineral) => number {
+  const pointsPerThousandth = MEASURED_POINTS / PARAM_RULES[measurement.key].tolerance;
+  const gapTo = gapMeter(measurement);
+  return (mineral) => Math.max(0, MEASURED_POINTS - gapTo(mineral) * pointsPerThousandth);
 }
 
 export function measuredPoints(measurement: Measurement, mineral: Mineral): number {

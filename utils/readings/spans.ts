@@ -42,6 +42,11 @@ export interface Measurement {
   span: Span;
 }
 
+/** Makes the function that gives a measurement's gap to any mineral. */
+export function gapMeter({ key, span }: Measurement): (mineral: Mineral) => number {
+  return (mineral) => gapBetween(span, mineralSpan(mineral, key));
+}
+
 /** The instrument readings that were entered. */
 export function measurementsOf(readings: Readings): Measurement[] {
   return PARAM_KEYS.flatMap((key) => {
