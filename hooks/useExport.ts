@@ -29,9 +29,9 @@ export function useExport(): ExportFlow {
   if (!shared) return { ...state, start, photoStep: null };
   const skip = (): void => setShared(null);
   const save = (): void => {
-    skip();
     run('Saving photos', async (onProgress) => {
-      const saved = await dispatch(saveExportFolder(shared, onProgress));
+      // The dialog stays until the end: iOS cannot open a picker over one that is closing.
+      const saved = await dispatch(saveExportFolder(shared, onProgress)).finally(skip);
       if (!saved) return null;
       const text = `Saved the records and ${countOf(saved.copied, 'photo')} to the folder ${shared.name}.`;
       return saved.missing

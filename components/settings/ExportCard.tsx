@@ -13,6 +13,7 @@ import { countOf } from '@/utils/text/wording';
 
 export function ExportCard(): ReactElement {
   const { start, photoStep, ...task } = useExport();
+  const isBusy = task.activity !== null;
   const hasSetAside = useAppSelector((state) => state.storage.setAside > 0);
   const shareSetAside = useShareSetAside();
   return (
@@ -24,19 +25,21 @@ export function ExportCard(): ReactElement {
       <Button
         icon={Share}
         label="Export Collection and History"
-        isDisabled={task.activity !== null}
+        isDisabled={isBusy}
         onPress={start}
       />
-      <TaskStatus {...task} />
+      {!photoStep && <TaskStatus {...task} />}
       {hasSetAside && <Button kind="plain" label="Share damaged data" onPress={shareSetAside} />}
       {photoStep && (
         <Dialog
           title="Save the photos too"
           text={`The JSON file holds no photos. Choose where to save a folder with your ${countOf(photoStep.count, 'photo')} and a copy of that file.`}
-          confirm={{ label: 'Choose folder', onPress: photoStep.save }}
-          cancelLabel="Skip photos"
+          confirm={{ label: 'Choose folder', onPress: photoStep.save, isDisabled: isBusy }}
+          cancelLabel={isBusy ? 'Hide' : 'Skip photos'}
           onCancel={photoStep.skip}
-        />
+        >
+          <TaskStatus {...task} />
+        </Dialog>
       )}
     </Card>
   );
