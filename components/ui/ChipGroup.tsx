@@ -33,7 +33,7 @@ export function ChipGroup<T extends string>({
           {title}
         </AppText>
       )}
-      <View className="flex-row flex-wrap gap-x-1.5">
+      <View className="flex-row flex-wrap gap-x-1">
         {options.map((option) => (
           <Chip
             key={option}
