@@ -1,9 +1,10 @@
 import { seededRandom } from '@/bench/accuracy/random';
 import type { Random } from '@/bench/accuracy/random';
+import { OVER_THE_LIMIT } from '@/bench/accuracy/stone';
 import { MINERALS } from '@/constants/library';
-import { PARAM_RULES, REFRACTOMETER_LIMIT } from '@/constants/readings';
+import { REFRACTOMETER_LIMIT } from '@/constants/readings';
 import type { Commonness, GemColor, Mineral } from '@/types/mineral';
-import type { ParamInput, Readings } from '@/types/reading';
+import type { Readings } from '@/types/reading';
 import type { Specimen } from '@/types/specimen';
 import { formatCatalogNumber } from '@/utils/collection/catalogNumbers';
 import { identifiedAs } from '@/utils/collection/identity';
@@ -30,11 +31,6 @@ const FILES_PER_COLOR = 16;
 
 const SHARES: Record<Commonness, number> = { common: 30, occasional: 8, rare: 2, exotic: 1 };
 const MARKET = MINERALS.flatMap((each) => Array<Mineral>(SHARES[each.commonness]).fill(each));
-
-const OVER_LIMIT: ParamInput = {
-  ...range(REFRACTOMETER_LIMIT / 1000, PARAM_RULES.ri.high / 1000),
-  source: 'overLimit',
-};
 
 const chance = (random: Random, share: number): boolean => random.between(0, 1) < share;
 
@@ -79,7 +75,7 @@ function readingsOn({ mineral, color }: Stone, random: Random): Readings {
   const ri = hasTwoEdges ? range(low, rounded(low + gap, 3)) : single(low);
   const sg = rounded(random.between(mineral.sgMin, mineral.sgMax), 2);
   return {
-    ri: isOnScale ? ri : OVER_LIMIT,
+    ri: isOnScale ? ri : OVER_THE_LIMIT,
     birefringence: hasTwoEdges ? single(gap) : null,
     sg: chance(random, 0.6) ? single(sg) : null,
     color: chance(random, 0.7) ? color : null,

@@ -5,6 +5,7 @@ import { inputSpan, isOpenEnded } from '@/utils/readings/spans';
 import { likelihoodScorer } from './likelihood';
 import { matchScorer } from './matchScore';
 import { rankMinerals } from './rankMinerals';
+import { speciesOf } from './species';
 
 const MAX_AGGREGATES = 3;
 
@@ -50,8 +51,8 @@ export function likelierNearMiss(readings: Readings, ranked: readonly Mineral[])
   const likeliest = odds.indexOf(Math.max(...odds));
   if (likeliest < 1 || odds[likeliest] < CLEARLY_LIKELIER * odds[0]) return null;
 
-  const species = ranked[likeliest].syntheticOf ?? ranked[likeliest].id;
-  const [nearMiss] = ranked.filter(({ id, syntheticOf }) => (syntheticOf ?? id) === species);
+  const species = speciesOf(ranked[likeliest]);
+  const [nearMiss] = ranked.filter((mineral) => speciesOf(mineral) === species);
   const score = matchScorer(readings);
   const behind = score(ranked[0]) - score(nearMiss);
   return behind > 0 && behind <= NEAR_MISS_PCT ? nearMiss : null;

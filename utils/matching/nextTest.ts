@@ -7,6 +7,7 @@ import { gapBetween, inputSpan, mineralSpan } from '@/utils/readings/spans';
 import { capitalize } from '@/utils/text/wording';
 
 import { likelihoodScorer } from './likelihood';
+import { speciesOf } from './species';
 
 export type TestKey = keyof Readings;
 
@@ -42,8 +43,6 @@ const isOverLimit = (mineral: Mineral): boolean =>
 
 const losesAnEdge = (mineral: Mineral): boolean =>
   mineralSpan(mineral, 'ri').low + mineralSpan(mineral, 'birefringence').low >= REFRACTOMETER_LIMIT;
-
-const speciesOf = (mineral: Mineral): string => mineral.syntheticOf ?? mineral.id;
 
 function rangeSplit(key: ParamKey, a: Mineral, b: Mineral): number {
   const [first, second] = [mineralSpan(a, key), mineralSpan(b, key)];

@@ -1,0 +1,6 @@
+import type { Mineral } from '@/types/mineral';
+
+/** A synthetic and its natural twin count as one species. */
+export function speciesOf(mineral: Mineral): string {
+  return mineral.syntheticOf ?? mineral.id;
+}
