@@ -26,17 +26,17 @@ export interface Span {
   high: number;
 }
 
-export type DraftField = 'value' | 'min' | 'max';
+export type EntryField = 'value' | 'min' | 'max';
 
 /** The text in one module of the Identify form. */
-export interface ParamDraft extends Record<DraftField, string> {
+export interface ParamEntry extends Record<EntryField, string> {
   mode: ParamMode;
   source?: RangeSource;
   /** A birefringence that was worked out from the RI readings, and goes when they change. */
   isFromRi?: boolean;
 }
 
-export interface IdentifyDraft extends Record<ParamKey, ParamDraft> {
+export interface IdentifyForm extends Record<ParamKey, ParamEntry> {
   color: GemColor | null;
   opticCharacter: OpticCharacter | null;
   specimenId: string | null;

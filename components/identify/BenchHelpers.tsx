@@ -7,20 +7,20 @@ import { WeightsDialog } from '@/components/identify/WeightsDialog';
 import { Button } from '@/components/ui/Button';
 import { useAppSelector, useDecimal } from '@/hooks/storeHooks';
 import { useToast } from '@/hooks/useToast';
-import type { ParamDraft, ParamKey } from '@/types/reading';
-import { birefringenceDraft, overLimitDraft, spotDraft } from '@/utils/readings/benchHelpers';
+import type { ParamEntry, ParamKey } from '@/types/reading';
+import { birefringenceEntry, overLimitEntry, spotEntry } from '@/utils/readings/benchHelpers';
 
 interface HelperProps {
-  draft: ParamDraft;
-  onChange: (draft: ParamDraft) => void;
+  entry: ParamEntry;
+  onChange: (entry: ParamEntry) => void;
   onNeedValue: () => void;
 }
 
-function RiHelpers({ draft, onChange, onNeedValue }: HelperProps): ReactElement {
+function RiHelpers({ entry, onChange, onNeedValue }: HelperProps): ReactElement {
   const decimal = useDecimal();
   const showToast = useToast();
   const handleSpot = (): void => {
-    const spot = draft.source === 'spot' ? draft : spotDraft(draft, decimal);
+    const spot = entry.source === 'spot' ? entry : spotEntry(entry, decimal);
     if (spot) return onChange(spot);
     onNeedValue();
     showToast({ message: 'Type the one value you read, then tap Spot reading' });
@@ -30,17 +30,17 @@ function RiHelpers({ draft, onChange, onNeedValue }: HelperProps): ReactElement 
       <Button
         kind="helper"
         label="Over the limit"
-        onPress={() => onChange(overLimitDraft(decimal))}
+        onPress={() => onChange(overLimitEntry(decimal))}
       />
       <Button kind="helper" label="Spot reading" onPress={handleSpot} />
     </View>
   );
 }
 
-function BirefringenceHelper({ draft, onChange }: HelperProps): ReactElement | null {
+function BirefringenceHelper({ entry, onChange }: HelperProps): ReactElement | null {
   const ri = useAppSelector((state) => state.identify.ri);
-  const offer = birefringenceDraft(ri, useDecimal());
-  if (!offer || offer.value === draft.value) return null;
+  const offer = birefringenceEntry(ri, useDecimal());
+  if (!offer || offer.value === entry.value) return null;
   return (
     <Button
       kind="helper"

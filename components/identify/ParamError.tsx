@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { InlineError } from '@/components/ui/InlineError';
-import type { ParamDraft } from '@/types/reading';
+import type { ParamEntry } from '@/types/reading';
 import type { ParamProblem } from '@/utils/readings/checkParam';
 
 interface ParamErrorProps {
   problem: ParamProblem;
-  onFix: (draft: ParamDraft) => void;
+  onFix: (entry: ParamEntry) => void;
 }
 
 export function ParamError({ problem: { message, fix }, onFix }: ParamErrorProps): ReactElement {
@@ -15,7 +15,7 @@ export function ParamError({ problem: { message, fix }, onFix }: ParamErrorProps
     <View className="min-h-11 w-full justify-center py-1">
       <InlineError
         message={message}
-        fix={fix && { label: fix.label, onPress: () => onFix(fix.draft) }}
+        fix={fix && { label: fix.label, onPress: () => onFix(fix.entry) }}
       />
     </View>
   );

@@ -18,24 +18,24 @@ import { useNumberKeyboard } from '@/hooks/useNumberKeyboard';
 import { useReveal } from '@/hooks/useReveal';
 import { useWantedInput } from '@/hooks/useWantedInput';
 import { identifyEdited } from '@/store/slices/identifySlice';
-import type { DraftField, ParamDraft, ParamKey, ParamMode } from '@/types/reading';
+import type { EntryField, ParamEntry, ParamKey, ParamMode } from '@/types/reading';
 import { localize } from '@/utils/numbers/formatNumber';
 import { checkParam, shownProblem } from '@/utils/readings/checkParam';
-import { clearDraft, toggleMode, typeInto } from '@/utils/readings/drafts';
+import { clearEntry, toggleMode, typeInto } from '@/utils/readings/entries';
 
 const MODES: Segment<ParamMode>[] = [
   { value: 'single', label: 'Single' },
   { value: 'range', label: 'Range' },
 ];
 
-const FIELDS: Record<ParamMode, DraftField[]> = { single: ['value'], range: ['min', 'max'] };
+const FIELDS: Record<ParamMode, EntryField[]> = { single: ['value'], range: ['min', 'max'] };
 
-const PLACEHOLDERS: Record<DraftField, string> = { value: 'Value', min: 'Min', max: 'Max' };
+const PLACEHOLDERS: Record<EntryField, string> = { value: 'Value', min: 'Min', max: 'Max' };
 
 export function ReadingModule({ param }: { param: ParamKey }): ReactElement {
   const dispatch = useAppDispatch();
   const decimal = useDecimal();
-  const draft = useAppSelector((state) => state.identify[param]);
+  const entry = useAppSelector((state) => state.identify[param]);
   const showHints = useAppSelector((state) => state.settings.showHints);
   const keyboard = useNumberKeyboard();
   const { follow } = useReveal();
@@ -46,9 +46,9 @@ export function ReadingModule({ param }: { param: ParamKey }): ReactElement {
   useWantedInput(param, focusInput);
 
   const { name, typicalText } = PARAM_RULES[param];
-  const check = checkParam(param, draft, decimal);
-  const problem = shownProblem(check, FIELDS[draft.mode][focusedIndex]);
-  const handleChange = (next: ParamDraft): void => void dispatch(identifyEdited({ [param]: next }));
+  const check = checkParam(param, entry, decimal);
+  const problem = shownProblem(check, FIELDS[entry.mode][focusedIndex]);
+  const handleChange = (next: ParamEntry): void => void dispatch(identifyEdited({ [param]: next }));
 
   return (
     <View ref={frame} className={`${CARD_FRAME} px-3 pt-2`}>
@@ -59,23 +59,23 @@ export function ReadingModule({ param }: { param: ParamKey }): ReactElement {
         <Segmented
           label={`${PARAM_RULES[param].shortName} mode`}
           segments={MODES}
-          value={draft.mode}
-          onChange={() => handleChange(toggleMode(draft))}
+          value={entry.mode}
+          onChange={() => handleChange(toggleMode(entry))}
         />
       </View>
 
       <View className="-mr-2 flex-row items-center">
         <View className="flex-1 flex-row gap-2">
-          {FIELDS[draft.mode].map((field, index) => (
+          {FIELDS[entry.mode].map((field, index) => (
             <Input
               key={index}
               ref={index === 0 ? firstInput : undefined}
               {...keyboard}
               label={field === 'value' ? name : `${name} ${field}`}
               placeholder={PLACEHOLDERS[field]}
-              value={draft[field]}
+              value={entry[field]}
               isInvalid={problem?.field === field}
-              onChangeText={(text) => handleChange(typeInto(draft, field, text))}
+              onChangeText={(text) => handleChange(typeInto(entry, field, text))}
               onFocusChange={(isFocused) => {
                 setFocusedIndex(isFocused ? index : -1);
                 follow(isFocused ? frame.current : null);
@@ -89,7 +89,7 @@ export function ReadingModule({ param }: { param: ParamKey }): ReactElement {
           icon={X}
           tone="quiet"
           isDisabled={check.status === 'blank'}
-          onPress={() => handleChange(clearDraft(draft))}
+          onPress={() => handleChange(clearEntry(entry))}
         />
       </View>
 
@@ -105,7 +105,7 @@ export function ReadingModule({ param }: { param: ParamKey }): ReactElement {
           )}
           <BenchHelpers
             param={param}
-            draft={draft}
+            entry={entry}
             onChange={handleChange}
             onNeedValue={focusInput}
           />

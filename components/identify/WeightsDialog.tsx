@@ -9,9 +9,9 @@ import { HeroCard, HeroFigure } from '@/components/ui/HeroCard';
 import { InlineError } from '@/components/ui/InlineError';
 import { useDecimal } from '@/hooks/storeHooks';
 import { useNumberKeyboard } from '@/hooks/useNumberKeyboard';
-import type { ParamDraft } from '@/types/reading';
+import type { ParamEntry } from '@/types/reading';
 import { localize } from '@/utils/numbers/formatNumber';
-import { rangeDraft } from '@/utils/readings/drafts';
+import { rangeEntry } from '@/utils/readings/entries';
 import { formatSpan, formatThousandths } from '@/utils/readings/formatReading';
 import { sgFromWeights } from '@/utils/readings/hydrostatic';
 import type { Weighing } from '@/utils/readings/hydrostatic';
@@ -20,7 +20,7 @@ const WEIGHINGS: Weighing[] = ['air', 'water'];
 const PRECISIONS = ['0.001', '0.005', '0.01', '0.1'];
 
 interface WeightsDialogProps {
-  onUse: (sg: ParamDraft) => void;
+  onUse: (sg: ParamEntry) => void;
   onClose: () => void;
 }
 
@@ -37,7 +37,7 @@ export function WeightsDialog({ onUse, onClose }: WeightsDialogProps): ReactElem
       ? result
       : null;
   const handleUse = (): void => {
-    if (result.status === 'valid') onUse(rangeDraft('sg', result.span, decimal, 'weights'));
+    if (result.status === 'valid') onUse(rangeEntry('sg', result.span, decimal, 'weights'));
     onClose();
   };
 

@@ -14,10 +14,10 @@ import { CRYSTAL_SYSTEMS } from '@/constants/vocabulary';
 import { useDecimal } from '@/hooks/storeHooks';
 import { useNumberKeyboard } from '@/hooks/useNumberKeyboard';
 import type { GemColor, ReferenceFilters } from '@/types/mineral';
-import type { DraftField, ParamDraft } from '@/types/reading';
+import type { EntryField, ParamEntry } from '@/types/reading';
 import { formatNumber } from '@/utils/numbers/formatNumber';
 import { shownProblem } from '@/utils/readings/checkParam';
-import { typeInto } from '@/utils/readings/drafts';
+import { typeInto } from '@/utils/readings/entries';
 import { checkRiBounds } from '@/utils/reference/checkRiBounds';
 import { NO_FILTERS } from '@/utils/reference/filterMinerals';
 import { capitalize, countOf } from '@/utils/text/wording';
@@ -92,17 +92,17 @@ function RiFields({
 }: Pick<FilterSheetProps, 'filters' | 'onChange'>): ReactElement {
   const decimal = useDecimal();
   const keyboard = useNumberKeyboard();
-  const [focused, setFocused] = useState<DraftField>();
-  const [draft, setDraft] = useState((): ParamDraft => {
+  const [focused, setFocused] = useState<EntryField>();
+  const [entry, setEntry] = useState((): ParamEntry => {
     const [min, max] = [filters.riMin, filters.riMax].map((ri) =>
       ri === null ? '' : formatNumber(ri, decimal, 2, 3),
     );
     return { mode: 'range', value: '', min, max };
   });
 
-  const problem = shownProblem(checkRiBounds(draft, decimal).check, focused);
-  const handleChange = (next: ParamDraft): void => {
-    setDraft(next);
+  const problem = shownProblem(checkRiBounds(entry, decimal).check, focused);
+  const handleChange = (next: ParamEntry): void => {
+    setEntry(next);
     onChange(checkRiBounds(next, decimal).bounds);
   };
 
@@ -115,9 +115,9 @@ function RiFields({
             {...keyboard}
             label={`RI ${capitalize(field)}`}
             placeholder="Any"
-            value={draft[field]}
+            value={entry[field]}
             isInvalid={problem?.field === field}
-            onChangeText={(text) => handleChange(typeInto(draft, field, text))}
+            onChangeText={(text) => handleChange(typeInto(entry, field, text))}
             onFocusChange={(isFocused) => setFocused(isFocused ? field : undefined)}
             className="flex-1"
           />

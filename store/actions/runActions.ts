@@ -7,7 +7,7 @@ import type { Readings } from '@/types/reading';
 import type { Run, Session } from '@/types/session';
 import { identifiedAs, overturnsConfirmation } from '@/utils/collection/identity';
 import { findCandidates, leadersOf } from '@/utils/matching/candidates';
-import { draftFromReadings } from '@/utils/readings/drafts';
+import { formFromReadings } from '@/utils/readings/entries';
 import { chosenCandidate, readingsOf, sessionOfRun } from '@/utils/sessions/sessionOfRun';
 import { timestamp } from '@/utils/text/dates';
 
@@ -82,8 +82,8 @@ export function widenRun({ id, readings, widenings }: Run): AppThunk {
 export function resumeRun(run: Run, wanted: keyof Readings | null): AppThunk {
   return (dispatch, getState) => {
     const { decimal } = getState().settings;
-    const draft = run.isRerun && draftFromReadings(run.readings, run.specimenId, decimal);
-    dispatch(identifyEdited({ ...draft, wanted }));
+    const entry = run.isRerun && formFromReadings(run.readings, run.specimenId, decimal);
+    dispatch(identifyEdited({ ...entry, wanted }));
   };
 }
 

@@ -3,11 +3,11 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 
 import { PARAM_KEYS } from '@/constants/readings';
 import { allDataCleared, settingsChanged, specimenDeleted } from '@/store/events';
-import type { IdentifyDraft, Readings } from '@/types/reading';
+import type { IdentifyForm, Readings } from '@/types/reading';
 import { swapSeparators } from '@/utils/numbers/formatNumber';
-import { BLANK_IDENTIFY, BLANK_PARAM, clearDraft } from '@/utils/readings/drafts';
+import { BLANK_IDENTIFY, BLANK_PARAM, clearEntry } from '@/utils/readings/entries';
 
-interface IdentifyState extends IdentifyDraft {
+interface IdentifyState extends IdentifyForm {
   /** The input that "Next test" sent the user to, until the screen has shown it. */
   wanted: keyof Readings | null;
   /** Counts the times that the form was cleared for the next stone. */
@@ -26,9 +26,9 @@ export const identifySlice = createSlice({
     },
     identifyCleared: ({ ri, birefringence, sg, round }) => ({
       ...initialState,
-      ri: clearDraft(ri),
-      birefringence: clearDraft(birefringence),
-      sg: clearDraft(sg),
+      ri: clearEntry(ri),
+      birefringence: clearEntry(birefringence),
+      sg: clearEntry(sg),
       round: round + 1,
     }),
   },

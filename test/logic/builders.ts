@@ -1,7 +1,7 @@
 import { MINERALS, MINERALS_BY_ID } from '@/constants/library';
 import { BLANK_SPECIMEN } from '@/utils/collection/specimenForm';
 import { rankMinerals } from '@/utils/matching/rankMinerals';
-import { BLANK_PARAM } from '@/utils/readings/drafts';
+import { BLANK_PARAM } from '@/utils/readings/entries';
 
 export const SEEDED = { seed: 1544, numRuns: 200 };
 

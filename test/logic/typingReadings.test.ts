@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { checkIdentifyForm, checkParam } from '@/utils/readings/checkParam';
-import { BLANK_IDENTIFY, draftFromReadings } from '@/utils/readings/drafts';
+import { BLANK_IDENTIFY, formFromReadings } from '@/utils/readings/entries';
 
 import { range, readings, SEEDED, single, typed, typedRange, written } from './builders';
 
@@ -18,7 +18,7 @@ describe('one-tap fixes', () => {
   ])('%s "%s" is refused, with "%s"', (key, text, label, input) => {
     const check = checkParam(key, typed(text), 'dot');
     expect(check).toMatchObject({ status: 'invalid', fix: { label } });
-    expect(checkParam(key, check.fix.draft, 'dot').input).toEqual(input);
+    expect(checkParam(key, check.fix.entry, 'dot').input).toEqual(input);
   });
 
   test('a dot under the comma setting is offered as a comma', () => {
@@ -28,7 +28,7 @@ describe('one-tap fixes', () => {
   test('min above max offers a swap', () => {
     const { message, fix } = checkParam('ri', typedRange('1.70', '1.60'), 'dot');
     expect(message).toBe('Min must not exceed max');
-    expect(fix).toEqual({ label: 'Swap', draft: typedRange('1.60', '1.70') });
+    expect(fix).toEqual({ label: 'Swap', entry: typedRange('1.60', '1.70') });
   });
 
   test.each([
@@ -49,7 +49,7 @@ describe('one-tap fixes', () => {
       fc.property(keys, texts, fc.constantFrom('dot', 'comma'), (key, text, decimal) => {
         const { fix } = checkParam(key, typed(text), decimal);
         fc.pre(fix !== undefined);
-        expect(checkParam(key, fix.draft, decimal).status).toBe('valid');
+        expect(checkParam(key, fix.entry, decimal).status).toBe('valid');
       }),
       SEEDED,
     );
@@ -131,7 +131,7 @@ describe('the whole form', () => {
 
   test('stored readings come back through the form unchanged', () => {
     const stored = readings({ ri: range(1.65, 1.67, 'spot'), birefringence: 0, color: 'green' });
-    const draft = draftFromReadings(stored, null, 'comma');
-    expect(checkIdentifyForm(draft, 'comma').readings).toEqual(stored);
+    const entry = formFromReadings(stored, null, 'comma');
+    expect(checkIdentifyForm(entry, 'comma').readings).toEqual(stored);
   });
 });

@@ -9,7 +9,7 @@ import {
 import { deleteSession, linkSession, saveSession } from '@/store/actions/sessionActions';
 import { changeSettings } from '@/store/actions/storageActions';
 import { selectRun } from '@/store/selectors';
-import { BLANK_PARAM } from '@/utils/readings/drafts';
+import { BLANK_PARAM } from '@/utils/readings/entries';
 import { unpackCandidates } from '@/utils/sessions/snapshot';
 
 import { launch } from './support/app';

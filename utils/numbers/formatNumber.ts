@@ -19,7 +19,7 @@ export function formatNumber(
   return digits ? whole + SEPARATORS[decimal] + digits : whole;
 }
 
-/** Rewrites a draft for the other setting. Both marks swap, so a refused entry stays refused. */
+/** Rewrites typed text for the other setting. Both marks swap, so a refused entry stays refused. */
 export function swapSeparators(text: string): string {
   return text.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'));
 }

@@ -1,8 +1,8 @@
 import { PARAM_KEYS, PARAM_RULES } from '@/constants/readings';
 import type {
-  DraftField,
-  IdentifyDraft,
-  ParamDraft,
+  EntryField,
+  IdentifyForm,
+  ParamEntry,
   ParamInput,
   ParamKey,
   Readings,
@@ -14,15 +14,15 @@ import type { TypedNumber } from '@/utils/numbers/parseDecimal';
 
 import { toThousandths } from './spans';
 import { suggestRange, suggestValue } from './suggestFix';
-import type { DraftFix } from './suggestFix';
+import type { EntryFix } from './suggestFix';
 
 export interface ParamProblem {
   status: 'invalid';
-  field: DraftField;
+  field: EntryField;
   message: string;
-  fix?: DraftFix;
+  fix?: EntryFix;
   /** While one of these has focus, more typing may still make the entry valid. */
-  quietWhile: DraftField[];
+  quietWhile: EntryField[];
 }
 
 export type ParamCheck =
@@ -37,26 +37,26 @@ function canReach({ value, decimals }: TypedNumber, target: number): boolean {
 
 function checkField(
   key: ParamKey,
-  draft: ParamDraft,
-  field: DraftField,
+  entry: ParamEntry,
+  field: EntryField,
   decimal: Decimal,
 ): FieldCheck {
   const rule = PARAM_RULES[key];
-  const parsed = parseDecimal(draft[field], decimal);
+  const parsed = parseDecimal(entry[field], decimal);
   const refuse = (message: string, isUnfinished = false): ParamProblem => ({
     status: 'invalid',
     field,
     message,
-    fix: suggestValue(key, draft, field, decimal),
+    fix: suggestValue(key, entry, field, decimal),
     quietWhile: isUnfinished ? [field] : [],
   });
 
   if (parsed.kind === 'blank') return { status: 'blank' };
   if (parsed.kind === 'otherSeparator') return refuse(parsed.message);
   if (parsed.kind === 'invalid') {
-    const fix = suggestRange(key, draft[field], decimal);
+    const fix = suggestRange(key, entry[field], decimal);
     if (fix) return { ...refuse('This field takes one value, not a range'), fix };
-    return refuse(parsed.message, draft[field].trim() === SEPARATORS[decimal]);
+    return refuse(parsed.message, entry[field].trim() === SEPARATORS[decimal]);
   }
   if (parsed.decimals > rule.decimals) {
     return refuse(`${rule.shortName} takes up to ${rule.decimals} decimals`);
@@ -69,9 +69,9 @@ function checkField(
   return { status: 'valid', value: parsed.value, decimals: parsed.decimals };
 }
 
-function checkRange(key: ParamKey, draft: ParamDraft, decimal: Decimal): ParamCheck {
-  const min = checkField(key, draft, 'min', decimal);
-  const max = checkField(key, draft, 'max', decimal);
+function checkRange(key: ParamKey, entry: ParamEntry, decimal: Decimal): ParamCheck {
+  const min = checkField(key, entry, 'min', decimal);
+  const max = checkField(key, entry, 'max', decimal);
   if (min.status === 'invalid') return min;
   if (max.status === 'invalid') return max;
   if (min.status === 'blank' && max.status === 'blank') return min;
@@ -88,17 +88,17 @@ function checkRange(key: ParamKey, draft: ParamDraft, decimal: Decimal): ParamCh
       status: 'invalid',
       field: 'max',
       message: 'Min must not exceed max',
-      fix: { label: 'Swap', draft: { ...draft, min: draft.max, max: draft.min } },
+      fix: { label: 'Swap', entry: { ...entry, min: entry.max, max: entry.min } },
       quietWhile: canReach(max, toThousandths(min.value)) ? ['max'] : [],
     };
   }
   const input: ParamInput = { mode: 'range', value: null, min: min.value, max: max.value };
-  return { status: 'valid', input: draft.source ? { ...input, source: draft.source } : input };
+  return { status: 'valid', input: entry.source ? { ...input, source: entry.source } : input };
 }
 
-export function checkParam(key: ParamKey, draft: ParamDraft, decimal: Decimal): ParamCheck {
-  if (draft.mode === 'range') return checkRange(key, draft, decimal);
-  const check = checkField(key, draft, 'value', decimal);
+export function checkParam(key: ParamKey, entry: ParamEntry, decimal: Decimal): ParamCheck {
+  if (entry.mode === 'range') return checkRange(key, entry, decimal);
+  const check = checkField(key, entry, 'value', decimal);
   if (check.status !== 'valid') return check;
   return { status: 'valid', input: { mode: 'single', value: check.value, min: null, max: null } };
 }
@@ -106,7 +106,7 @@ export function checkParam(key: ParamKey, draft: ParamDraft, decimal: Decimal): 
 /** The problem to show now. Text that is on its way to a valid value has none until it is left. */
 export function shownProblem(
   check: ParamCheck,
-  focused: DraftField | undefined,
+  focused: EntryField | undefined,
 ): ParamProblem | null {
   return check.status === 'invalid' && !(focused && check.quietWhile.includes(focused))
     ? check
@@ -120,12 +120,12 @@ interface CheckedForm {
   canIdentify: boolean;
 }
 
-export function checkIdentifyForm(draft: IdentifyDraft, decimal: Decimal): CheckedForm {
-  const { color, opticCharacter } = draft;
+export function checkIdentifyForm(entry: IdentifyForm, decimal: Decimal): CheckedForm {
+  const { color, opticCharacter } = entry;
   const readings: Readings = { ri: null, birefringence: null, sg: null, color, opticCharacter };
   const unused: ParamKey[] = [];
   for (const key of PARAM_KEYS) {
-    const check = checkParam(key, draft[key], decimal);
+    const check = checkParam(key, entry[key], decimal);
     if (check.status === 'valid') readings[key] = check.input;
     if (check.status === 'invalid') unused.push(key);
   }

@@ -1,15 +1,15 @@
 import { PARAM_RULES } from '@/constants/readings';
-import type { DraftField, ParamDraft, ParamKey } from '@/types/reading';
+import type { EntryField, ParamEntry, ParamKey } from '@/types/reading';
 import type { Decimal } from '@/types/settings';
 import { formatNumber } from '@/utils/numbers/formatNumber';
 import { parseDecimal } from '@/utils/numbers/parseDecimal';
 
-import { typeInto } from './drafts';
+import { typeInto } from './entries';
 import { toThousandths } from './spans';
 
-export interface DraftFix {
+export interface EntryFix {
   label: string;
-  draft: ParamDraft;
+  entry: ParamEntry;
 }
 
 interface Guess {
@@ -41,23 +41,23 @@ function guessValue(key: ParamKey, typed: string, decimal: Decimal): Guess | nul
 }
 
 /** The fix for a whole range in one field, whichever end was written first. */
-export function suggestRange(key: ParamKey, text: string, decimal: Decimal): DraftFix | undefined {
+export function suggestRange(key: ParamKey, text: string, decimal: Decimal): EntryFix | undefined {
   const ends = text.split(RANGE_MARK, 3);
   if (ends.length !== 2) return undefined;
   const [a, b] = ends.map((end) => guessValue(key, end, decimal));
   if (!a || !b) return undefined;
   const [min, max] = a.value <= b.value ? [a.text, b.text] : [b.text, a.text];
-  return { label: `Use ${min}–${max}`, draft: { mode: 'range', value: '', min, max } };
+  return { label: `Use ${min}–${max}`, entry: { mode: 'range', value: '', min, max } };
 }
 
 /** The fix for a refused value that has one obvious meaning. */
 export function suggestValue(
   key: ParamKey,
-  draft: ParamDraft,
-  field: DraftField,
+  entry: ParamEntry,
+  field: EntryField,
   decimal: Decimal,
-): DraftFix | undefined {
-  const guess = guessValue(key, draft[field], decimal);
+): EntryFix | undefined {
+  const guess = guessValue(key, entry[field], decimal);
   if (!guess) return undefined;
-  return { label: `Use ${guess.text}`, draft: typeInto(draft, field, guess.text) };
+  return { label: `Use ${guess.text}`, entry: typeInto(entry, field, guess.text) };
 }

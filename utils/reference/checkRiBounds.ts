@@ -1,9 +1,9 @@
 import type { ReferenceFilters } from '@/types/mineral';
-import type { ParamDraft } from '@/types/reading';
+import type { ParamEntry } from '@/types/reading';
 import type { Decimal } from '@/types/settings';
 import { checkParam } from '@/utils/readings/checkParam';
 import type { ParamCheck } from '@/utils/readings/checkParam';
-import { BLANK_PARAM } from '@/utils/readings/drafts';
+import { BLANK_PARAM } from '@/utils/readings/entries';
 
 interface RiBounds {
   bounds: Pick<ReferenceFilters, 'riMin' | 'riMax'>;
@@ -11,13 +11,13 @@ interface RiBounds {
 }
 
 /** The filter's RI fields follow the rules of a reading, except that either may stand alone. */
-export function checkRiBounds(draft: ParamDraft, decimal: Decimal): RiBounds {
-  const [riMin, riMax] = [draft.min, draft.max].map((value) => {
+export function checkRiBounds(entry: ParamEntry, decimal: Decimal): RiBounds {
+  const [riMin, riMax] = [entry.min, entry.max].map((value) => {
     const end = checkParam('ri', { ...BLANK_PARAM, value }, decimal);
     return end.status === 'valid' ? end.input.value : null;
   });
-  const check = checkParam('ri', draft, decimal);
-  const isOneSided = check.status === 'invalid' && !draft[check.field].trim();
+  const check = checkParam('ri', entry, decimal);
+  const isOneSided = check.status === 'invalid' && !entry[check.field].trim();
   const isCrossed = riMin !== null && riMax !== null && riMin > riMax;
   return {
     bounds: { riMin, riMax: isCrossed ? null : riMax },

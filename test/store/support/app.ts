@@ -9,7 +9,7 @@ import { selectSession, selectSpecimen } from '@/store/selectors';
 import { draftClosed, draftEdited } from '@/store/slices/draftSlice';
 import { identifyEdited } from '@/store/slices/identifySlice';
 import { createMemoryServices } from '@/test/standIns/memoryServices';
-import { BLANK_PARAM } from '@/utils/readings/drafts';
+import { BLANK_PARAM } from '@/utils/readings/entries';
 
 /** One launch of the app, worked through the same actions as the screens use. */
 export function start(phone = createMemoryServices(), services = phone) {

@@ -1,7 +1,7 @@
 import type {
-  DraftField,
-  IdentifyDraft,
-  ParamDraft,
+  EntryField,
+  IdentifyForm,
+  ParamEntry,
   ParamKey,
   RangeSource,
   Readings,
@@ -12,9 +12,9 @@ import type { Decimal } from '@/types/settings';
 import { formatThousandths } from './formatReading';
 import { measurementsOf } from './spans';
 
-export const BLANK_PARAM: ParamDraft = { mode: 'single', value: '', min: '', max: '' };
+export const BLANK_PARAM: ParamEntry = { mode: 'single', value: '', min: '', max: '' };
 
-export const BLANK_IDENTIFY: IdentifyDraft = {
+export const BLANK_IDENTIFY: IdentifyForm = {
   ri: BLANK_PARAM,
   birefringence: BLANK_PARAM,
   sg: BLANK_PARAM,
@@ -23,16 +23,16 @@ export const BLANK_IDENTIFY: IdentifyDraft = {
   specimenId: null,
 };
 
-export function singleDraft(key: ParamKey, thousandths: number, decimal: Decimal): ParamDraft {
+export function singleEntry(key: ParamKey, thousandths: number, decimal: Decimal): ParamEntry {
   return { ...BLANK_PARAM, value: formatThousandths(key, thousandths, decimal) };
 }
 
-export function rangeDraft(
+export function rangeEntry(
   key: ParamKey,
   span: Span,
   decimal: Decimal,
   source?: RangeSource,
-): ParamDraft {
+): ParamEntry {
   const [min, max] = [span.low, span.high].map((edge) => formatThousandths(key, edge, decimal));
   return { mode: 'range', value: '', min, max, source };
 }
@@ -41,35 +41,35 @@ export function rangeDraft(
  * Flips Single and Range. The value and the min are one reading, so it moves across. A max is
  * kept out of sight only until that reading is edited, and a helper's range is not kept at all.
  */
-export function toggleMode(draft: ParamDraft): ParamDraft {
-  if (draft.source) return BLANK_PARAM;
-  return draft.mode === 'single'
-    ? { mode: 'range', value: '', min: draft.value, max: draft.max }
-    : { mode: 'single', value: draft.min, min: '', max: draft.min && draft.max };
+export function toggleMode(entry: ParamEntry): ParamEntry {
+  if (entry.source) return BLANK_PARAM;
+  return entry.mode === 'single'
+    ? { mode: 'range', value: '', min: entry.value, max: entry.max }
+    : { mode: 'single', value: entry.min, min: '', max: entry.min && entry.max };
 }
 
 /** The mode stays as the user chose it, since the next stone is read the same way. */
-export function clearDraft({ mode, source }: ParamDraft): ParamDraft {
+export function clearEntry({ mode, source }: ParamEntry): ParamEntry {
   return source ? BLANK_PARAM : { ...BLANK_PARAM, mode };
 }
 
-export function typeInto(draft: ParamDraft, field: DraftField, text: string): ParamDraft {
+export function typeInto(entry: ParamEntry, field: EntryField, text: string): ParamEntry {
   if (field === 'value') return { ...BLANK_PARAM, value: text };
-  return { mode: 'range', value: '', min: draft.min, max: draft.max, [field]: text };
+  return { mode: 'range', value: '', min: entry.min, max: entry.max, [field]: text };
 }
 
-export function draftFromReadings(
+export function formFromReadings(
   readings: Readings,
   specimenId: string | null,
   decimal: Decimal,
-): IdentifyDraft {
+): IdentifyForm {
   const { color, opticCharacter } = readings;
-  const draft = { ...BLANK_IDENTIFY, color, opticCharacter, specimenId };
+  const entry = { ...BLANK_IDENTIFY, color, opticCharacter, specimenId };
   for (const { key, input, span } of measurementsOf(readings)) {
-    draft[key] =
+    entry[key] =
       input.mode === 'single'
-        ? singleDraft(key, span.low, decimal)
-        : rangeDraft(key, span, decimal, input.source);
+        ? singleEntry(key, span.low, decimal)
+        : rangeEntry(key, span, decimal, input.source);
   }
-  return draft;
+  return entry;
 }
