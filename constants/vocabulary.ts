@@ -1,26 +1,10 @@
-import type { CrystalSystem, GemColor, OpticCharacter } from '@/types/mineral';
+import type { CrystalSystem } from '@/types/mineral';
+import { valuesOf } from '@/types/observations';
 import type { SpecimenStatus } from '@/types/specimen';
 
-export const GEM_COLORS = [
-  'red',
-  'orange',
-  'yellow',
-  'green',
-  'blue',
-  'purple',
-  'pink',
-  'brown',
-  'black',
-  'white',
-  'gray',
-  'colorless',
-] as const satisfies readonly GemColor[];
+export const GEM_COLORS = valuesOf('color');
 
-export const OPTIC_CHARACTERS = [
-  'isotropic',
-  'uniaxial',
-  'biaxial',
-] as const satisfies readonly OpticCharacter[];
+export const OPTIC_CHARACTERS = valuesOf('opticCharacter');
 
 export const CRYSTAL_SYSTEMS = [
   'cubic',

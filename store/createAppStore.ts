@@ -9,7 +9,7 @@ import type { AppState } from './rootReducer';
 import { settingsSlice } from './slices/settingsSlice';
 
 interface ThunkTools extends Services {
-  keeper: Keeper;
+  persistence: Keeper;
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, AppState, ThunkTools, UnknownAction>;
@@ -17,7 +17,7 @@ export type AppDispatch = ThunkDispatch<AppState, ThunkTools, UnknownAction>;
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };
 
 export function createAppStore(services: Services): AppStore {
-  const keeper = new Keeper(services);
+  const persistence = new Keeper(services);
   const store = configureStore({
     reducer: rootReducer,
     preloadedState: {
@@ -27,11 +27,11 @@ export function createAppStore(services: Services): AppStore {
     middleware: (defaults) =>
       // The two development checks walk the whole collection on every keystroke.
       defaults({
-        thunk: { extraArgument: { ...services, keeper } },
+        thunk: { extraArgument: { ...services, persistence } },
         immutableCheck: false,
         serializableCheck: false,
       }),
   });
-  keeper.open(store);
+  persistence.open(store);
   return store;
 }

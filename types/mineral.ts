@@ -1,18 +1,8 @@
-export type GemColor =
-  | 'red'
-  | 'orange'
-  | 'yellow'
-  | 'green'
-  | 'blue'
-  | 'purple'
-  | 'pink'
-  | 'brown'
-  | 'black'
-  | 'white'
-  | 'gray'
-  | 'colorless';
+import type { ExtraTestKey, ObservedValue } from './observations';
 
-export type OpticCharacter = 'isotropic' | 'uniaxial' | 'biaxial';
+export type GemColor = ObservedValue<'color'>;
+
+export type OpticCharacter = ObservedValue<'opticCharacter'>;
 
 export type CrystalSystem =
   | 'cubic'
@@ -27,7 +17,15 @@ export type CrystalSystem =
 export type Commonness = 'common' | 'occasional' | 'rare' | 'exotic';
 
 /** How a man-made material is marked. Nothing is ever marked natural: readings cannot prove it. */
-export type ManMadeKind = 'synthetic' | 'imitation';
+export type ManMadeKind = 'synthetic' | 'imitation' | 'assembled';
+
+/** The tests whose results the library lists. The optic sign has a field of its own. */
+export type ListedTestKey = Exclude<ExtraTestKey, 'opticSign'>;
+
+/** What a material shows in a test, most usual first: in one color, or in `any` other. */
+export type TestResults = {
+  [K in ListedTestKey]?: Partial<Record<GemColor | 'any', (ObservedValue<K> | 'none')[]>>;
+};
 
 /** One row of the bundled library. docs/library.md describes each field. */
 export interface Mineral {
@@ -47,11 +45,17 @@ export interface Mineral {
   colors: GemColor[];
   typicalColors: GemColor[];
   colorVarieties: Partial<Record<GemColor, string>>;
+  possibleVarieties?: Partial<Record<GemColor, string>>;
+  otherNames?: string[];
   isSynthetic: boolean;
   syntheticOf: string | null;
   commonness: Commonness;
+  isStaple?: true;
   isAggregate: boolean;
   isGlass: boolean;
+  isAssembled?: true;
+  isRiUnmeasurable?: true;
+  shows?: TestResults;
   notes: string;
 }
 

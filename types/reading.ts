@@ -1,24 +1,63 @@
+import { z } from 'zod/v3';
+
+import { record } from './fields';
 import type { GemColor, OpticCharacter } from './mineral';
+import { EXTRA_TEST_KEYS, OBSERVATIONS, valuesOf } from './observations';
+import type { Observations } from './observations';
+import { weightUnitSchema } from './settings';
+
+const figure = z.number().finite().nullable();
+
+const weightsSchema = record({
+  air: z.number().finite(),
+  water: z.number().finite(),
+  precision: z.number().finite(),
+  unit: weightUnitSchema,
+});
+
+const paramInputSchema = record({
+  mode: z.enum(['single', 'range']),
+  value: figure,
+  min: figure,
+  max: figure,
+  /** What made a range that the user did not type. A typed RI range is usually two shadow edges. */
+  source: z.enum(['overLimit', 'spot', 'weights', 'widened']).optional(),
+  /** The two weighings behind an SG. */
+  weights: weightsSchema.optional(),
+}).refine(({ mode, value, min, max }) =>
+  mode === 'single' ? value !== null : min !== null && max !== null && min <= max,
+);
+
+const observationsSchema: z.ZodType<Observations> = record({
+  ...Object.fromEntries(
+    EXTRA_TEST_KEYS.map((key) => {
+      const value = z.enum(valuesOf(key));
+      return [key, (OBSERVATIONS[key].isList ? z.array(value) : value).optional()];
+    }),
+  ),
+  isMounted: z.boolean().optional(),
+});
+
+export const readingsSchema = record({
+  ri: paramInputSchema.nullable(),
+  birefringence: paramInputSchema.nullable(),
+  sg: paramInputSchema.nullable(),
+  color: z.enum(valuesOf('color')).nullable(),
+  opticCharacter: z.enum(valuesOf('opticCharacter')).nullable(),
+  observations: observationsSchema.optional(),
+});
+
+export type Weights = z.infer<typeof weightsSchema>;
+
+export type ParamInput = z.infer<typeof paramInputSchema>;
+
+export type Readings = z.infer<typeof readingsSchema>;
 
 export type ParamKey = 'ri' | 'birefringence' | 'sg';
 
-export type ParamMode = 'single' | 'range';
+export type ParamMode = ParamInput['mode'];
 
-/** What made a range that the user did not type. A typed RI range is usually two shadow edges. */
-export type RangeSource = 'overLimit' | 'spot' | 'weights' | 'widened';
-
-export interface ParamInput {
-  mode: ParamMode;
-  value: number | null;
-  min: number | null;
-  max: number | null;
-  source?: RangeSource;
-}
-
-export interface Readings extends Record<ParamKey, ParamInput | null> {
-  color: GemColor | null;
-  opticCharacter: OpticCharacter | null;
-}
+export type RangeSource = NonNullable<ParamInput['source']>;
 
 /** A closed interval in integer thousandths, the unit of all matching arithmetic. */
 export interface Span {

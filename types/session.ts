@@ -1,4 +1,8 @@
+import { z } from 'zod/v3';
+
+import { moment, record, shortName } from './fields';
 import type { ManMadeKind, Mineral } from './mineral';
+import { readingsSchema } from './reading';
 import type { ParamKey, Readings } from './reading';
 
 export interface ResultItem {
@@ -20,20 +24,41 @@ export interface Candidate extends ResultItem {
 
 export type ResultOrder = 'match' | 'name' | 'ri';
 
-export interface Session extends Readings {
-  id: string;
-  createdAt: string;
-  updatedAt: string;
-  specimenId: string | null;
+/** A verdict in the words that Results gave it, so that it reads the same after any update. */
+const verdictSchema = record({
+  confidence: z.enum(['firm', 'likely', 'open', 'none']),
+  shortlist: z.array(shortName).max(3),
+  /** What the verdict names: one material, its rivals too when it is open, or nothing. */
+  titles: z.array(z.string().max(200)).max(3),
+  detail: z.string().max(400),
+});
+
+export const sessionSchema = readingsSchema.extend({
+  id: shortName,
+  createdAt: moment,
+  updatedAt: moment,
+  specimenId: shortName.nullable(),
+  label: z.string().default(''),
+  note: z.string().default(''),
   /** How often the ranges were widened. The readings stay as measured. */
-  widenings: number;
+  widenings: z.number().int().nonnegative().default(0),
   /** The ranked candidates, packed by `packCandidates` and unpacked only when they are shown. */
-  snapshot: string;
-  topMineralId: string | null;
-  topTitle: string | null;
-  topMatchPct: number | null;
-  libraryVersion: string;
-}
+  snapshot: z.string(),
+  /** Null in a session that version 1.0 saved. */
+  verdict: verdictSchema.nullable().default(null),
+  topMineralId: shortName.nullable(),
+  topTitle: z.string().nullable(),
+  topMatchPct: z.number().nullable(),
+  /** The top candidate is the user's own choice. */
+  isChosen: z.boolean().default(false),
+  libraryVersion: z.string().max(80),
+});
+
+export type Verdict = z.infer<typeof verdictSchema>;
+
+export type Confidence = Verdict['confidence'];
+
+export type Session = z.infer<typeof sessionSchema>;
 
 /** One tap of Identify or Re-run. Saving it makes the session with the same id. */
 export interface Run {

@@ -1,60 +1,85 @@
-import type { GemColor } from './mineral';
-import type { Session } from './session';
-import type { Notation } from './settings';
+import { z } from 'zod/v3';
 
-export type SpecimenStatus = 'unknown' | 'needs_testing' | 'identified';
+import { moment, record, shortName } from './fields';
+import { valuesOf } from './observations';
+import { sessionSchema } from './session';
+import { notationSchema } from './settings';
+
+/** A plain file name directly inside the photos folder. */
+export const PHOTO_PATH = /^photos\/\w[\w.-]{0,99}$/;
+
+const size = z.number().positive().finite().nullable();
+
+/** A field with a default can be added without a new format version. */
+export const specimenSchema = record({
+  id: shortName,
+  catalogNumber: z.string().default(''),
+  /** Numbers that a restore had to replace. They may still stand on the stone's label. */
+  formerNumbers: z.array(z.string()).default([]),
+  name: z.string(),
+  mineralId: shortName.nullable(),
+  /** Kept beside the id, so that it outlives a library change. */
+  mineralName: shortName.nullable().default(null),
+  variety: shortName.nullable().default(null),
+  color: z.enum(valuesOf('color')).nullable().default(null),
+  status: z.enum(['unknown', 'needs_testing', 'identified']),
+  carat: size,
+  lengthMm: size,
+  widthMm: size,
+  depthMm: size,
+  storagePlace: z.string().default(''),
+  originNotes: z.string(),
+  authenticityConfirmed: z.boolean(),
+  notes: z.string(),
+  /** Paths relative to the document directory, cover first. */
+  photos: z.array(z.string().regex(PHOTO_PATH)),
+  createdAt: moment,
+  updatedAt: moment,
+});
+
+const dimensionSchema = record({
+  text: z.string(),
+  /** The stored or pasted millimetres behind the text, until the user types over it. */
+  exactMm: z.number().nullable(),
+});
+
+/** The specimen with its figures as they are typed. */
+const formSchema = specimenSchema.omit({ createdAt: true, updatedAt: true }).extend({
+  carat: z.string(),
+  lengthMm: dimensionSchema,
+  widthMm: dimensionSchema,
+  depthMm: dimensionSchema,
+});
+
+/** An open Specimen Edit form. It is stored while it has changes, so it survives a kill. */
+export const draftSchema = record({
+  form: formSchema,
+  /** The form as it opened. */
+  initial: formSchema,
+  /** The notation that the form's numbers are written in. */
+  notation: notationSchema,
+  /** The session that saving links, for a form opened from Results. */
+  session: sessionSchema.nullable(),
+});
+
+export type Specimen = z.infer<typeof specimenSchema>;
+
+export type SpecimenForm = z.infer<typeof formSchema>;
+
+export type SpecimenDraft = z.infer<typeof draftSchema>;
+
+export type DimensionDraft = z.infer<typeof dimensionSchema>;
+
+export type SpecimenStatus = Specimen['status'];
 
 export type DimensionKey = 'lengthMm' | 'widthMm' | 'depthMm';
 
-/** What a stone is. The name is kept beside the id so that it outlives a library change. */
-export interface StoneIdentity {
-  mineralId: string | null;
-  mineralName: string | null;
-  variety: string | null;
-  color: GemColor | null;
-}
+/** What a stone is. */
+export type StoneIdentity = Pick<Specimen, 'mineralId' | 'mineralName' | 'variety' | 'color'>;
 
 /** The fields that the form and the record hold in the same shape. */
-export interface SpecimenFacts extends StoneIdentity {
-  id: string;
-  catalogNumber: string;
-  name: string;
-  status: SpecimenStatus;
-  storagePlace: string;
-  originNotes: string;
-  authenticityConfirmed: boolean;
-  notes: string;
-  /** Paths relative to the document directory, cover first. */
-  photos: string[];
-}
-
-export interface Specimen extends SpecimenFacts, Record<DimensionKey, number | null> {
-  carat: number | null;
-  createdAt: string;
-  updatedAt: string;
-}
-
-export interface DimensionDraft {
-  text: string;
-  /** The stored or pasted millimetres behind the text, until the user types over it. */
-  exactMm: number | null;
-}
-
-export interface SpecimenForm extends SpecimenFacts, Record<DimensionKey, DimensionDraft> {
-  carat: string;
-}
+export type SpecimenFacts = Omit<SpecimenForm, 'carat' | DimensionKey>;
 
 export type CollectionTab = 'all' | 'unknown' | 'needs_testing';
 
 export type CollectionOrder = 'newest' | 'name' | 'carat' | 'number';
-
-/** An open Specimen Edit form. It is stored while it has changes, so it survives a kill. */
-export interface SpecimenDraft {
-  form: SpecimenForm;
-  /** The form as it opened. */
-  initial: SpecimenForm;
-  /** The notation that the form's numbers are written in. */
-  notation: Notation;
-  /** The session that saving links, for a form opened from Results. */
-  session: Session | null;
-}

@@ -9,7 +9,7 @@ import { TextCard } from '@/components/ui/TextCard';
 import { PARAM_KEYS, PARAM_RULES } from '@/constants/readings';
 import { useDecimal } from '@/hooks/storeHooks';
 import type { Mineral } from '@/types/mineral';
-import { manMadeKind } from '@/utils/matching/candidates';
+import { manMadeKind } from '@/utils/library/titles';
 import { formatNumber } from '@/utils/numbers/formatNumber';
 import { formatSpan } from '@/utils/readings/formatReading';
 import { mineralSpan } from '@/utils/readings/spans';

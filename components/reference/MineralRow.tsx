@@ -6,7 +6,7 @@ import { KindBadge } from '@/components/ui/KindBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { useDecimal } from '@/hooks/storeHooks';
 import { pickedIdentity } from '@/utils/collection/identity';
-import { candidateTitle, manMadeKind } from '@/utils/matching/candidates';
+import { candidateTitle, manMadeKind } from '@/utils/library/titles';
 import { formatSpan } from '@/utils/readings/formatReading';
 import { mineralSpan } from '@/utils/readings/spans';
 import type { MineralName } from '@/utils/reference/nameIndex';

@@ -10,7 +10,7 @@ import { ScoreLine } from '@/components/ui/ScoreLine';
 import { useDecimal } from '@/hooks/storeHooks';
 import type { GemColor } from '@/types/mineral';
 import type { Candidate } from '@/types/session';
-import { candidateTitle } from '@/utils/matching/candidates';
+import { candidateTitle } from '@/utils/library/titles';
 import type { Reasons } from '@/utils/matching/reasons';
 import { formatFigures } from '@/utils/readings/formatReading';
 

@@ -10,7 +10,7 @@ import { PALETTE } from '@/constants/tokens';
 import { useDecimal } from '@/hooks/storeHooks';
 import type { ParamKey, Readings } from '@/types/reading';
 import type { Candidate } from '@/types/session';
-import { candidateTitle } from '@/utils/matching/candidates';
+import { candidateTitle } from '@/utils/library/titles';
 import { describeUnused, readingFacts, summarizeReadings } from '@/utils/readings/formatReading';
 import { widenReadings } from '@/utils/readings/spans';
 import { countOf } from '@/utils/text/wording';

@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { openSpecimenForm } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector, useSpecimen } from '@/hooks/storeHooks';
 import { useOncePerVisit } from '@/hooks/useOncePerVisit';
+import { startSpecimenFromRun } from '@/store/actions/outcomeActions';
 import { saveRun } from '@/store/actions/runActions';
-import { startSpecimenFromRun } from '@/store/actions/specimenActions';
 import { selectSession } from '@/store/selectors';
 import type { Run } from '@/types/session';
 

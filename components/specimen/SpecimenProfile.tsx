@@ -18,7 +18,7 @@ import type { Specimen } from '@/types/specimen';
 import { identityTitle } from '@/utils/collection/identity';
 import { formatGrams } from '@/utils/collection/measures';
 import { catalogFacts, measurementFacts } from '@/utils/collection/specimenFacts';
-import { manMadeKind } from '@/utils/matching/candidates';
+import { manMadeKind } from '@/utils/library/titles';
 import { readingFacts } from '@/utils/readings/formatReading';
 import { formatDay } from '@/utils/text/dates';
 

@@ -3,7 +3,7 @@ import { formatCatalogNumber } from '@/utils/collection/catalogNumbers';
 import { identifiedAs } from '@/utils/collection/identity';
 import { photoPath } from '@/utils/collection/photoPaths';
 import { BLANK_SPECIMEN } from '@/utils/collection/specimenForm';
-import { mineralNameOf } from '@/utils/matching/candidates';
+import { mineralNameOf } from '@/utils/library/titles';
 
 import { DEMO_LOOSE_TESTS, DEMO_STONES } from './demoStones';
 import { benchTime, measured, sampleSession } from './records';

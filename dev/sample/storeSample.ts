@@ -27,8 +27,8 @@ function readOnly(services: Services): Services {
 }
 
 function holdsData(): AppThunk<Promise<boolean>> {
-  return async (_dispatch, getState, { keeper }) => {
-    await keeper.flush();
+  return async (_dispatch, getState, { persistence }) => {
+    await persistence.flush();
     const { specimens, sessions, draft, storage } = getState();
     const faults = storage.unread + storage.newer + storage.setAside;
     return draft !== null || specimens.list.length + sessions.list.length + faults > 0;
@@ -37,9 +37,9 @@ function holdsData(): AppThunk<Promise<boolean>> {
 
 /** The first path gets its thumbnail from the real encoder, and the others are copies of it. */
 function storePicture(picture: Picture, [first, ...copies]: string[]): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, { keeper, files }) => {
+  return async (_dispatch, _getState, { persistence, files }) => {
     const photo = URL.createObjectURL(await drawPicture(picture));
-    await keeper.photos.importExported(first, photo);
+    await persistence.photos.importExported(first, photo);
     const thumbnail = await files.locate(thumbnailOf(first));
     for (const path of copies) {
       await Promise.all([files.save(path, photo), files.save(thumbnailOf(path), thumbnail)]);
@@ -49,14 +49,14 @@ function storePicture(picture: Picture, [first, ...copies]: string[]): AppThunk<
 }
 
 function fillWith({ specimens, sessions, pictures }: Sample): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { keeper }) => {
-    await keeper.alone(async () => {
+  return async (dispatch, _getState, { persistence }) => {
+    await persistence.alone(async () => {
       await Promise.all(
         pictures.map(({ picture, paths }) => dispatch(storePicture(picture, paths))),
       );
       dispatch(logbookRestored({ specimens, sessions, lastCatalogNumber: specimens.length }));
     });
-    return keeper.flush();
+    return persistence.flush();
   };
 }
 

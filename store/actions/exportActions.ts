@@ -18,8 +18,8 @@ interface SavedFolder {
 
 /** Opens the share sheet with the JSON file. Rejects when the file cannot be written. */
 export function shareExport(): AppThunk<Promise<SharedExport>> {
-  return async (_dispatch, getState, { keeper, exchange }) => {
-    await keeper.load();
+  return async (_dispatch, getState, { persistence, exchange }) => {
+    await persistence.load();
     const logbook = selectLogbook(getState());
     const exportedAt = timestamp();
     const name = EXPORT_PREFIX + formatStamp(exportedAt);

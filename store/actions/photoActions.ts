@@ -14,7 +14,7 @@ export interface PhotoReport {
 }
 
 function importPhotos(uris: string[], onProgress?: OnProgress): AppThunk<Promise<PhotoReport>> {
-  return async (dispatch, getState, { keeper, files }) => {
+  return async (dispatch, getState, { persistence, files }) => {
     const report = { notImages: 0, notSaved: 0, overLimit: 0 };
     const specimenId = getState().draft?.form.id ?? '';
     for (const [done, uri] of uris.entries()) {
@@ -26,14 +26,14 @@ function importPhotos(uris: string[], onProgress?: OnProgress): AppThunk<Promise
       }
       onProgress?.({ done, total: uris.length });
       try {
-        await keeper.alone(async () => {
-          dispatch(photoAdded({ specimenId, path: await keeper.photos.importPicked(uri) }));
+        await persistence.alone(async () => {
+          dispatch(photoAdded({ specimenId, path: await persistence.photos.importPicked(uri) }));
         });
       } catch (error) {
         report[error instanceof NotAnImage ? 'notImages' : 'notSaved'] += 1;
       }
     }
-    await keeper.flush();
+    await persistence.flush();
     return report;
   };
 }
@@ -43,10 +43,10 @@ export function addPhotos(
   origin: PhotoOrigin,
   onProgress?: OnProgress,
 ): AppThunk<Promise<PhotoReport | 'denied'>> {
-  return async (dispatch, getState, { keeper, picker }) => {
+  return async (dispatch, getState, { persistence, picker }) => {
     const room = MAX_PHOTOS - (getState().draft?.form.photos.length ?? MAX_PHOTOS);
     // Android may kill the app while the camera is open.
-    await keeper.flush();
+    await persistence.flush();
     const picked = room > 0 ? await picker.pick(origin, room) : [];
     return picked === 'denied' ? picked : dispatch(importPhotos(picked, onProgress));
   };

@@ -23,7 +23,7 @@ interface RestoreResult {
 }
 
 function planFor({ contents, photos }: FoundExport): AppThunk<Promise<RestorePlan>> {
-  return async (_dispatch, getState, { files, keeper }) => {
+  return async (_dispatch, getState, { files, persistence }) => {
     // A photo without its thumbnail is what an interrupted copy leaves, and has to be finished.
     const thumbnails = new Set(await files.list(THUMBNAIL_FOLDER));
     const whole = (await files.list(PHOTO_FOLDER)).filter((path) =>
@@ -31,18 +31,18 @@ function planFor({ contents, photos }: FoundExport): AppThunk<Promise<RestorePla
     );
     const supply = { stored: new Set(whole), offered: new Set(photos.keys()) };
     // An app whose records could not be read only looks empty.
-    const settings = keeper.logbook.mayHideRecords() ? null : contents.settings;
+    const settings = persistence.logbook.mayHideRecords() ? null : contents.settings;
     return planRestore({ ...contents, settings }, selectLogbook(getState()), supply);
   };
 }
 
 /** Reads an export and works out what it would add, changing nothing. Null on cancel. */
 export function inspectExport(source: 'file' | 'folder'): AppThunk<Promise<RestoreOffer | null>> {
-  return async (dispatch, _getState, { keeper, exchange }) => {
+  return async (dispatch, _getState, { persistence, exchange }) => {
     const picked = await (source === 'file' ? exchange.pickFile() : exchange.pickFolder());
     if (!picked) return null;
     const found = await findExport(picked);
-    await keeper.load();
+    await persistence.load();
     return { found, plan: await dispatch(planFor(found)) };
   };
 }
@@ -52,8 +52,8 @@ export function restoreExport(
   found: FoundExport,
   onProgress?: OnProgress,
 ): AppThunk<Promise<RestoreResult>> {
-  return async (dispatch, _getState, { keeper, files }) => {
-    const restoring = keeper.alone(async () => {
+  return async (dispatch, _getState, { persistence, files }) => {
+    const restoring = persistence.alone(async () => {
       const { photosToCopy } = await dispatch(planFor(found));
       const wanted = [...found.photos].filter(([path]) => photosToCopy.has(path));
       const present = new Set(await files.list(PHOTO_FOLDER));
@@ -61,8 +61,8 @@ export function restoreExport(
       for (const [done, [path, file]] of wanted.entries()) {
         onProgress?.({ done, total: wanted.length });
         try {
-          if (present.has(path)) await keeper.photos.addThumbnail(path);
-          else await keeper.photos.importExported(path, await file.uri());
+          if (present.has(path)) await persistence.photos.addThumbnail(path);
+          else await persistence.photos.importExported(path, await file.uri());
           copied += 1;
         } catch (error) {
           if (!(error instanceof NotAnImage)) throw error;
@@ -77,7 +77,7 @@ export function restoreExport(
       return { ...counts, photos: Math.max(counts.photos, copied) };
     });
     // After a failure too: the write is what deletes the photos that were copied for nothing.
-    const counts = await restoring.finally(() => void keeper.flush());
-    return { counts, isStored: await keeper.flush() };
+    const counts = await restoring.finally(() => void persistence.flush());
+    return { counts, isStored: await persistence.flush() };
   };
 }

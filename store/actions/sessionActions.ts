@@ -7,16 +7,16 @@ import { timestamp } from '@/utils/text/dates';
 import type { SavingThunk } from './storageActions';
 
 export function saveSession(session: Session): SavingThunk {
-  return (dispatch, _getState, { keeper }) => {
+  return (dispatch, _getState, { persistence }) => {
     dispatch(sessionSaved(session));
-    return keeper.flush();
+    return persistence.flush();
   };
 }
 
 export function deleteSession(id: string): SavingThunk {
-  return (dispatch, _getState, { keeper }) => {
+  return (dispatch, _getState, { persistence }) => {
     dispatch(sessionDeleted(id));
-    return keeper.flush();
+    return persistence.flush();
   };
 }
 

@@ -2,15 +2,11 @@ import type { AppThunk } from '@/store/createAppStore';
 import { specimenDeleted, specimenSaved } from '@/store/events';
 import { selectCheckedDraft, selectSpecimen } from '@/store/selectors';
 import { draftClosed, draftEdited, draftOpened, draftSaved } from '@/store/slices/draftSlice';
-import type { Run, Session } from '@/types/session';
+import type { Session } from '@/types/session';
 import type { Specimen } from '@/types/specimen';
 import { formatCatalogNumber } from '@/utils/collection/catalogNumbers';
-import { identifiedAs } from '@/utils/collection/identity';
 import { BLANK_SPECIMEN, formOf, hasChanges } from '@/utils/collection/specimenForm';
 import type { SpecimenSeed } from '@/utils/collection/specimenForm';
-import { leadersOf } from '@/utils/matching/candidates';
-import { chooseNextStep } from '@/utils/matching/nextTest';
-import { chosenCandidate, sessionOfRun } from '@/utils/sessions/sessionOfRun';
 import { timestamp } from '@/utils/text/dates';
 
 import { finishRun } from './runActions';
@@ -32,8 +28,8 @@ export function startSpecimen(
   known: Partial<SpecimenSeed> = {},
   session: Session | null = null,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { keeper, device }) => {
-    if (!getState().specimens.isLoaded) await keeper.load();
+  return async (dispatch, getState, { persistence, device }) => {
+    if (!getState().specimens.isLoaded) await persistence.load();
     const catalogNumber = formatCatalogNumber(getState().specimens.lastCatalogNumber + 1);
     dispatch(
       editSpecimen({ ...BLANK_SPECIMEN, ...known, id: device.newId(), catalogNumber }, session),
@@ -45,30 +41,10 @@ export function duplicateSpecimen(specimen: Specimen): AppThunk<Promise<void>> {
   return startSpecimen({ ...specimen, photos: [], authenticityConfirmed: false });
 }
 
-/** False while the user has chosen nothing and an instrument could still change the leader. */
-function isSettled({ chosenId, readings, candidates }: Run): boolean {
-  const step = chooseNextStep(readings, leadersOf(candidates));
-  return chosenId !== null || step.kind !== 'test' || step.test === 'color';
-}
-
-export function startSpecimenFromRun(run: Run): AppThunk<Promise<void>> {
-  const candidate = chosenCandidate(run);
-  const { color } = run.readings;
-  return startSpecimen(
-    candidate
-      ? {
-          ...identifiedAs(candidate, color),
-          status: isSettled(run) ? 'identified' : 'needs_testing',
-        }
-      : { color },
-    sessionOfRun(run, timestamp()),
-  );
-}
-
 /** Saves the open form. Resolves to false as well when the form has problems. */
 export function saveDraft(): SavingThunk {
-  return async (dispatch, getState, { keeper }) => {
-    if (!getState().specimens.isLoaded) await keeper.load();
+  return async (dispatch, getState, { persistence }) => {
+    if (!getState().specimens.isLoaded) await persistence.load();
     const state = getState();
     const checked = selectCheckedDraft(state);
     if (!checked || Object.keys(checked.problems).length > 0) return false;
@@ -95,7 +71,7 @@ export function saveDraft(): SavingThunk {
       void dispatch(linkSession(session, specimen.id));
       dispatch(finishRun(session.id));
     }
-    return keeper.flush();
+    return persistence.flush();
   };
 }
 
@@ -112,9 +88,9 @@ export function leaveDraft(id: string): AppThunk {
 }
 
 export function deleteSpecimen(id: string): SavingThunk {
-  return async (dispatch, getState, { keeper }) => {
-    if (!getState().specimens.isLoaded) await keeper.load();
+  return async (dispatch, getState, { persistence }) => {
+    if (!getState().specimens.isLoaded) await persistence.load();
     dispatch(specimenDeleted(id));
-    return keeper.flush();
+    return persistence.flush();
   };
 }

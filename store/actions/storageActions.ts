@@ -7,28 +7,28 @@ import { formatStamp, timestamp } from '@/utils/text/dates';
 export type SavingThunk = AppThunk<Promise<boolean>>;
 
 export function loadRecords(): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { keeper }) => keeper.load();
+  return (_dispatch, _getState, { persistence }) => persistence.load();
 }
 
 export function retryStorage(): SavingThunk {
-  return (_dispatch, _getState, { keeper }) => keeper.retry();
+  return (_dispatch, _getState, { persistence }) => persistence.retry();
 }
 
 export function clearStored(scope: 'history' | 'all'): SavingThunk {
-  return (_dispatch, _getState, { keeper }) => keeper.clear(scope);
+  return (_dispatch, _getState, { persistence }) => persistence.clear(scope);
 }
 
 export function changeSettings(changes: Partial<Settings>): SavingThunk {
-  return async (dispatch, getState, { keeper }) => {
+  return async (dispatch, getState, { persistence }) => {
     dispatch(settingsChanged({ before: getState().settings, changes }));
-    return (await keeper.flush()) && keeper.logbook.settings.isWritable;
+    return (await persistence.flush()) && persistence.logbook.settings.isWritable;
   };
 }
 
 export function shareSetAside(): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { keeper, exchange }) =>
+  return (_dispatch, _getState, { persistence, exchange }) =>
     exchange.shareJson(
       `loupebook-damaged-data-${formatStamp(timestamp())}.json`,
-      JSON.stringify({ damagedValues: [...keeper.logbook.setAside.texts] }),
+      JSON.stringify({ damagedValues: [...persistence.logbook.setAside.texts] }),
     );
 }

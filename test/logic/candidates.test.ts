@@ -1,9 +1,5 @@
-import {
-  candidateTitle,
-  describeResult,
-  findCandidates,
-  sortCandidates,
-} from '@/utils/matching/candidates';
+import { candidateTitle } from '@/utils/library/titles';
+import { describeResult, findCandidates, sortCandidates } from '@/utils/matching/candidates';
 import { rankMinerals } from '@/utils/matching/rankMinerals';
 
 import { fixtureMineral, range, readings } from './builders';

@@ -1,3 +1,4 @@
+import { startSpecimenFromRun } from '@/store/actions/outcomeActions';
 import { recoverDraft } from '@/store/actions/photoActions';
 import { applyIdentification } from '@/store/actions/runActions';
 import {
@@ -5,7 +6,6 @@ import {
   editSpecimen,
   saveDraft,
   startSpecimen,
-  startSpecimenFromRun,
 } from '@/store/actions/specimenActions';
 import { changeSettings } from '@/store/actions/storageActions';
 import { selectRun } from '@/store/selectors';

@@ -1,7 +1,7 @@
 import { MINERALS_BY_ID } from '@/constants/library';
 import type { GemColor, Mineral } from '@/types/mineral';
 import type { SpecimenFacts, StoneIdentity } from '@/types/specimen';
-import { candidateTitle } from '@/utils/matching/candidates';
+import { candidateTitle } from '@/utils/library/titles';
 
 export function varietiesOf(mineral: Mineral): string[] {
   return mineral.variety?.split(', ') ?? [];

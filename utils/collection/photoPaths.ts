@@ -1,6 +1,5 @@
 import { PHOTO_FOLDER, THUMBNAIL_FOLDER } from '@/constants/photos';
-
-const PHOTO_PATH = new RegExp(`^${PHOTO_FOLDER}/\\w[\\w.-]{0,99}$`);
+import { PHOTO_PATH } from '@/types/specimen';
 
 /** True only for a plain file name directly inside the photos folder. */
 export function isPhotoPath(path: string): boolean {

@@ -9,6 +9,7 @@ export type SpecimenSeed = Omit<Specimen, 'createdAt' | 'updatedAt'>;
 export const BLANK_SPECIMEN: SpecimenSeed = {
   id: '',
   catalogNumber: '',
+  formerNumbers: [],
   name: '',
   mineralId: null,
   mineralName: null,

@@ -1,19 +1,17 @@
 import { z } from 'zod/v3';
 
-import { MAX_RESULTS } from '@/constants/limits';
+import { MAX_RESULTS, TEXT_LIMITS } from '@/constants/limits';
 import { PHOTO_FOLDER } from '@/constants/photos';
+import { moment, shortName } from '@/types/fields';
+import { sessionSchema } from '@/types/session';
 import type { Session } from '@/types/session';
+import { settingsSchema } from '@/types/settings';
 import type { Settings } from '@/types/settings';
+import { specimenSchema } from '@/types/specimen';
 import type { Specimen } from '@/types/specimen';
-import { describeResult, mineralNameOf } from '@/utils/matching/candidates';
+import { mineralNameOf } from '@/utils/library/titles';
+import { describeResult } from '@/utils/matching/candidates';
 import { sessionOutcome } from '@/utils/sessions/sessionOfRun';
-import {
-  label,
-  moment,
-  sessionHeadShape,
-  settingsShape,
-  specimenShape,
-} from '@/utils/storage/schemas';
 
 import { RestoreRefusal } from './RestoreRefusal';
 import { APP_SCHEMA } from './writeExport';
@@ -29,19 +27,16 @@ export interface ExportContents {
   rejected: string[];
 }
 
-/** The fields that Loupebook adds to the base format are all optional. */
-const added = specimenShape.shape;
-
 /** The base format gives a photo as a file URI. Only its name in the photos folder is used. */
 const ABOVE_PHOTO_FOLDER = new RegExp(`^file://.*/(?=${PHOTO_FOLDER}/[^/]+$)`);
 
-const specimen = specimenShape
+const specimen = specimenSchema
   .extend({
-    catalogNumber: added.catalogNumber.trim().default(''),
-    mineralName: added.mineralName.default(null),
-    variety: added.variety.default(null),
-    color: added.color.default(null),
-    storagePlace: added.storagePlace.default(''),
+    catalogNumber: z.string().trim().max(TEXT_LIMITS.catalogNumber).default(''),
+    name: z.string().max(TEXT_LIMITS.name),
+    storagePlace: z.string().max(TEXT_LIMITS.storagePlace).default(''),
+    originNotes: z.string().max(TEXT_LIMITS.originNotes),
+    notes: z.string().max(TEXT_LIMITS.notes),
     photos: z.array(z.string().transform((entry) => entry.replace(ABOVE_PHOTO_FOLDER, ''))),
   })
   .transform((each): Specimen => ({
@@ -52,24 +47,25 @@ const specimen = specimenShape
 const figure = z.number().finite();
 
 const result = z.object({
-  mineralId: label,
+  mineralId: shortName,
   matchPct: z.number().int().min(0).max(100),
   riDistance: figure,
-  name: label.optional(),
-  variety: label.nullable().optional(),
-  kind: z.enum(['synthetic', 'imitation']).nullable().optional(),
+  name: shortName.optional(),
+  variety: shortName.nullable().optional(),
+  kind: z.enum(['synthetic', 'imitation', 'assembled']).nullable().optional(),
   figures: z.object({ riMin: figure, riMax: figure, sgMin: figure, sgMax: figure }).nullish(),
 });
 
 const lowerCased = (value: unknown): unknown =>
   typeof value === 'string' ? value.toLowerCase() : value;
 
-const session = sessionHeadShape
+const session = sessionSchema
+  .omit({ snapshot: true, topTitle: true, topMatchPct: true })
   .extend({
     updatedAt: moment.optional(),
     // The base format allows any color, and one that the app lacks should not cost the session.
-    color: z.preprocess(lowerCased, sessionHeadShape.shape.color.catch(null)),
-    widenings: sessionHeadShape.shape.widenings.default(0),
+    color: z.preprocess(lowerCased, sessionSchema.shape.color.catch(null)),
+    widenings: sessionSchema.shape.widenings.default(0),
     results: z.array(result).max(MAX_RESULTS),
   })
   .transform(({ results, ...head }): Session => {
@@ -84,7 +80,7 @@ const MAX_SEQUENCE = 1e12;
 const file = z.object({
   appSchema: z.literal(APP_SCHEMA),
   exportedAt: moment.nullable().catch(null),
-  settings: settingsShape.nullable().catch(null),
+  settings: settingsSchema.nullable().catch(null),
   lastCatalogNumber: z.number().int().nonnegative().max(MAX_SEQUENCE).catch(0),
   specimens: z.array(z.unknown()),
   sessions: z.array(z.unknown()),

@@ -5,7 +5,7 @@ import { inputSpan, isOpenEnded } from '@/utils/readings/spans';
 import { likelihoodScorer } from './likelihood';
 import { matchScorer } from './matchScore';
 import { rankMinerals } from './rankMinerals';
-import { speciesOf } from './species';
+import { speciesOf } from '@/utils/library/species';
 
 const MAX_AGGREGATES = 3;
 

@@ -7,9 +7,9 @@ import { gapBetween, inputSpan, mineralSpan } from '@/utils/readings/spans';
 import { capitalize } from '@/utils/text/wording';
 
 import { likelihoodScorer } from './likelihood';
-import { speciesOf } from './species';
+import { speciesOf } from '@/utils/library/species';
 
-export type TestKey = keyof Readings;
+export type TestKey = Exclude<keyof Readings, 'observations'>;
 
 type NextStep =
   | { kind: 'test'; test: TestKey }

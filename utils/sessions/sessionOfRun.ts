@@ -1,7 +1,7 @@
 import { LIBRARY_VERSION } from '@/constants/library';
 import type { Readings } from '@/types/reading';
 import type { Candidate, Run, Session } from '@/types/session';
-import { candidateTitle } from '@/utils/matching/candidates';
+import { candidateTitle } from '@/utils/library/titles';
 
 import { packCandidates } from './snapshot';
 
@@ -36,6 +36,10 @@ export function sessionOfRun(run: Run, now: string): Session {
     updatedAt: now,
     ...run.readings,
     specimenId,
+    label: '',
+    note: '',
+    verdict: null,
+    isChosen: run.chosenId !== null,
     widenings,
     ...sessionOutcome(run.candidates, chosenCandidate(run)?.mineralId ?? null),
     libraryVersion: LIBRARY_VERSION,

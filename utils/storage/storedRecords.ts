@@ -1,16 +1,11 @@
 import { z } from 'zod/v3';
 
+import { sessionSchema } from '@/types/session';
 import type { Session } from '@/types/session';
+import { settingsSchema } from '@/types/settings';
 import type { Settings } from '@/types/settings';
+import { draftSchema, specimenSchema } from '@/types/specimen';
 import type { Specimen, SpecimenDraft } from '@/types/specimen';
-
-import {
-  factsShape,
-  notationShape,
-  sessionHeadShape,
-  settingsShape,
-  specimenShape,
-} from './schemas';
 
 export interface StoredRecords {
   settings: Settings;
@@ -23,27 +18,12 @@ export interface StoredRecords {
 
 export type RecordKind = keyof StoredRecords;
 
-const session = sessionHeadShape.extend({
-  snapshot: z.string(),
-  topTitle: z.string().nullable(),
-  topMatchPct: z.number().nullable(),
-});
-
-const dimension = z.object({ text: z.string(), exactMm: z.number().nullable() });
-
-const form = factsShape.extend({
-  carat: z.string(),
-  lengthMm: dimension,
-  widthMm: dimension,
-  depthMm: dimension,
-});
-
 const SCHEMAS: { [K in RecordKind]: z.ZodType<StoredRecords[K], z.ZodTypeDef, unknown> } = {
-  settings: settingsShape,
+  settings: settingsSchema,
   catalog: z.number().int().nonnegative(),
-  specimens: specimenShape,
-  sessions: session,
-  draft: z.object({ form, initial: form, notation: notationShape, session: session.nullable() }),
+  specimens: specimenSchema,
+  sessions: sessionSchema,
+  draft: draftSchema,
 };
 
 export function checkRecord<K extends RecordKind>(

@@ -23,7 +23,8 @@ export function start(phone = createMemoryServices(), services = phone) {
 
     /** Waits for the work that is queued, and what that queues, without asking for a write. */
     async idle() {
-      const drain = () => dispatch((_dispatch, _state, { keeper }) => keeper.alone(async () => {}));
+      const drain = () =>
+        dispatch((_dispatch, _state, { persistence }) => persistence.alone(async () => {}));
       await drain();
       await drain();
     },

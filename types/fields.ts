@@ -1,0 +1,21 @@
+import { z } from 'zod/v3';
+
+/** The kinds of field that several records have. */
+
+/** An object that keeps the fields it does not know, so that a later version's survive a rewrite. */
+export function record<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape, 'strip'> {
+  return z.object(shape).passthrough() as unknown as z.ZodObject<Shape, 'strip'>;
+}
+
+/** An id, or the name of a mineral or a variety. */
+export const shortName = z.string().min(1).max(80);
+
+/** Made once: zod's own `datetime` builds this pattern anew for every value. */
+const ISO_MOMENT = z.datetimeRegex({ offset: true, local: true });
+
+/** Any ISO moment, kept in the one form that sorts as text. */
+export const moment = z
+  .string()
+  .regex(ISO_MOMENT, 'Invalid datetime')
+  .pipe(z.coerce.date())
+  .transform((date) => date.toISOString());

@@ -1,0 +1,123 @@
+interface Observation {
+  name: string;
+  /** How to make the test, in a line. */
+  howTo: string;
+  /** What can be seen, each with the words on its chip. */
+  values: Record<string, string>;
+  /** Several values can be seen at once. */
+  isList?: true;
+}
+
+const GLOWS = { inert: 'Inert', weak: 'Weak', strong: 'Strong' } as const;
+
+/**
+ * Every input that is seen rather than measured. The chips, summaries, schema, reasons and next
+ * test all read this table. Where two tests would settle as much, the earlier one is suggested.
+ */
+const TABLE = {
+  color: {
+    name: 'Color',
+    howTo: 'The body color in daylight.',
+    values: {
+      red: 'Red',
+      orange: 'Orange',
+      yellow: 'Yellow',
+      green: 'Green',
+      blue: 'Blue',
+      purple: 'Purple',
+      pink: 'Pink',
+      brown: 'Brown',
+      black: 'Black',
+      white: 'White',
+      gray: 'Gray',
+      colorless: 'Colorless',
+    },
+  },
+  transparency: {
+    name: 'Transparency',
+    howTo: 'Hold a torch behind the stone.',
+    values: { transparent: 'Transparent', translucent: 'Translucent', opaque: 'Opaque' },
+  },
+  phenomenon: {
+    name: 'Phenomenon',
+    howTo: 'Rock the stone under one small light, then compare daylight with a warm lamp.',
+    values: {
+      star: 'Star',
+      cats_eye: 'Cat’s eye',
+      color_change: 'Color change',
+      play_of_color: 'Play of color',
+      sheen: 'Sheen',
+      glitter: 'Glitter',
+    },
+  },
+  polariscope: {
+    name: 'Polariscope',
+    howTo:
+      'Turn it between crossed filters, in three positions. Single stays dark, double blinks, an aggregate stays light, and anomalous shows moving patches.',
+    values: { single: 'Single', double: 'Double', aggregate: 'Aggregate', anomalous: 'Anomalous' },
+  },
+  opticCharacter: {
+    name: 'Optic character',
+    howTo:
+      'Turn the stone on the refractometer. One edge is isotropic; of two, one moves if uniaxial and both if biaxial.',
+    values: { isotropic: 'Isotropic', uniaxial: 'Uniaxial', biaxial: 'Biaxial' },
+  },
+  opticSign: {
+    name: 'Optic sign',
+    howTo: 'Turn the stone on the refractometer. It is positive when the higher edge moves more.',
+    values: { positive: 'Positive', negative: 'Negative' },
+  },
+  pleochroism: {
+    name: 'Pleochroism',
+    howTo: 'Compare the dichroscope’s two windows, from three directions.',
+    values: { none: 'None', weak: 'Weak', strong: 'Strong' },
+  },
+  loupe: {
+    name: 'Loupe',
+    howTo: 'At 10×, look into the stone, at its back facets and along the girdle.',
+    values: {
+      bubbles: 'Bubbles',
+      curved_lines: 'Curved lines',
+      doubling: 'Doubling',
+      join: 'Join',
+    },
+    isList: true,
+  },
+  longWave: {
+    name: 'Long-wave UV',
+    howTo: 'In the dark, on a black ground, at 365 nm.',
+    values: GLOWS,
+  },
+  shortWave: {
+    name: 'Short-wave UV',
+    howTo: 'At 254 nm, with eyes and skin shielded. Count a bright chalky glow as strong.',
+    values: GLOWS,
+  },
+} as const satisfies Record<string, Observation>;
+
+export type ObservationKey = keyof typeof TABLE;
+
+export type ObservedValue<K extends ObservationKey> = keyof (typeof TABLE)[K]['values'] & string;
+
+/** Color and optic character count toward Match %, and have fields of their own in the readings. */
+export type ExtraTestKey = Exclude<ObservationKey, 'color' | 'opticCharacter'>;
+
+export type Observations = {
+  [K in ExtraTestKey]?: (typeof TABLE)[K] extends { isList: true }
+    ? ObservedValue<K>[]
+    : ObservedValue<K>;
+} & { isMounted?: boolean };
+
+export const OBSERVATIONS: Record<ObservationKey, Observation> = TABLE;
+
+export const OBSERVATION_KEYS = Object.keys(TABLE) as ObservationKey[];
+
+export const EXTRA_TEST_KEYS = OBSERVATION_KEYS.filter(
+  (key): key is ExtraTestKey => key !== 'color' && key !== 'opticCharacter',
+);
+
+export function valuesOf<K extends ObservationKey>(
+  key: K,
+): [ObservedValue<K>, ...ObservedValue<K>[]] {
+  return Object.keys(TABLE[key].values) as [ObservedValue<K>];
+}
