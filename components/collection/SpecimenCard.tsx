@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SpecimenPicture } from '@/components/collection/SpecimenPicture';
 import { StatusBadge } from '@/components/collection/StatusBadge';
 import { AppText } from '@/components/ui/AppText';
 import { CARD_FRAME } from '@/components/ui/Card';
+import { Tappable } from '@/components/ui/Tappable';
 import { STATUS_LABELS } from '@/constants/vocabulary';
 import { openSpecimen } from '@/hooks/navigation';
 import { useDecimal } from '@/hooks/storeHooks';
@@ -21,7 +22,7 @@ export const SpecimenCard = memo(function SpecimenCard({
   const title = specimenTitle(specimen);
   const caption = specimenCaption(specimen, useDecimal());
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={`${title}, ${caption}, ${STATUS_LABELS[specimen.status]}`}
       onPress={() => openSpecimen(specimen.id)}
@@ -39,6 +40,6 @@ export const SpecimenCard = memo(function SpecimenCard({
           <StatusBadge status={specimen.status} />
         </View>
       </View>
-    </Pressable>
+    </Tappable>
   );
 });

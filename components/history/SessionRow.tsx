@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { PressableProps } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { CARD_FRAME } from '@/components/ui/Card';
 import { GemDrawing } from '@/components/ui/GemDrawing';
 import { ScoreLine } from '@/components/ui/ScoreLine';
+import { Tappable } from '@/components/ui/Tappable';
 import { useDecimal, useSpecimen } from '@/hooks/storeHooks';
 import type { Session } from '@/types/session';
 import { specimenTitle } from '@/utils/collection/identity';
@@ -24,7 +25,7 @@ export function SessionRow({ session, ...press }: SessionRowProps): ReactElement
   const specimen = useSpecimen(session.specimenId);
   const readings = summarizeReadings(session, useDecimal());
   return (
-    <Pressable
+    <Tappable
       role="button"
       {...press}
       className={`${CARD_FRAME} flex-row items-center gap-3 py-3 pl-3 pr-4 active:bg-field`}
@@ -49,6 +50,6 @@ export function SessionRow({ session, ...press }: SessionRowProps): ReactElement
           {dotted([formatMoment(session.createdAt), specimen && specimenTitle(specimen)])}
         </AppText>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,10 +1,11 @@
 import { memo, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CandidateRow } from '@/components/results/CandidateRow';
 import { AppText } from '@/components/ui/AppText';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Tappable } from '@/components/ui/Tappable';
 import { MINERALS_BY_ID } from '@/constants/library';
 import { openMineral } from '@/hooks/navigation';
 import { useAppDispatch, useDecimal } from '@/hooks/storeHooks';
@@ -43,7 +44,7 @@ const ChoosableRow = memo(function ChoosableRow({
       reasons={mineral && explainMatch(readings, mineral, decimal)}
       onPress={() => openMineral(candidate.mineralId, runId)}
     >
-      <Pressable
+      <Tappable
         role="radio"
         aria-label={`Choose ${candidate.name}`}
         aria-checked={isChosen}
@@ -53,7 +54,7 @@ const ChoosableRow = memo(function ChoosableRow({
         <View
           className={`h-[22px] w-[22px] rounded-full ${isChosen ? 'border-[7px] border-forest' : 'border-2 border-edge'}`}
         />
-      </Pressable>
+      </Tappable>
     </CandidateRow>
   );
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { MatchBar } from '@/components/results/MatchBar';
 import { AppText } from '@/components/ui/AppText';
@@ -7,6 +7,7 @@ import { CARD_FRAME } from '@/components/ui/Card';
 import { GemDrawing } from '@/components/ui/GemDrawing';
 import { KindBadge } from '@/components/ui/KindBadge';
 import { ScoreLine } from '@/components/ui/ScoreLine';
+import { Tappable } from '@/components/ui/Tappable';
 import { useDecimal } from '@/hooks/storeHooks';
 import type { GemColor } from '@/types/mineral';
 import type { Candidate } from '@/types/session';
@@ -38,7 +39,7 @@ export function CandidateRow({
 
   return (
     <View className={`${CARD_FRAME} flex-row`}>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={spoken.filter(Boolean).join(', ')}
         onPress={() => onPress()}
@@ -72,7 +73,7 @@ export function CandidateRow({
             </AppText>
           )}
         </View>
-      </Pressable>
+      </Tappable>
       {children}
     </View>
   );

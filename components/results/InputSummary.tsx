@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Pencil from 'lucide-react-native/icons/pencil';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { HeroCard, HeroFigure } from '@/components/ui/HeroCard';
 import { ScoreLine } from '@/components/ui/ScoreLine';
+import { Tappable } from '@/components/ui/Tappable';
 import { PALETTE } from '@/constants/tokens';
 import { useDecimal } from '@/hooks/storeHooks';
 import type { ParamKey, Readings } from '@/types/reading';
@@ -61,20 +62,20 @@ export function InputSummary({
   return (
     <HeroCard>
       {onPress ? (
-        <Pressable
+        <Tappable
           role="button"
           accessibilityHint="Goes back to edit the readings"
           onPress={() => onPress()}
           className="-mx-5 -my-3 px-5 py-3 active:opacity-70"
         >
           {inputs}
-        </Pressable>
+        </Tappable>
       ) : (
         inputs
       )}
       {lead && (
         // The whole card answers a tap. A screen reader is offered the action once, above.
-        <Pressable
+        <Tappable
           tabIndex={-1}
           accessible={false}
           onPress={() => onPress?.()}
@@ -89,7 +90,7 @@ export function InputSummary({
           >
             <HeroFigure size="heading" label={leadLabel} value={candidateTitle(lead)} />
           </ScoreLine>
-        </Pressable>
+        </Tappable>
       )}
     </HeroCard>
   );

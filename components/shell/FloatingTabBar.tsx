@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -10,6 +10,7 @@ import Settings from 'lucide-react-native/icons/settings';
 
 import { AppText } from '@/components/ui/AppText';
 import { tabRole } from '@/components/ui/tabRole';
+import { Tappable } from '@/components/ui/Tappable';
 import { METRICS, PALETTE, FLOATING_SHADOW } from '@/constants/tokens';
 import { useTabBarOffset } from '@/hooks/useBottomClearance';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
@@ -36,7 +37,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
         {TABS.map(({ route, label, icon: Icon }) => {
           const isCurrent = state.routes[state.index].name === route;
           return (
-            <Pressable
+            <Tappable
               key={route}
               {...tabRole(isCurrent)}
               aria-label={label}
@@ -56,7 +57,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
               >
                 {label}
               </AppText>
-            </Pressable>
+            </Tappable>
           );
         })}
       </View>

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { SpecimenPicture } from '@/components/collection/SpecimenPicture';
 import { StoredPhoto } from '@/components/collection/StoredPhoto';
 import { PhotoViewer } from '@/components/specimen/PhotoViewer';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
+import { Tappable } from '@/components/ui/Tappable';
 import type { Specimen } from '@/types/specimen';
 
 export function PhotoPager({ specimen }: { specimen: Specimen }): ReactElement {
@@ -30,7 +31,7 @@ export function PhotoPager({ specimen }: { specimen: Specimen }): ReactElement {
         onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
       >
         {photos.map((path, index) => (
-          <Pressable
+          <Tappable
             key={path}
             role="button"
             aria-label={`Open photo ${index + 1} of ${photos.length}`}
@@ -42,7 +43,7 @@ export function PhotoPager({ specimen }: { specimen: Specimen }): ReactElement {
               path={path}
               fallback={<AppText tone="quiet">This photo is missing</AppText>}
             />
-          </Pressable>
+          </Tappable>
         ))}
       </ScrollView>
       {photos.length > 1 && (

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import type { LucideIcon } from 'lucide-react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { PALETTE } from '@/constants/tokens';
+
+import { Tappable } from './Tappable';
 
 const BOX = 'min-h-12 border px-3.5 py-2';
 const LINK = 'min-h-11 min-w-11 px-2';
@@ -40,7 +41,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { box, tone } = KINDS[isDisabled ? 'off' : kind];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={isDisabled || kind === 'done'}
@@ -56,6 +57,6 @@ export function Button({
       >
         {label}
       </AppText>
-    </Pressable>
+    </Tappable>
   );
 }

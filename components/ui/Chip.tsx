@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+
+import { Tappable } from './Tappable';
 
 interface ChipProps {
   label: string;
@@ -21,7 +23,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const resting = isDisabled ? 'border-track bg-track' : 'border-line bg-card';
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       aria-pressed={isSelected}
@@ -47,6 +49,6 @@ export function Chip({
           {label}
         </AppText>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { PALETTE, FLOATING_SHADOW } from '@/constants/tokens';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import type { MessageAction } from '@/types/message';
 
+import { Tappable } from './Tappable';
+
 export function FloatingButton({ label, onPress }: MessageAction): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       onPress={() => onPress()}
@@ -16,6 +17,6 @@ export function FloatingButton({ label, onPress }: MessageAction): ReactElement 
       style={{ bottom: useBottomClearance() + 16, boxShadow: FLOATING_SHADOW }}
     >
       <Plus size={26} color={PALETTE.champagne} />
-    </Pressable>
+    </Tappable>
   );
 }

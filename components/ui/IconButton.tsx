@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import type { LucideIcon } from 'lucide-react-native';
 
 import type { TextTone } from '@/components/ui/AppText';
 import { PALETTE } from '@/constants/tokens';
+
+import { Tappable } from './Tappable';
 
 interface IconButtonProps {
   label: string;
@@ -23,7 +24,7 @@ export function IconButton({
   isDisabled = false,
 }: IconButtonProps): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={isDisabled}
@@ -31,6 +32,6 @@ export function IconButton({
       className="h-11 w-11 items-center justify-center rounded-full active:opacity-50"
     >
       <Icon size={size} color={PALETTE[isDisabled ? 'line' : tone]} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import { AppText } from '@/components/ui/AppText';
 import { CARD_FRAME } from '@/components/ui/Card';
 import { PALETTE } from '@/constants/tokens';
+
+import { Tappable } from './Tappable';
 
 const CHEVRON = <ChevronRight size={18} color={PALETTE.edge} />;
 
@@ -28,7 +30,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   return (
     <View className={`${CARD_FRAME} flex-row items-center`}>
-      <Pressable
+      <Tappable
         role="button"
         onPress={() => onPress()}
         className="min-h-16 flex-1 flex-row items-center gap-3 px-3 py-2.5 active:opacity-60"
@@ -48,7 +50,7 @@ export function ListRow({
           ) : null}
         </View>
         {!control && CHEVRON}
-      </Pressable>
+      </Tappable>
       {control}
     </View>
   );

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { tabRole } from '@/components/ui/tabRole';
+
+import { Tappable } from './Tappable';
 
 export interface Segment<T> {
   value: T;
@@ -35,7 +37,7 @@ export function Segmented<T extends string>({
       {segments.map((segment) => {
         const isOn = segment.value === value;
         return (
-          <Pressable
+          <Tappable
             key={segment.value}
             {...(isTabs ? tabRole(isOn) : { role: 'radio', 'aria-checked': isOn })}
             onPress={() => isOn || onChange(segment.value)}
@@ -53,7 +55,7 @@ export function Segmented<T extends string>({
                 </AppText>
               )}
             </View>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

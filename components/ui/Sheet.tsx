@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, useWindowDimensions, View } from 'react-native';
+import { Modal, useWindowDimensions, View } from 'react-native';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { PinnedActions } from '@/components/ui/PinnedActions';
+
+import { Tappable } from './Tappable';
 
 /** On a tablet the sheet stops at this height. */
 const MAX_HEIGHT = 720;
@@ -38,7 +40,7 @@ export function Sheet({ title, footer, onClose, children }: SheetProps): ReactEl
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>
-        <Pressable
+        <Tappable
           role="button"
           aria-label="Close"
           onPress={onClose}

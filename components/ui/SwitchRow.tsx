@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { Platform, Pressable, Switch, View } from 'react-native';
+import { Platform, Switch, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { PALETTE } from '@/constants/tokens';
+
+import { Tappable } from './Tappable';
 
 interface SwitchRowProps {
   label: string;
@@ -19,7 +21,7 @@ const BROWSER_LOOK = Platform.select({
 export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): ReactElement {
   return (
     <View className="flex-row items-center">
-      <Pressable
+      <Tappable
         accessible={false}
         tabIndex={-1}
         onPress={() => onChange(!value)}
@@ -29,7 +31,7 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
         <AppText size="meta" tone="quiet">
           {hint}
         </AppText>
-      </Pressable>
+      </Tappable>
       <Switch
         accessibilityLabel={label}
         className="self-center"

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,6 +10,8 @@ import { useTabBarOffset } from '@/hooks/useBottomClearance';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { ToastContext } from '@/hooks/useToast';
 import type { ToastContent } from '@/hooks/useToast';
+
+import { Tappable } from './Tappable';
 
 const TOAST_MS = 4000;
 
@@ -47,7 +49,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
               {toast.message}
             </AppText>
             {toast.action && (
-              <Pressable
+              <Tappable
                 role="button"
                 onPress={handleAction}
                 className="min-h-12 justify-center px-5 active:opacity-60"
@@ -55,7 +57,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
                 <AppText weight="strong" tone="champagne">
                   {toast.action.label}
                 </AppText>
-              </Pressable>
+              </Tappable>
             )}
           </View>
         )}
