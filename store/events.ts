@@ -10,9 +10,9 @@ export const settingsChanged = createAction<{ before: Settings; changes: Partial
   'settingsChanged',
 );
 
-export const specimenSaved = createAction<Specimen>('specimenSaved');
+export const specimensSaved = createAction<Specimen[]>('specimensSaved');
 
-export const specimenDeleted = createAction<string>('specimenDeleted');
+export const specimensDeleted = createAction<ReadonlySet<string | null>>('specimensDeleted');
 
 export const allDataCleared = createAction('allDataCleared');
 

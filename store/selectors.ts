@@ -2,6 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import type { Run, Session } from '@/types/session';
 import type { Specimen } from '@/types/specimen';
+import { formatCatalogNumber } from '@/utils/collection/catalogNumbers';
 import { checkSpecimen, findNumberHolder } from '@/utils/collection/checkSpecimen';
 import type { Logbook } from '@/utils/export/writeExport';
 import { checkIdentifyForm } from '@/utils/readings/checkParam';
@@ -44,6 +45,10 @@ export const selectCheckedDraft = createSelector(
   [(state: AppState) => state.draft, selectNumberHolder],
   (draft, holder) => draft && checkSpecimen(draft.form, draft.notation, holder),
 );
+
+export function selectNextCatalogNumber({ specimens }: AppState): string {
+  return formatCatalogNumber(specimens.lastCatalogNumber + 1);
+}
 
 export function selectLogbook({ settings, specimens, sessions }: AppState): Logbook {
   const { lastCatalogNumber, list } = specimens;

@@ -1,5 +1,5 @@
 import type { AppThunk } from '@/store/createAppStore';
-import { specimenSaved } from '@/store/events';
+import { specimensSaved } from '@/store/events';
 import { selectCheckedForm, selectRun, selectSession, selectSpecimen } from '@/store/selectors';
 import { identifyCleared, identifyEdited } from '@/store/slices/identifySlice';
 import { runChanged, runStarted } from '@/store/slices/runsSlice';
@@ -120,13 +120,15 @@ export function applyIdentification(run: Run): SavingThunk {
       specimen.authenticityConfirmed && !overturnsConfirmation(specimen, candidate.mineralId);
     const identity = identifiedAs(candidate, run.readings.color, specimen);
     dispatch(
-      specimenSaved({
-        ...specimen,
-        ...identity,
-        authenticityConfirmed,
-        status: 'identified',
-        updatedAt: timestamp(),
-      }),
+      specimensSaved([
+        {
+          ...specimen,
+          ...identity,
+          authenticityConfirmed,
+          status: 'identified',
+          updatedAt: timestamp(),
+        },
+      ]),
     );
     dispatch(finishRun(run.id));
     return dispatch(saveRun(run.id));

@@ -1,10 +1,9 @@
 import type { AppThunk } from '@/store/createAppStore';
-import { specimenDeleted, specimenSaved } from '@/store/events';
-import { selectCheckedDraft, selectSpecimen } from '@/store/selectors';
+import { specimensDeleted, specimensSaved } from '@/store/events';
+import { selectCheckedDraft, selectNextCatalogNumber, selectSpecimen } from '@/store/selectors';
 import { draftClosed, draftEdited, draftOpened, draftSaved } from '@/store/slices/draftSlice';
 import type { Session } from '@/types/session';
 import type { Specimen } from '@/types/specimen';
-import { formatCatalogNumber } from '@/utils/collection/catalogNumbers';
 import { BLANK_SPECIMEN, formOf, hasChanges } from '@/utils/collection/specimenForm';
 import type { SpecimenSeed } from '@/utils/collection/specimenForm';
 import { timestamp } from '@/utils/text/dates';
@@ -30,7 +29,7 @@ export function startSpecimen(
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { persistence, device }) => {
     if (!getState().specimens.isLoaded) await persistence.load();
-    const catalogNumber = formatCatalogNumber(getState().specimens.lastCatalogNumber + 1);
+    const catalogNumber = selectNextCatalogNumber(getState());
     dispatch(
       editSpecimen({ ...BLANK_SPECIMEN, ...known, id: device.newId(), catalogNumber }, session),
     );
@@ -53,16 +52,16 @@ export function saveDraft(): SavingThunk {
     const stored = selectSpecimen(state, specimen.id);
     const updatedAt = timestamp();
     const catalogNumber =
-      specimen.catalogNumber ||
-      stored?.catalogNumber ||
-      formatCatalogNumber(state.specimens.lastCatalogNumber + 1);
+      specimen.catalogNumber || stored?.catalogNumber || selectNextCatalogNumber(state);
     dispatch(
-      specimenSaved({
-        ...specimen,
-        catalogNumber,
-        createdAt: stored?.createdAt ?? updatedAt,
-        updatedAt,
-      }),
+      specimensSaved([
+        {
+          ...specimen,
+          catalogNumber,
+          createdAt: stored?.createdAt ?? updatedAt,
+          updatedAt,
+        },
+      ]),
     );
     dispatch(draftSaved());
 
@@ -90,7 +89,7 @@ export function leaveDraft(id: string): AppThunk {
 export function deleteSpecimen(id: string): SavingThunk {
   return async (dispatch, getState, { persistence }) => {
     if (!getState().specimens.isLoaded) await persistence.load();
-    dispatch(specimenDeleted(id));
+    dispatch(specimensDeleted(new Set([id])));
     return persistence.flush();
   };
 }

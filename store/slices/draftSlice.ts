@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
 import { MAX_PHOTOS } from '@/constants/photos';
-import { allDataCleared, specimenDeleted } from '@/store/events';
+import { allDataCleared, specimensDeleted } from '@/store/events';
 import type { SpecimenDraft, SpecimenForm } from '@/types/specimen';
 
 export const draftSlice = createSlice({
@@ -24,7 +24,9 @@ export const draftSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(specimenDeleted, (draft, { payload }) => (draft?.form.id === payload ? null : draft))
+      .addCase(specimensDeleted, (draft, { payload }) =>
+        draft && payload.has(draft.form.id) ? null : draft,
+      )
       .addCase(allDataCleared, () => null);
   },
 });

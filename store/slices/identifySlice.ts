@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
 import { PARAM_KEYS } from '@/constants/readings';
-import { allDataCleared, settingsChanged, specimenDeleted } from '@/store/events';
+import { allDataCleared, settingsChanged, specimensDeleted } from '@/store/events';
 import type { IdentifyForm, Readings } from '@/types/reading';
 import { swapSeparators } from '@/utils/numbers/formatNumber';
 import { BLANK_IDENTIFY, BLANK_PARAM, clearEntry } from '@/utils/readings/entries';
@@ -42,8 +42,8 @@ export const identifySlice = createSlice({
           }
         }
       })
-      .addCase(specimenDeleted, (state, { payload }) =>
-        state.specimenId === payload ? initialState : state,
+      .addCase(specimensDeleted, (state, { payload }) =>
+        payload.has(state.specimenId) ? initialState : state,
       )
       .addCase(allDataCleared, () => initialState);
   },

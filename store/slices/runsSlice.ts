@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
-import { allDataCleared, specimenDeleted } from '@/store/events';
+import { allDataCleared, specimensDeleted } from '@/store/events';
 import type { Run } from '@/types/session';
 
 /** Earlier runs stay for the "Save" toast, and for Results screens lower in the stack. */
@@ -18,8 +18,8 @@ export const runsSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(specimenDeleted, (runs, { payload }) => {
-        for (const run of runs) if (run.specimenId === payload) run.specimenId = null;
+      .addCase(specimensDeleted, (runs, { payload }) => {
+        for (const run of runs) if (payload.has(run.specimenId)) run.specimenId = null;
       })
       .addCase(allDataCleared, () => []);
   },

@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
-import { allDataCleared, logbookRestored, specimenDeleted } from '@/store/events';
+import { allDataCleared, logbookRestored, specimensDeleted } from '@/store/events';
 import type { Session } from '@/types/session';
 import { withLoaded, withRecords } from '@/utils/storage/recordLists';
 
@@ -30,9 +30,9 @@ export const sessionsSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(specimenDeleted, (state, { payload }) => {
+      .addCase(specimensDeleted, (state, { payload }) => {
         changeList(state, (list) =>
-          list.map((each) => (each.specimenId === payload ? { ...each, specimenId: null } : each)),
+          list.map((each) => (payload.has(each.specimenId) ? { ...each, specimenId: null } : each)),
         );
       })
       .addCase(logbookRestored, (state, { payload }) => {

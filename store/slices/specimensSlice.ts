@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
-import { allDataCleared, logbookRestored, specimenDeleted, specimenSaved } from '@/store/events';
+import { allDataCleared, logbookRestored, specimensDeleted, specimensSaved } from '@/store/events';
 import type { Specimen } from '@/types/specimen';
 import { advanceSequence } from '@/utils/collection/catalogNumbers';
 import { withLoaded, withRecords } from '@/utils/storage/recordLists';
@@ -34,12 +34,14 @@ export const specimensSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(specimenSaved, (state, { payload }) => {
-        changeList(state, (list) => withRecords(list, [payload]));
-        state.lastCatalogNumber = advanceSequence(state.lastCatalogNumber, payload.catalogNumber);
+      .addCase(specimensSaved, (state, { payload }) => {
+        changeList(state, (list) => withRecords(list, payload));
+        for (const { catalogNumber } of payload) {
+          state.lastCatalogNumber = advanceSequence(state.lastCatalogNumber, catalogNumber);
+        }
       })
-      .addCase(specimenDeleted, (state, { payload }) => {
-        changeList(state, (list) => list.filter(({ id }) => id !== payload));
+      .addCase(specimensDeleted, (state, { payload }) => {
+        changeList(state, (list) => list.filter(({ id }) => !payload.has(id)));
       })
       .addCase(logbookRestored, (state, { payload }) => {
         changeList(state, (list) => withRecords(list, payload.specimens));
