@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/scripts/preview';
 
-const PORT = 4173;
+const PORT = Number(process.env.PREVIEW_PORT ?? 4173);
 const baseURL = `http://localhost:${PORT}`;
 
 export default defineConfig({
