@@ -1,7 +1,8 @@
-import { Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import type { Directory } from 'expo-file-system';
 
-import { storedFile } from '@/services/places';
+import { writeText } from '@/services/fileStreams';
+import { discard, storedFile, transferCache } from '@/services/places';
 import { unusedName } from '@/services/unusedName';
 import type { ExportFolder } from '@/types/services';
 
@@ -27,7 +28,10 @@ export function createExportFolderIn(parent: Directory, name: string): ExportFol
     },
 
     async addJson(fileName, text) {
-      root.createFile(fileName, 'application/json').write(text);
+      // Only a local file can safely be written in pieces.
+      const local = new File(transferCache(), fileName);
+      await writeText(local, text);
+      await local.copy(root).finally(() => discard(local));
     },
   };
 }

@@ -4,8 +4,9 @@ import { readDeviceInfo } from '@/services/deviceInfo';
 import { fileExchange } from '@/services/fileExchange';
 import { imageEncoder } from '@/services/imageEncoder';
 import { keyValueStorage } from '@/services/keyValueStorage';
-import { photoFiles } from '@/services/photoFiles';
 import { photoPicker } from '@/services/photoPicker';
+import { printer } from '@/services/printer';
+import { storedFiles } from '@/services/storedFiles';
 import type { Services } from '@/types/services';
 
 export function createPhoneServices(): Services {
@@ -13,8 +14,9 @@ export function createPhoneServices(): Services {
     storage: keyValueStorage,
     picker: photoPicker,
     encoder: imageEncoder,
-    files: photoFiles,
+    files: storedFiles,
     exchange: fileExchange,
+    printer,
     device: readDeviceInfo(),
     openSystemSettings: () => Linking.openSettings(),
   };

@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import type { Directory } from 'expo-file-system';
 
+import { readChunks } from '@/services/fileStreams';
 import type { PickedFile, PickedFolder } from '@/types/services';
 
 const URI_ENDS_IN_NAME = /^file:|^content:\/\/com\.android\.externalstorage\.documents\/.*%2F/;
@@ -23,7 +24,8 @@ export function toPickedFile(file: File, name: string = file.name): PickedFile {
     kind: 'file',
     name,
     size: async () => file.size,
-    text: () => file.text(),
+    bytes: () => file.bytes(),
+    chunks: () => readChunks(file),
     uri: async () => file.uri,
   };
 }

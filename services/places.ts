@@ -9,6 +9,15 @@ export function exportCache(): Directory {
   return new Directory(Paths.cache, 'exports');
 }
 
+/** For a file on its way to or from a folder of the user's. */
+export function transferCache(): Directory {
+  return new Directory(Paths.cache, 'transfers');
+}
+
+export function discard(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
 export function createParentOf(file: File): void {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
 }

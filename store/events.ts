@@ -12,7 +12,14 @@ export const settingsChanged = createAction<{ before: Settings; changes: Partial
 
 export const specimensSaved = createAction<Specimen[]>('specimensSaved');
 
-export const specimensDeleted = createAction<ReadonlySet<string | null>>('specimensDeleted');
+/** Their numbers are never given again, unless this undoes their adding and so frees them. */
+export const specimensDeleted = createAction(
+  'specimensDeleted',
+  (ids: ReadonlySet<string | null>, meta: { freesNumbers: boolean } = { freesNumbers: false }) => ({
+    payload: ids,
+    meta,
+  }),
+);
 
 export const allDataCleared = createAction('allDataCleared');
 

@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
+import { backupSlice } from './slices/backupSlice';
 import { draftSlice } from './slices/draftSlice';
 import { identifySlice } from './slices/identifySlice';
 import { runsSlice } from './slices/runsSlice';
@@ -16,6 +17,7 @@ export const rootReducer = combineSlices(
   specimensSlice,
   draftSlice,
   storageSlice,
+  backupSlice,
 );
 
 export type AppState = ReturnType<typeof rootReducer>;

@@ -2,8 +2,9 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import type { Run, Session } from '@/types/session';
 import type { Specimen } from '@/types/specimen';
-import { formatCatalogNumber } from '@/utils/collection/catalogNumbers';
+import { continueSeries, plainNumbersUpTo } from '@/utils/collection/catalogNumbers';
 import { checkSpecimen, findNumberHolder } from '@/utils/collection/checkSpecimen';
+import { isExportOverdue } from '@/utils/export/exportReminder';
 import type { Logbook } from '@/utils/export/writeExport';
 import { checkIdentifyForm } from '@/utils/readings/checkParam';
 import { indexById } from '@/utils/storage/recordLists';
@@ -46,11 +47,28 @@ export const selectCheckedDraft = createSelector(
   (draft, holder) => draft && checkSpecimen(draft.form, draft.notation, holder),
 );
 
-export function selectNextCatalogNumber({ specimens }: AppState): string {
-  return formatCatalogNumber(specimens.lastCatalogNumber + 1);
-}
+export const selectRetiredNumbers = createSelector(
+  [(state: AppState) => state.specimens.lastCatalogNumber],
+  plainNumbersUpTo,
+);
+
+export const selectNextCatalogNumber = createSelector(
+  [(state: AppState) => state.specimens.list, selectRetiredNumbers],
+  (specimens, retired) => continueSeries(specimens, retired)(),
+  { memoize: lruMemoize },
+);
 
 export function selectLogbook({ settings, specimens, sessions }: AppState): Logbook {
   const { lastCatalogNumber, list } = specimens;
   return { settings, lastCatalogNumber, specimens: list, sessions: sessions.list };
 }
+
+export const selectIsExportOverdue = createSelector(
+  [
+    (state: AppState) => state.backup,
+    (state: AppState) => state.specimens.list,
+    (state: AppState) => state.sessions.list,
+  ],
+  isExportOverdue,
+  { memoize: lruMemoize },
+);

@@ -24,10 +24,27 @@ export interface ImageEncoder {
   toJpeg(uri: string, maxEdge: number): Promise<string>;
 }
 
+/** A file's text in pieces, so that a large one is never in memory whole. It is written as UTF-8. */
+export type TextParts = readonly string[] | AsyncIterable<string>;
+
+export interface ReadableFile {
+  name: string;
+  size(): Promise<number>;
+  bytes(): Promise<Uint8Array>;
+  /** The same bytes, a piece at a time. */
+  chunks(): AsyncIterable<Uint8Array>;
+}
+
 /** Files under the document directory. A path is relative to it, such as `photos/<id>.jpg`. */
-export interface PhotoFiles {
+export interface StoredFiles {
   /** Copies the bytes at `uri` to `path`. An interrupted copy leaves nothing at `path`. */
   save(path: string, uri: string): Promise<void>;
+  /** Writes a new text file. An interrupted write leaves nothing at `path`. */
+  write(path: string, text: TextParts): Promise<void>;
+  /** Reading rejects when the file is missing. */
+  open(path: string): ReadableFile;
+  /** Rejects when the file is missing. */
+  base64(path: string): Promise<string>;
   /** A URI that shows the file during this launch. It may reject when the file is missing. */
   locate(path: string): Promise<string>;
   /** The paths of the files in a folder; none when the folder does not exist. */
@@ -40,12 +57,9 @@ export interface PhotoFiles {
   clearCaches(): Promise<void>;
 }
 
-export interface PickedFile {
+export interface PickedFile extends ReadableFile {
   kind: 'file';
-  name: string;
-  size(): Promise<number>;
-  text(): Promise<string>;
-  /** A URI that `PhotoFiles.save` can copy. */
+  /** A URI that `StoredFiles.save` can copy. */
   uri(): Promise<string>;
 }
 
@@ -58,17 +72,28 @@ export interface PickedFolder {
 export interface ExportFolder {
   /** Copies a stored photo to the same relative path inside this folder. */
   addPhoto(path: string): Promise<void>;
-  addJson(name: string, text: string): Promise<void>;
+  addJson(name: string, text: TextParts): Promise<void>;
 }
+
+export type FileType = 'json' | 'csv';
+
+export type FileKind = 'export' | 'spreadsheet';
 
 /** The share sheet and the system pickers. Each picker resolves to null on cancel. */
 export interface FileExchange {
-  /** Writes a JSON file and opens the share sheet, which reports a cancel as success. */
-  shareJson(name: string, text: string): Promise<void>;
+  /** Writes a file and opens the share sheet, which reports a cancel as success. */
+  shareFile(name: string, type: FileType, text: TextParts): Promise<void>;
+  /** Deletes the file that was last shared, which is kept for the receiving app to read. */
+  discardShared(): Promise<void>;
   /** Asks for a folder and makes a new subfolder called `name` in it. */
   createExportFolder(name: string): Promise<ExportFolder | null>;
-  pickFile(): Promise<PickedFile | null>;
+  pickFile(kind: FileKind): Promise<PickedFile | null>;
   pickFolder(): Promise<PickedFolder | null>;
+}
+
+export interface Printer {
+  /** Opens the system's print dialog with a whole HTML document. A cancel resolves. */
+  print(html: string): Promise<void>;
 }
 
 export interface DeviceInfo {
@@ -82,8 +107,9 @@ export interface Services {
   storage: KeyValueStorage;
   picker: PhotoPicker;
   encoder: ImageEncoder;
-  files: PhotoFiles;
+  files: StoredFiles;
   exchange: FileExchange;
+  printer: Printer;
   device: DeviceInfo;
   openSystemSettings(): Promise<void>;
 }

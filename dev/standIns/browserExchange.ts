@@ -1,7 +1,15 @@
+import { blobOf } from '@/dev/standIns/blobs';
 import { createSubfolder, wrapFile, wrapFolder } from '@/dev/standIns/browserFolders';
-import type { FileExchange, PhotoFiles } from '@/types/services';
+import type { FileExchange, FileKind, FileType, StoredFiles } from '@/types/services';
 
 type Access = 'read' | 'readwrite';
+
+const ACCEPTED: Record<FileKind, string> = {
+  export: '.json,application/json',
+  spreadsheet: '.csv,.tsv,.txt,.xls,.xlsx,.ods,text/*',
+};
+
+const MIME_TYPES: Record<FileType, string> = { json: 'application/json', csv: 'text/csv' };
 
 declare global {
   interface Window {
@@ -19,11 +27,11 @@ async function askForFolder(mode: Access): Promise<FileSystemDirectoryHandle | n
   }
 }
 
-function askForFile(): Promise<File | null> {
+function askForFile(kind: FileKind): Promise<File | null> {
   return new Promise((resolve) => {
     const input = document.createElement('input');
     input.type = 'file';
-    input.accept = '.json,application/json';
+    input.accept = ACCEPTED[kind];
     input.hidden = true;
     const finish = (): void => {
       resolve(input.files?.item(0) ?? null);
@@ -36,23 +44,26 @@ function askForFile(): Promise<File | null> {
   });
 }
 
-export function createBrowserExchange(files: PhotoFiles): FileExchange {
+export function createBrowserExchange(files: StoredFiles): FileExchange {
   return {
-    async shareJson(name, text) {
+    async shareFile(name, type, text) {
       const link = document.createElement('a');
-      link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+      link.href = URL.createObjectURL(await blobOf(text, MIME_TYPES[type]));
       link.download = name;
       link.click();
       URL.revokeObjectURL(link.href);
     },
+
+    // A download leaves no copy behind.
+    async discardShared() {},
 
     async createExportFolder(name) {
       const parent = await askForFolder('readwrite');
       return parent && createSubfolder(parent, name, files);
     },
 
-    async pickFile() {
-      const file = await askForFile();
+    async pickFile(kind) {
+      const file = await askForFile(kind);
       return file && wrapFile(file.name, async () => file);
     },
 

@@ -1,9 +1,10 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
 
-import { blobAt } from '@/dev/standIns/blobAt';
-import type { PhotoFiles } from '@/types/services';
+import { base64Of, blobAt, blobOf } from '@/dev/standIns/blobs';
+import { wrapFile } from '@/dev/standIns/browserFolders';
+import type { StoredFiles } from '@/types/services';
 
-export function createBrowserFiles(): PhotoFiles {
+export function createBrowserFiles(): StoredFiles {
   const blobs = createStore('loupebook-files', 'files');
   const urls = new Map<string, string>();
 
@@ -13,9 +14,14 @@ export function createBrowserFiles(): PhotoFiles {
     urls.delete(path);
   }
 
-  async function load(path: string): Promise<string> {
+  async function read(path: string): Promise<Blob> {
     const blob = await get<Blob>(path, blobs);
     if (!blob) throw new Error(`No file at ${path}`);
+    return blob;
+  }
+
+  async function load(path: string): Promise<string> {
+    const blob = await read(path);
     // Another caller may have loaded the same path in the meantime.
     const url = urls.get(path) ?? URL.createObjectURL(blob);
     urls.set(path, url);
@@ -27,6 +33,12 @@ export function createBrowserFiles(): PhotoFiles {
       await set(path, await blobAt(uri), blobs);
       forget(path);
     },
+
+    write: async (path, text) => set(path, await blobOf(text), blobs),
+
+    open: (path) => wrapFile(path, () => read(path)),
+
+    base64: async (path) => base64Of(await read(path)),
 
     async locate(path) {
       return urls.get(path) ?? load(path);

@@ -1,6 +1,6 @@
-import { blobAt } from '@/dev/standIns/blobAt';
+import { blobAt, blobOf, bytesOf, chunksOf } from '@/dev/standIns/blobs';
 import { unusedName } from '@/services/unusedName';
-import type { ExportFolder, PhotoFiles, PickedFile, PickedFolder } from '@/types/services';
+import type { ExportFolder, StoredFiles, PickedFile, PickedFolder } from '@/types/services';
 
 type Handle = FileSystemFileHandle | FileSystemDirectoryHandle;
 
@@ -11,7 +11,7 @@ function childrenOf(folder: FileSystemDirectoryHandle): Promise<Handle[]> {
 async function writeAt(
   root: FileSystemDirectoryHandle,
   path: string,
-  content: Blob | string,
+  content: Blob,
 ): Promise<void> {
   const [name, ...rest] = path.split('/');
   if (rest.length > 0) {
@@ -23,12 +23,13 @@ async function writeAt(
   await stream.close();
 }
 
-export function wrapFile(name: string, open: () => Promise<File>): PickedFile {
+export function wrapFile(name: string, open: () => Promise<Blob>): PickedFile {
   return {
     kind: 'file',
     name,
     size: async () => (await open()).size,
-    text: async () => (await open()).text(),
+    bytes: async () => bytesOf(await open()),
+    chunks: () => chunksOf(open),
     uri: async () => URL.createObjectURL(await open()),
   };
 }
@@ -47,12 +48,12 @@ export function wrapFolder(folder: FileSystemDirectoryHandle): PickedFolder {
 export async function createSubfolder(
   parent: FileSystemDirectoryHandle,
   name: string,
-  files: PhotoFiles,
+  files: StoredFiles,
 ): Promise<ExportFolder> {
   const taken = (await childrenOf(parent)).map((child) => child.name);
   const root = await parent.getDirectoryHandle(unusedName(name, taken), { create: true });
   return {
     addPhoto: async (path) => writeAt(root, path, await blobAt(await files.locate(path))),
-    addJson: (fileName, text) => writeAt(root, fileName, text),
+    addJson: async (fileName, text) => writeAt(root, fileName, await blobOf(text)),
   };
 }

@@ -1,5 +1,6 @@
 import { createBrowserExchange } from '@/dev/standIns/browserExchange';
 import { createBrowserFiles } from '@/dev/standIns/browserFiles';
+import { browserPrinter } from '@/dev/standIns/browserPrinter';
 import { createBrowserStorage } from '@/dev/standIns/browserStorage';
 import { readDeviceInfo } from '@/services/deviceInfo';
 import { imageEncoder } from '@/services/imageEncoder';
@@ -14,6 +15,7 @@ export function createBrowserServices(): Services {
     encoder: imageEncoder,
     files,
     exchange: createBrowserExchange(files),
+    printer: browserPrinter,
     device: readDeviceInfo(),
     async openSystemSettings() {
       window.alert('On a phone, this opens the system settings for Loupebook.');

@@ -24,7 +24,7 @@ export function shareExport(): AppThunk<Promise<SharedExport>> {
     const exportedAt = timestamp();
     const name = EXPORT_PREFIX + formatStamp(exportedAt);
     const json = writeExport(logbook, exportedAt);
-    await exchange.shareJson(`${name}.json`, json);
+    await exchange.shareFile(`${name}.json`, 'json', [json]);
     return { name, json, photos: [...new Set(logbook.specimens.flatMap(({ photos }) => photos))] };
   };
 }
@@ -44,7 +44,7 @@ export function saveExportFolder(
       onProgress?.({ done, total: present.length });
       await folder.addPhoto(path);
     }
-    await folder.addJson(`${name}.json`, json);
+    await folder.addJson(`${name}.json`, [json]);
     return { copied: present.length, missing: photos.length - present.length };
   };
 }

@@ -39,7 +39,7 @@ function planFor({ contents, photos }: FoundExport): AppThunk<Promise<RestorePla
 /** Reads an export and works out what it would add, changing nothing. Null on cancel. */
 export function inspectExport(source: 'file' | 'folder'): AppThunk<Promise<RestoreOffer | null>> {
   return async (dispatch, _getState, { persistence, exchange }) => {
-    const picked = await (source === 'file' ? exchange.pickFile() : exchange.pickFolder());
+    const picked = await (source === 'file' ? exchange.pickFile('export') : exchange.pickFolder());
     if (!picked) return null;
     const found = await findExport(picked);
     await persistence.load();

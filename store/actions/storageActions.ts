@@ -27,8 +27,7 @@ export function changeSettings(changes: Partial<Settings>): SavingThunk {
 
 export function shareSetAside(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { persistence, exchange }) =>
-    exchange.shareJson(
-      `loupebook-damaged-data-${formatStamp(timestamp())}.json`,
+    exchange.shareFile(`loupebook-damaged-data-${formatStamp(timestamp())}.json`, 'json', [
       JSON.stringify({ damagedValues: [...persistence.logbook.setAside.texts] }),
-    );
+    ]);
 }

@@ -4,13 +4,13 @@ import { codedError } from './doubles/codedError';
 import { fileSystemModule } from './doubles/fileSystem';
 import { disk, documentPicker, system } from './doubles/phone';
 import { fileExchange } from '@/services/fileExchange';
-import { photoFiles } from '@/services/photoFiles';
+import { storedFiles } from '@/services/storedFiles';
 import type { PickedFile, PickedFolder } from '@/types/services';
 
 describe('sharing', () => {
   it('opens the sheet with the latest text under the given name', async () => {
-    await fileExchange.shareJson('export.json', '{"specimens":[1,2]}');
-    await fileExchange.shareJson('export.json', '{}');
+    await fileExchange.shareFile('export.json', 'json', ['{"specimens":[1,2]}']);
+    await fileExchange.shareFile('export.json', 'json', ['{}']);
     expect(system.shared[1]).toEqual({
       name: 'export.json',
       content: '{}',
@@ -21,7 +21,7 @@ describe('sharing', () => {
 
   it('opens no sheet when the file cannot be written', async () => {
     disk.isFull = true;
-    await expect(fileExchange.shareJson('export.json', '{}')).rejects.toThrow('No space');
+    await expect(fileExchange.shareFile('export.json', 'json', ['{}'])).rejects.toThrow('No space');
     expect(system.shared).toEqual([]);
   });
 });
@@ -42,15 +42,15 @@ describe.each([
 
 describe('pickFile', () => {
   it('resolves to null on cancel', async () => {
-    expect(await fileExchange.pickFile()).toBeNull();
+    expect(await fileExchange.pickFile('export')).toBeNull();
   });
 
   it('gives the size in bytes and the text', async () => {
     documentPicker.answer = disk.put(disk.userFolder(), 'export.json', '"Paraíba"');
-    const file = (await fileExchange.pickFile())!;
+    const file = (await fileExchange.pickFile('export'))!;
     expect(file.name).toBe('export.json');
     expect(await file.size()).toBe(10);
-    expect(await file.text()).toBe('"Paraíba"');
+    expect(Buffer.from(await file.bytes()).toString()).toBe('"Paraíba"');
   });
 });
 
@@ -66,7 +66,7 @@ describe.each(['storage', 'downloads'] as const)('a folder in %s', (provider) =>
     disk.put(disk.documents, 'photos/b.jpg', 'opal');
     const folder = (await fileExchange.createExportFolder('My export'))!;
     await Promise.all([folder.addPhoto('photos/a.jpg'), folder.addPhoto('photos/b.jpg')]);
-    await folder.addJson('export.json', '{}');
+    await folder.addJson('export.json', ['{}']);
     expect(disk.contents(picked)).toEqual({
       'My export/photos/a.jpg': 'ruby',
       'My export/photos/b.jpg': 'opal',
@@ -76,7 +76,7 @@ describe.each(['storage', 'downloads'] as const)('a folder in %s', (provider) =>
 
   it('leaves earlier exports of the same name alone', async () => {
     for (const text of ['first', 'second', 'third']) {
-      await (await fileExchange.createExportFolder('Export'))!.addJson('export.json', text);
+      await (await fileExchange.createExportFolder('Export'))!.addJson('export.json', [text]);
     }
     expect(Object.entries(disk.contents(picked))).toEqual([
       ['Export/export.json', 'first'],
@@ -96,7 +96,7 @@ describe.each(['storage', 'downloads'] as const)('a folder in %s', (provider) =>
     const folder = (await fileExchange.createExportFolder('Export'))!;
     disk.isFull = true;
     await expect(folder.addPhoto('photos/a.jpg')).rejects.toThrow('No space');
-    await expect(folder.addJson('export.json', '{}')).rejects.toThrow('No space');
+    await expect(folder.addJson('export.json', ['{}'])).rejects.toThrow('No space');
   });
 
   it('is listed by real names, and its photos can be copied in', async () => {
@@ -110,7 +110,7 @@ describe.each(['storage', 'downloads'] as const)('a folder in %s', (provider) =>
     ]);
 
     const [photo] = (await (entries[1] as PickedFolder).list()) as PickedFile[];
-    await photoFiles.save(`photos/${photo.name}`, await photo.uri());
+    await storedFiles.save(`photos/${photo.name}`, await photo.uri());
     expect(disk.contents(disk.documents)).toEqual({ 'photos/a.jpg': 'ruby' });
   });
 });

@@ -1,13 +1,7 @@
-import type { FileExchange, PickedFile, PickedFolder } from '@/types/services';
+import type { FileExchange, FileType, PickedFile, PickedFolder, TextParts } from '@/types/services';
 
-import type { MemoryFiles } from './memoryFiles';
-
-interface MemoryFile {
-  name: string;
-  text: string;
-  /** The size to report, where it is not that of the text. */
-  size?: number;
-}
+import { joined, readable } from './memoryFiles';
+import type { MemoryFile, MemoryFiles } from './memoryFiles';
 
 /** Each entry is a file's bytes or another folder. */
 interface FolderEntries {
@@ -32,10 +26,12 @@ export class MemoryExchange implements FileExchange {
 
   constructor(private readonly files: MemoryFiles) {}
 
-  async shareJson(name: string, text: string) {
+  async shareFile(name: string, type: FileType, text: TextParts) {
     this.requireRoom();
-    this.shared.push({ name, text });
+    this.shared.push({ name, type, text: await joined(text) });
   }
+
+  async discardShared() {}
 
   async createExportFolder(name: string) {
     if (this.cancelExportFolder) return null;
@@ -48,9 +44,9 @@ export class MemoryExchange implements FileExchange {
         const bytes = this.files.read(await this.files.locate(path));
         Object.assign((entries[folder] ??= {}), { [file]: bytes });
       },
-      addJson: async (fileName: string, text: string) => {
+      addJson: async (fileName: string, text: TextParts) => {
         this.requireRoom();
-        entries[fileName] = text;
+        entries[fileName] = await joined(text);
       },
     };
   }
@@ -67,14 +63,9 @@ export class MemoryExchange implements FileExchange {
     return folder && this.pickedFolder(folder);
   }
 
-  private pickedFile({ name, text, size }: MemoryFile): PickedFile {
-    return {
-      kind: 'file',
-      name,
-      size: async () => size ?? Buffer.byteLength(text),
-      text: async () => text,
-      uri: async () => this.files.add('outside', text),
-    };
+  private pickedFile(file: MemoryFile): PickedFile {
+    const uri = async () => this.files.add('outside', file.text);
+    return { ...readable(file.name, () => file), kind: 'file', uri };
   }
 
   private pickedFolder({ name, entries }: MemoryFolder): PickedFolder {

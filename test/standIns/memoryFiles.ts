@@ -1,7 +1,37 @@
-import type { PhotoFiles } from '@/types/services';
+import type { FileType, ReadableFile, StoredFiles, TextParts } from '@/types/services';
+
+export interface MemoryFile {
+  name: string;
+  text: string;
+  type?: FileType;
+  /** The content, where it is not the text in UTF-8. */
+  bytes?: Uint8Array;
+  /** The size to report, where it is not that of the content. */
+  size?: number;
+  chunkSize?: number;
+}
+
+export async function joined(parts: TextParts) {
+  let text = '';
+  for await (const part of parts) text += part;
+  return text;
+}
+
+export function readable(name: string, find: () => Omit<MemoryFile, 'name'>): ReadableFile {
+  const bytes = async () => find().bytes ?? Buffer.from(find().text);
+  return {
+    name,
+    bytes,
+    size: async () => find().size ?? (await bytes()).length,
+    async *chunks() {
+      const [all, { chunkSize = 65_536 }] = [await bytes(), find()];
+      for (let at = 0; at < all.length; at += chunkSize) yield all.subarray(at, at + chunkSize);
+    },
+  };
+}
 
 /** A file's bytes are a string here, so that tests can compare and print them. */
-export class MemoryFiles implements PhotoFiles {
+export class MemoryFiles implements StoredFiles {
   /** The document directory, by relative path. */
   readonly stored = new Map<string, string>();
   /** Temporary files of the picker and the encoder, by URI. */
@@ -18,6 +48,19 @@ export class MemoryFiles implements PhotoFiles {
   async save(path: string, uri: string) {
     if (this.failSaves) throw new Error('No space left on device');
     this.stored.set(path, this.read(uri));
+  }
+
+  async write(path: string, text: TextParts) {
+    if (this.failSaves) throw new Error('No space left on device');
+    this.stored.set(path, await joined(text));
+  }
+
+  open(path: string) {
+    return readable(path, () => ({ text: this.read(this.documentDirectory + path) }));
+  }
+
+  async base64(path: string) {
+    return Buffer.from(await this.open(path).bytes()).toString('base64');
   }
 
   async locate(path: string) {

@@ -3,6 +3,7 @@ import type { DeviceInfo, Services } from '@/types/services';
 import { MemoryExchange } from './memoryExchange';
 import { MemoryFiles } from './memoryFiles';
 import { createMemoryEncoder, MemoryPicker } from './memoryPhotos';
+import { MemoryPrinter } from './memoryPrinter';
 import { MemoryStorage } from './memoryStorage';
 
 /** Shared, so that two phones never make the same id. */
@@ -22,6 +23,7 @@ export function createMemoryServices() {
     encoder: createMemoryEncoder(files),
     files,
     exchange: new MemoryExchange(files),
+    printer: new MemoryPrinter(),
     device,
     systemSettingsOpened: 0,
     async openSystemSettings() {

@@ -3,6 +3,7 @@ import { PHOTO_FOLDER } from '@/constants/photos';
 import type { PickedFile, PickedFolder } from '@/types/services';
 import { photoPath } from '@/utils/collection/photoPaths';
 import { compareText } from '@/utils/text/foldText';
+import { decodeUtf8 } from '@/utils/text/utf8';
 
 import { readExport } from './readExport';
 import type { ExportContents } from './readExport';
@@ -33,7 +34,7 @@ async function readFile(file: PickedFile): Promise<ExportContents> {
   if ((await file.size()) > MAX_RESTORE_MB * 1e6) {
     throw new RestoreRefusal(`This file is too large. The limit is ${MAX_RESTORE_MB} MB.`);
   }
-  return readExport(await file.text());
+  return readExport(decodeUtf8(await file.bytes()));
 }
 
 /** The entries of the latest finished export in the folder, or else the folder's own. */

@@ -60,15 +60,34 @@ class NativeFile extends NativePath {
     return Buffer.from(await this.text());
   }
 
+  async base64(): Promise<string> {
+    return Buffer.from(await this.bytes()).toString('base64');
+  }
+
+  /** iOS opens no missing file. Android lets the collector close a provider's descriptor. */
+  open() {
+    if (this.uri.startsWith('content:')) throw new Error('Bad file descriptor');
+    const entry = disk.open(this.uri);
+    let offset = 0;
+    return {
+      readBytes: (length: number) =>
+        Buffer.from(entry.content).subarray(offset, (offset += length)),
+      writeBytes: (bytes: Uint8Array) => disk.write(entry, entry.content + Buffer.from(bytes)),
+      close() {},
+    };
+  }
+
   write(content: string | Uint8Array): void {
     disk.write(disk.find(this.uri) ?? createAt(this.uri, 'file'), Buffer.from(content).toString());
   }
 
-  async copy(target: NativeFile, options?: { overwrite?: boolean }): Promise<void> {
+  async copy(target: NativePath, options?: { overwrite?: boolean }): Promise<void> {
     await Promise.resolve();
     if (options?.overwrite && target.exists) target.delete();
-    const { content } = disk.open(this.uri);
-    disk.write(createAt(target.uri, 'file'), content);
+    const { name, content } = disk.open(this.uri);
+    const folder = disk.find(target.uri);
+    const copy = folder?.children ? disk.add(folder, name, 'file') : createAt(target.uri, 'file');
+    disk.write(copy, content);
     if (disk.diesDuringCopy) await new Promise(() => {});
   }
 

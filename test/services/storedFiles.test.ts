@@ -1,91 +1,91 @@
 import { Image } from 'expo-image';
 
 import { disk } from './doubles/phone';
-import { photoFiles } from '@/services/photoFiles';
+import { storedFiles } from '@/services/storedFiles';
 
 const encoded = (content: string) => disk.put(disk.cache, `ImageManipulator/${content}`, content);
 
 describe('save', () => {
   it('makes the folder, copies the bytes and leaves the source', async () => {
     const source = encoded('ruby');
-    await photoFiles.save('photos/a.jpg', source);
+    await storedFiles.save('photos/a.jpg', source);
     expect(disk.contents(disk.documents)).toEqual({ 'photos/a.jpg': 'ruby' });
     expect(disk.open(source).content).toBe('ruby');
   });
 
   it('replaces a file at the same path', async () => {
-    await photoFiles.save('photos/a.jpg', encoded('ruby'));
-    await photoFiles.save('photos/a.jpg', encoded('opal'));
+    await storedFiles.save('photos/a.jpg', encoded('ruby'));
+    await storedFiles.save('photos/a.jpg', encoded('opal'));
     expect(disk.contents(disk.documents)).toEqual({ 'photos/a.jpg': 'opal' });
   });
 
   it('leaves no partial file, and keeps an earlier one, when the disk fills up', async () => {
-    await photoFiles.save('photos/a.jpg', encoded('ruby'));
+    await storedFiles.save('photos/a.jpg', encoded('ruby'));
     disk.isFull = true;
-    await expect(photoFiles.save('photos/a.jpg', encoded('opal'))).rejects.toThrow('No space');
-    await expect(photoFiles.save('photos/b.jpg', encoded('jade'))).rejects.toThrow('No space');
+    await expect(storedFiles.save('photos/a.jpg', encoded('opal'))).rejects.toThrow('No space');
+    await expect(storedFiles.save('photos/b.jpg', encoded('jade'))).rejects.toThrow('No space');
     expect(disk.contents(disk.documents)).toEqual({ 'photos/a.jpg': 'ruby' });
   });
 
   it('shows no half of a photo after a kill, and can save it again', async () => {
     const source = encoded('ruby');
     disk.diesDuringCopy = true;
-    void photoFiles.save('photos/a.jpg', source);
+    void storedFiles.save('photos/a.jpg', source);
     await new Promise((resolve) => setTimeout(resolve));
     expect(Object.values(disk.contents(disk.documents))).toEqual(['ru']);
-    expect(await photoFiles.list('photos')).toEqual([]);
+    expect(await storedFiles.list('photos')).toEqual([]);
 
     disk.diesDuringCopy = false;
-    await photoFiles.save('photos/a.jpg', source);
+    await storedFiles.save('photos/a.jpg', source);
     expect(disk.contents(disk.documents)).toEqual({ 'photos/a.jpg': 'ruby' });
   });
 
   it('rejects when the source is gone', async () => {
-    await expect(photoFiles.save('photos/a.jpg', `${disk.cache}/gone`)).rejects.toThrow('No such');
+    await expect(storedFiles.save('photos/a.jpg', `${disk.cache}/gone`)).rejects.toThrow('No such');
     expect(disk.contents(disk.documents)).toEqual({});
   });
 });
 
 it('finds a photo after the document directory has moved', async () => {
-  await photoFiles.save('photos/a.jpg', encoded('ruby'));
-  const before = await photoFiles.locate('photos/a.jpg');
+  await storedFiles.save('photos/a.jpg', encoded('ruby'));
+  const before = await storedFiles.locate('photos/a.jpg');
   disk.moveContainer();
   expect(disk.find(before)).toBeUndefined();
-  expect(disk.open(await photoFiles.locate('photos/a.jpg')).content).toBe('ruby');
-  expect(await photoFiles.list('photos')).toEqual(['photos/a.jpg']);
+  expect(disk.open(await storedFiles.locate('photos/a.jpg')).content).toBe('ruby');
+  expect(await storedFiles.list('photos')).toEqual(['photos/a.jpg']);
 });
 
 it("lists only a folder's own files, and none for a missing folder", async () => {
-  expect(await photoFiles.list('photos')).toEqual([]);
+  expect(await storedFiles.list('photos')).toEqual([]);
   for (const path of ['photos/a b.jpg', 'photos/old/c.jpg', 'thumbnails/d.jpg']) {
     disk.put(disk.documents, path, 'ruby');
   }
-  expect(await photoFiles.list('photos')).toEqual(['photos/a b.jpg']);
+  expect(await storedFiles.list('photos')).toEqual(['photos/a b.jpg']);
 });
 
 it('removes a file, also when it is already gone', async () => {
   disk.put(disk.documents, 'photos/a.jpg', 'ruby');
   disk.put(disk.documents, 'photos/b.jpg', 'opal');
-  await photoFiles.remove('photos/a.jpg');
-  await photoFiles.remove('photos/a.jpg');
+  await storedFiles.remove('photos/a.jpg');
+  await storedFiles.remove('photos/a.jpg');
   expect(disk.contents(disk.documents)).toEqual({ 'photos/b.jpg': 'opal' });
 });
 
 describe('release', () => {
   it('deletes a temporary file', async () => {
-    await photoFiles.release(encoded('ruby'));
+    await storedFiles.release(encoded('ruby'));
     expect(disk.contents(disk.cache)).toEqual({});
   });
 
   it("spares a stored photo and the user's own file", async () => {
     for (const folder of [disk.documents, disk.userFolder()]) {
-      await photoFiles.release(disk.put(folder, 'photos/a.jpg', 'ruby'));
+      await storedFiles.release(disk.put(folder, 'photos/a.jpg', 'ruby'));
       expect(disk.contents(folder)).toEqual({ 'photos/a.jpg': 'ruby' });
     }
   });
 
   it.each(['', 'ph://asset', 'file:///gone.jpg'])('does not reject "%s"', async (uri) => {
-    await expect(photoFiles.release(uri)).resolves.toBeUndefined();
+    await expect(storedFiles.release(uri)).resolves.toBeUndefined();
   });
 });
 
@@ -98,11 +98,11 @@ it('clears every temporary copy and the image caches, and nothing else', async (
   disk.put(disk.documents, 'staging/photos/b.jpg', 'op');
   disk.put(disk.documents, 'photos/a.jpg', 'ruby');
 
-  await photoFiles.clearCaches();
+  await storedFiles.clearCaches();
 
   expect(disk.contents(disk.cache)).toEqual({ 'font.ttf': 'cached' });
   expect(disk.contents(disk.documents)).toEqual({ 'photos/a.jpg': 'ruby' });
   expect(clearMemory).toHaveBeenCalled();
   expect(clearDisk).toHaveBeenCalled();
-  await expect(photoFiles.clearCaches()).resolves.toBeUndefined();
+  await expect(storedFiles.clearCaches()).resolves.toBeUndefined();
 });

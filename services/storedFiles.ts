@@ -1,8 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-import { createParentOf, exportCache, storedFile } from '@/services/places';
-import type { PhotoFiles } from '@/types/services';
+import { writeText } from '@/services/fileStreams';
+import { toPickedFile } from '@/services/pickedEntries';
+import { createParentOf, discard, exportCache, storedFile, transferCache } from '@/services/places';
+import type { StoredFiles } from '@/types/services';
 
 // Beside the photos and not in the cache, so that moving a finished copy is one atomic rename.
 const STAGING_FOLDER = 'staging';
@@ -10,24 +12,29 @@ const STAGING_FOLDER = 'staging';
 // Named by expo-image-picker and expo-image-manipulator, which never empty them.
 const LIBRARY_CACHES = ['ImagePicker', 'ImageManipulator'];
 
-function discard(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
+/** Has the file made in the staging folder, and moves it to `path` once it is whole. */
+async function makeWhole(path: string, make: (staged: File) => Promise<void>): Promise<void> {
+  const staged = storedFile(`${STAGING_FOLDER}/${path}`);
+  const target = storedFile(path);
+  createParentOf(staged);
+  createParentOf(target);
+  try {
+    await make(staged);
+    await staged.move(target, { overwrite: true });
+  } catch (error) {
+    discard(staged);
+    throw error;
+  }
 }
 
-export const photoFiles: PhotoFiles = {
-  async save(path, uri) {
-    const staged = storedFile(`${STAGING_FOLDER}/${path}`);
-    const target = storedFile(path);
-    createParentOf(staged);
-    createParentOf(target);
-    try {
-      await new File(uri).copy(staged, { overwrite: true });
-      await staged.move(target, { overwrite: true });
-    } catch (error) {
-      discard(staged);
-      throw error;
-    }
-  },
+export const storedFiles: StoredFiles = {
+  save: (path, uri) => makeWhole(path, (staged) => new File(uri).copy(staged, { overwrite: true })),
+
+  write: (path, text) => makeWhole(path, (staged) => writeText(staged, text)),
+
+  open: (path) => toPickedFile(storedFile(path)),
+
+  base64: (path) => storedFile(path).base64(),
 
   async locate(path) {
     return storedFile(path).uri;
@@ -59,6 +66,7 @@ export const photoFiles: PhotoFiles = {
   async clearCaches() {
     for (const name of LIBRARY_CACHES) discard(new Directory(Paths.cache, name));
     discard(exportCache());
+    discard(transferCache());
     discard(new Directory(Paths.document, STAGING_FOLDER));
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },

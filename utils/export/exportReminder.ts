@@ -1,0 +1,17 @@
+import type { Backup, DatedRecord } from '@/types/storage';
+
+const MONTH_MS = 30 * 24 * 60 * 60 * 1000;
+
+/** Whether a change has gone a month without an export. A dismissal holds for a month too. */
+export function isExportOverdue(
+  { lastExport, reminderDismissedAt }: Backup,
+  ...lists: (readonly DatedRecord[])[]
+): boolean {
+  const monthAgo = new Date(Date.now() - MONTH_MS).toISOString();
+  const exportedAt = lastExport?.at ?? '';
+  if (exportedAt > monthAgo || (reminderDismissedAt ?? '') > monthAgo) return false;
+  const isOverdue = (changedAt: string): boolean => changedAt > exportedAt && changedAt <= monthAgo;
+  return lists.some((records) =>
+    records.some(({ createdAt, updatedAt }) => isOverdue(createdAt) || isOverdue(updatedAt)),
+  );
+}
