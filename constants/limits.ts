@@ -4,6 +4,11 @@ export const MIN_MATCH_PCT = 30;
 export const MAX_CARAT = 100_000;
 export const MAX_DIMENSION_MM = 10_000;
 
+export const MAX_ASSOCIATES = 20;
+
+/** The most characters in the name of a mineral or a variety. */
+export const MAX_MINERAL_NAME = 80;
+
 /** The most characters that each text field of a specimen takes. */
 export const TEXT_LIMITS = {
   name: 200,
@@ -11,6 +16,8 @@ export const TEXT_LIMITS = {
   storagePlace: 200,
   originNotes: 5_000,
   notes: 10_000,
+  source: 200,
+  price: 40,
 } as const;
 
 /** The most characters that a session's label and note take. */

@@ -1,6 +1,6 @@
 import type { CrystalSystem } from '@/types/mineral';
 import { valuesOf } from '@/types/observations';
-import type { SpecimenStatus } from '@/types/specimen';
+import type { SpecimenStatus, StoneForm } from '@/types/specimen';
 
 export const GEM_COLORS = valuesOf('color');
 
@@ -21,4 +21,11 @@ export const STATUS_LABELS: Record<SpecimenStatus, string> = {
   unknown: 'Unknown',
   needs_testing: 'Needs Testing',
   identified: 'Identified',
+};
+
+export const STONE_FORM_LABELS: Record<StoneForm, string> = {
+  faceted: 'Faceted',
+  cabochon: 'Cabochon',
+  carving: 'Bead or carving',
+  crystal: 'Crystal or rough',
 };

@@ -9,8 +9,9 @@ import { selectCheckedDraft } from '@/store/selectors';
 import { draftEdited } from '@/store/slices/draftSlice';
 import type { Notation } from '@/types/settings';
 import type { SpecimenForm } from '@/types/specimen';
-import type { CheckedKey, FormProblem } from '@/utils/collection/checkSpecimen';
+import type { FormProblem } from '@/utils/collection/checkMeasures';
 import { BLANK_SPECIMEN, formOf } from '@/utils/collection/specimenForm';
+import type { CheckedKey } from '@/utils/collection/specimenRules';
 
 /** Each field follows only its own part of the open form, so a keystroke redraws one field. */
 

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { moment, record, shortName } from './fields';
 import { valuesOf } from './observations';
 import { sessionSchema } from './session';
-import { notationSchema } from './settings';
+import { notationSchema, weightUnitSchema } from './settings';
 
 /** A plain file name directly inside the photos folder. */
 export const PHOTO_PATH = /^photos\/\w[\w.-]{0,99}$/;
@@ -18,17 +18,27 @@ export const specimenSchema = record({
   formerNumbers: z.array(z.string()).default([]),
   name: z.string(),
   mineralId: shortName.nullable(),
-  /** Kept beside the id, so that it outlives a library change. */
+  /** It outlives a library change, and stands alone for a mineral that the library lacks. */
   mineralName: shortName.nullable().default(null),
   variety: shortName.nullable().default(null),
+  /** The names of the other minerals on the piece. */
+  associates: z.array(shortName).default([]),
   color: z.enum(valuesOf('color')).nullable().default(null),
+  stoneForm: z.enum(['faceted', 'cabochon', 'carving', 'crystal']).nullable().default(null),
   status: z.enum(['unknown', 'needs_testing', 'identified']),
   carat: size,
+  /** The unit in which the weight is shown and typed. */
+  weightUnit: weightUnitSchema.default('ct'),
   lengthMm: size,
   widthMm: size,
   depthMm: size,
   storagePlace: z.string().default(''),
   originNotes: z.string(),
+  /** `2019`, `2019-02` or `2019-02-03`; in the form, as it is typed. */
+  acquiredOn: z.string().default(''),
+  source: z.string().default(''),
+  /** As written, in any currency. */
+  price: z.string().default(''),
   authenticityConfirmed: z.boolean(),
   notes: z.string(),
   /** Paths relative to the document directory, cover first. */
@@ -39,12 +49,13 @@ export const specimenSchema = record({
 
 const dimensionSchema = record({
   text: z.string(),
-  /** The stored or pasted millimetres behind the text, until the user types over it. */
+  /** The stored or pasted millimetres behind the text. They hold while it says the same figure. */
   exactMm: z.number().nullable(),
 });
 
 /** The specimen with its figures as they are typed. */
 const formSchema = specimenSchema.omit({ createdAt: true, updatedAt: true }).extend({
+  /** In `weightUnit`, unless the text names its own. */
   carat: z.string(),
   lengthMm: dimensionSchema,
   widthMm: dimensionSchema,
@@ -71,6 +82,8 @@ export type SpecimenDraft = z.infer<typeof draftSchema>;
 export type DimensionDraft = z.infer<typeof dimensionSchema>;
 
 export type SpecimenStatus = Specimen['status'];
+
+export type StoneForm = NonNullable<Specimen['stoneForm']>;
 
 export type DimensionKey = 'lengthMm' | 'widthMm' | 'depthMm';
 

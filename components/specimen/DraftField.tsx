@@ -11,7 +11,7 @@ import {
   useEditDraft,
   useFieldProblem,
 } from '@/hooks/draftHooks';
-import type { CheckedKey, TextKey } from '@/utils/collection/checkSpecimen';
+import type { CheckedKey, TextKey } from '@/utils/collection/specimenRules';
 
 interface DraftFieldProps extends FieldProps {
   name: CheckedKey;

@@ -9,13 +9,11 @@ import { useAppSelector } from '@/hooks/storeHooks';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useNumberKeyboard } from '@/hooks/useNumberKeyboard';
 import type { DimensionKey } from '@/types/specimen';
-import { checkCarat } from '@/utils/collection/checkSpecimen';
+import { checkWeight, spreadSize } from '@/utils/collection/checkMeasures';
 import {
   DIMENSION_KEYS,
   DIMENSION_LABELS,
-  dimensionDraft,
-  formatGrams,
-  parseReportDimensions,
+  formatWeight,
   UNIT_SYMBOLS,
 } from '@/utils/collection/measures';
 
@@ -23,7 +21,7 @@ function CaratField(): ReactElement {
   const edit = useEditDraft();
   const { decimal } = useDraftNotation();
   const text = useDraftField('carat');
-  const carat = checkCarat(text, decimal).value;
+  const carat = checkWeight(text, useDraftField('weightUnit'), decimal).value;
   return (
     <DraftField
       {...useNumberKeyboard()}
@@ -34,7 +32,7 @@ function CaratField(): ReactElement {
     >
       {carat !== null && (
         <AppText size="meta" tone="quiet">
-          = {formatGrams(carat, decimal)}
+          = {formatWeight(carat, 'g', decimal)}
         </AppText>
       )}
     </DraftField>
@@ -47,11 +45,9 @@ function DimensionField({ name }: { name: DimensionKey }): ReactElement {
   const current = useDraftField(name).text;
 
   const spread = (text: string): boolean => {
-    const lengths = parseReportDimensions(text, notation);
-    if (!lengths) return false;
-    const [lengthMm, widthMm, depthMm] = lengths.map((mm) => dimensionDraft(mm, notation));
-    edit({ lengthMm, widthMm, depthMm });
-    return true;
+    const dimensions = spreadSize(text, name, notation);
+    if (dimensions) edit(dimensions);
+    return dimensions !== null;
   };
   // A pasted line spreads at once. A typed one waits for the field to be left, as it is unfinished.
   const handleChange = (text: string): void => {

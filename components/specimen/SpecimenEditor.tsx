@@ -19,7 +19,7 @@ import { useOncePerVisit } from '@/hooks/useOncePerVisit';
 import { usePhotoIntake } from '@/hooks/usePhotoIntake';
 import { saveDraft } from '@/store/actions/specimenActions';
 import { selectCheckedDraft, selectSpecimen } from '@/store/selectors';
-import type { CheckedKey } from '@/utils/collection/checkSpecimen';
+import type { CheckedKey } from '@/utils/collection/specimenRules';
 import { DIMENSION_KEYS } from '@/utils/collection/measures';
 import { hasChanges } from '@/utils/collection/specimenForm';
 

@@ -16,7 +16,7 @@ import { useAppSelector } from '@/hooks/storeHooks';
 import type { Session } from '@/types/session';
 import type { Specimen } from '@/types/specimen';
 import { identityTitle } from '@/utils/collection/identity';
-import { formatGrams } from '@/utils/collection/measures';
+import { formatWeight } from '@/utils/collection/measures';
 import { catalogFacts, measurementFacts } from '@/utils/collection/specimenFacts';
 import { manMadeKind } from '@/utils/library/titles';
 import { readingFacts } from '@/utils/readings/formatReading';
@@ -53,7 +53,7 @@ export function SpecimenProfile({ specimen, latestSession }: SpecimenProfileProp
       )}
       <FactGrid
         title="Measurements"
-        pill={carat === null ? null : formatGrams(carat, settings.decimal)}
+        pill={carat === null ? null : formatWeight(carat, 'g', settings.decimal)}
         facts={measurementFacts(specimen, settings)}
       />
       {latestSession && (

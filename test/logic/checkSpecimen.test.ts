@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { checkCarat, checkSpecimen, findNumberHolder } from '@/utils/collection/checkSpecimen';
+import { checkWeight } from '@/utils/collection/checkMeasures';
+import { checkSpecimen, findNumberHolder } from '@/utils/collection/checkSpecimen';
 import { formOf } from '@/utils/collection/specimenForm';
 
 import { IMPERIAL, METRIC, SEEDED, specimen, written } from './builders';
@@ -19,7 +20,9 @@ describe('carat', () => {
         fc.integer({ min: 1, max: 1e8 }),
         fc.constantFrom('dot', 'comma'),
         (count, decimal) => {
-          expect(checkCarat(written(count, 3, decimal), decimal)).toEqual({ value: count / 1000 });
+          expect(checkWeight(written(count, 3, decimal), 'ct', decimal)).toEqual({
+            value: count / 1000,
+          });
         },
       ),
       { ...SEEDED, examples: [[1e8, 'dot']] },
@@ -30,7 +33,7 @@ describe('carat', () => {
     ['1,250', 'dot'],
     ['1.250', 'comma'],
   ])('"%s" under the %s setting is ambiguous and gets no fix', (text, decimal) => {
-    expect(checkCarat(text, decimal).problem).toEqual({
+    expect(checkWeight(text, 'ct', decimal).problem).toEqual({
       message: expect.stringMatching(/ambiguous.*thousands/),
     });
   });
@@ -39,7 +42,7 @@ describe('carat', () => {
     ['2,15', '2.15'],
     ['0,250', '0.250'],
   ])('"%s" can only mean %s', (text, fix) => {
-    expect(checkCarat(text, 'dot')).toMatchObject({ value: null, problem: { fix } });
+    expect(checkWeight(text, 'ct', 'dot')).toMatchObject({ value: null, problem: { fix } });
   });
 });
 

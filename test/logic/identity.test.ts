@@ -1,4 +1,5 @@
 import {
+  changesIdentity,
   identifiedAs,
   identityTitle,
   pickedIdentity,
@@ -11,7 +12,7 @@ import { libraryRow, specimen } from './builders';
 const pick = (id, variety, color = null) => pickedIdentity(libraryRow(id), variety, color);
 
 test('Ruby is red corundum', () => {
-  expect(pick('corundum', 'Ruby', 'blue')).toEqual({
+  expect(pick('corundum', 'Ruby')).toEqual({
     mineralId: 'corundum',
     mineralName: 'Corundum',
     variety: 'Ruby',
@@ -25,15 +26,33 @@ test.each([
   ['quartz', 'Citrine', null, 'yellow'],
   ['corundum', 'Star sapphire', 'black', 'black'],
   ['quartz', 'Ametrine', 'purple', 'purple'],
+  ['corundum', 'Sapphire', 'yellow', 'yellow'],
+  ['beryl', 'Emerald', null, 'green'],
   ['corundum', null, 'green', 'green'],
 ])('picking %s as %s for a stone colored %s gives %s', (id, variety, before, after) => {
   expect(pick(id, variety, before).color).toBe(after);
 });
 
-test('a variety that names a color follows it, and any other stays', () => {
-  expect(recolor(pick('corundum', 'Ruby'), 'blue').variety).toBe('Sapphire');
-  expect(recolor(pick('corundum', 'Ruby'), 'black').variety).toBeNull();
-  expect(recolor(pick('quartz', 'Rutilated quartz'), 'yellow').variety).toBe('Rutilated quartz');
+test('a color gives the variety that it defines, and replaces none', () => {
+  expect(recolor(pick('corundum', null), 'red').variety).toBe('Ruby');
+  expect(recolor(pick('beryl', 'Aquamarine'), 'green').variety).toBe('Aquamarine');
+  expect(recolor(pick('orthoclase', 'Moonstone'), 'gray').variety).toBe('Moonstone');
+});
+
+const CUBANITE = specimen({ mineralName: 'Cubanite' });
+
+test.each([
+  ['naming an unknown', specimen(), pick('corundum', 'Ruby'), false],
+  ['adding a variety', pick('corundum', null), pick('corundum', 'Ruby'), false],
+  ['another color', pick('corundum', 'Ruby'), pick('corundum', 'Ruby', 'pink'), false],
+  ['another variety', pick('corundum', 'Ruby'), pick('corundum', 'Sapphire'), true],
+  ['dropping the variety', pick('corundum', 'Ruby'), pick('corundum', null), true],
+  ['another mineral', pick('corundum', null), pick('glass', null), true],
+  ['clearing the mineral', pick('corundum', null), specimen(), true],
+  ['keeping a typed mineral', CUBANITE, CUBANITE, false],
+  ['replacing a typed mineral', CUBANITE, pick('glass', null), true],
+])('whether %s changes the identity', (_, before, after, isChange) => {
+  expect(changesIdentity(before, after)).toBe(isChange);
 });
 
 test('an identification keeps only what it does not contradict', () => {

@@ -1,74 +1,34 @@
-import { MAX_CARAT, MAX_DIMENSION_MM, TEXT_LIMITS } from '@/constants/limits';
-import type { Decimal, Notation } from '@/types/settings';
-import type { DimensionDraft, DimensionKey, Specimen, SpecimenForm } from '@/types/specimen';
-import { swapSeparators } from '@/utils/numbers/formatNumber';
-import { mayMarkThousands, parseDecimal } from '@/utils/numbers/parseDecimal';
+import type { Notation } from '@/types/settings';
+import type { Specimen, SpecimenForm } from '@/types/specimen';
 
 import { catalogKey } from './catalogNumbers';
+import { checkDimension, checkWeight, leftOver } from './checkMeasures';
+import type { Checked, FormProblem } from './checkMeasures';
 import { specimenTitle } from './identity';
-import {
-  DIMENSION_KEYS,
-  DIMENSION_LABELS,
-  formatLength,
-  toMillimetres,
-  UNIT_SYMBOLS,
-} from './measures';
+import { DIMENSION_KEYS } from './measures';
+import { formatDate, readDate } from './readDate';
 import type { SpecimenSeed } from './specimenForm';
+import { NOT_A_DATE, specimenProblems, TEXT_KEYS } from './specimenRules';
+import type { CheckedKey } from './specimenRules';
 
-const MAX_DECIMALS = 4;
-
-export type TextKey = keyof typeof TEXT_LIMITS;
-export type CheckedKey = TextKey | DimensionKey | 'carat' | 'status';
-
-export interface FormProblem {
-  message: string;
-  /** The text that a one-tap fix puts in the field. */
-  fix?: string;
-}
+export type { TextKey } from './specimenRules';
 
 type FormProblems = Partial<Record<CheckedKey, FormProblem>>;
 
-interface Measure {
-  value: number | null;
-  problem?: FormProblem;
-}
-
-const refuse = (message: string, fix?: string): Measure => ({
-  value: null,
-  problem: { message, fix },
-});
-
-function readNumber(text: string, decimal: Decimal): Measure {
-  const parsed = parseDecimal(text, decimal);
-  if (parsed.kind === 'blank') return { value: null };
-  if (parsed.kind === 'invalid') return refuse(parsed.message);
-  if (parsed.decimals > MAX_DECIMALS) return refuse(`Use up to ${MAX_DECIMALS} decimals`);
-  if (parsed.kind === 'number') return { value: parsed.value };
-  return mayMarkThousands(parsed)
-    ? refuse(
-        `“${text.trim()}” is ambiguous. Use a ${decimal} for decimals and no thousands separator`,
-      )
-    : refuse(parsed.message, swapSeparators(text.trim()));
-}
-
-export function checkCarat(text: string, decimal: Decimal): Measure {
-  const carat = readNumber(text, decimal);
-  if (carat.value === 0) return refuse('Carat must be greater than 0');
-  return (carat.value ?? 0) > MAX_CARAT ? refuse(`Carat must be at most ${MAX_CARAT}`) : carat;
-}
-
-function checkDimension(key: DimensionKey, draft: DimensionDraft, notation: Notation): Measure {
-  let mm = draft.exactMm;
-  if (mm === null) {
-    const typed = readNumber(draft.text, notation.decimal);
-    if (typed.value === null) return typed;
-    mm = toMillimetres(typed.value, UNIT_SYMBOLS[notation.units]);
+function checkDate(text: string): Checked<string> {
+  const read = readDate(text, null);
+  if (read.kind === 'blank') return { value: null };
+  if (read.kind === 'unreadable') return { value: null, problem: { message: NOT_A_DATE } };
+  if (read.kind === 'read') {
+    return read.rest
+      ? { value: null, problem: { message: leftOver(read.rest) } }
+      : { value: read.date };
   }
-  if (mm === 0) return refuse(`${DIMENSION_LABELS[key]} must be greater than 0`);
-  if (mm <= MAX_DIMENSION_MM) return { value: mm };
-  return refuse(
-    `${DIMENSION_LABELS[key]} must be at most ${formatLength(MAX_DIMENSION_MM, notation)}`,
-  );
+  const [fix, otherFix] = (['dayFirst', 'monthFirst'] as const).map((order) => {
+    const meant = readDate(text, order);
+    return meant.kind === 'read' ? `${formatDate(meant.date)} ${meant.rest}`.trim() : undefined;
+  });
+  return { value: null, problem: { message: 'Which is the month?', fix, otherFix } };
 }
 
 /** The other specimen that holds this catalog number, if there is one. */
@@ -89,27 +49,20 @@ export function checkSpecimen(
   numberHolder: Specimen | undefined,
 ): { specimen: SpecimenSeed; problems: FormProblems } {
   const problems: FormProblems = {};
-  const take = (key: CheckedKey, { value, problem }: Measure): number | null => {
+  const take = <Value>(key: CheckedKey, { value, problem }: Checked<Value>): Value | null => {
     if (problem) problems[key] = problem;
     return value;
   };
-  const carat = take('carat', checkCarat(form.carat, notation.decimal));
+  const carat = take('carat', checkWeight(form.carat, form.weightUnit, notation.decimal));
   const [lengthMm, widthMm, depthMm] = DIMENSION_KEYS.map((key) =>
-    take(key, checkDimension(key, form[key], notation)),
+    take(key, checkDimension(form[key], notation)),
   );
   const specimen = { ...form, carat, lengthMm, widthMm, depthMm };
+  for (const key of TEXT_KEYS) specimen[key] = form[key].trim();
+  specimen.acquiredOn = take('acquiredOn', checkDate(form.acquiredOn)) ?? '';
 
-  for (const key of Object.keys(TEXT_LIMITS) as TextKey[]) {
-    specimen[key] = form[key].trim();
-    const { length } = specimen[key];
-    if (length > TEXT_LIMITS[key]) {
-      problems[key] = { message: `Use up to ${TEXT_LIMITS[key]} characters. This has ${length}` };
-    }
-  }
-  if (specimen.status === 'identified' && !specimen.name && !specimen.mineralId) {
-    problems.status = {
-      message: 'Add a name or a mineral, or set the status to Unknown or Needs Testing',
-    };
+  for (const [key, message] of Object.entries(specimenProblems(specimen, notation))) {
+    problems[key as CheckedKey] = { message };
   }
   if (numberHolder) {
     problems.catalogNumber = {

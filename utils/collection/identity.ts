@@ -7,45 +7,43 @@ export function varietiesOf(mineral: Mineral): string[] {
   return mineral.variety?.split(', ') ?? [];
 }
 
-/** The color of a stone that is picked as this variety, given the color that it had. */
-function colorAsVariety(mineral: Mineral, variety: string, own: GemColor | null): GemColor | null {
-  const { typicalColors, colors, colorVarieties } = mineral;
-  const choices = [...(own ? [own] : []), ...typicalColors, ...colors];
+/** The colors that a variety's name stands for, the likeliest first. Most names stand for none. */
+export function colorsOfVariety(mineral: Mineral, variety: string): GemColor[] {
+  const { typicalColors, colors, colorVarieties, possibleVarieties } = mineral;
+  const choices = [...new Set([...typicalColors, ...colors])];
   const words = variety.toLowerCase().split(' ');
-  return (
-    // Ruby is red, and Blue amber says its color itself.
-    choices.find((color) => colorVarieties[color] === variety || words.includes(color)) ??
-    own ??
-    // A star sapphire is only probably blue.
-    choices.find((color) => colorVarieties[color]?.toLowerCase() === words[words.length - 1]) ??
-    null
+  // Ruby is red, and Blue amber says its color itself.
+  const named = choices.filter(
+    (color) =>
+      colorVarieties[color] === variety ||
+      possibleVarieties?.[color] === variety ||
+      words.includes(color),
+  );
+  if (named.length > 0) return named;
+  // A star ruby is a ruby.
+  return choices.filter(
+    (color) => colorVarieties[color]?.toLowerCase() === words[words.length - 1],
   );
 }
 
-/** The identity that a row of the mineral picker gives a stone of this color. */
+/** The identity that a row of the mineral picker gives a stone. A color that it has stays. */
 export function pickedIdentity(
   mineral: Mineral,
   variety: string | null,
   color: GemColor | null,
 ): StoneIdentity {
-  return {
-    mineralId: mineral.id,
-    mineralName: mineral.name,
-    variety,
-    color: variety ? colorAsVariety(mineral, variety, color) : color,
-  };
+  const [implied = null] = variety ? colorsOfVariety(mineral, variety) : [];
+  return { mineralId: mineral.id, mineralName: mineral.name, variety, color: color ?? implied };
 }
 
-/** A variety that names a color follows it: a blue ruby is a sapphire. Other varieties stay. */
+/** A stone with no variety takes the one that its color defines. A variety is never replaced. */
 export function recolor(stone: StoneIdentity, color: GemColor | null): StoneIdentity {
   const { mineralId, mineralName } = stone;
-  const byColor = MINERALS_BY_ID.get(mineralId)?.colorVarieties ?? {};
-  const follows = color && (!stone.variety || Object.values(byColor).includes(stone.variety));
-  const variety = follows ? (byColor[color] ?? null) : stone.variety;
-  return { mineralId, mineralName, variety, color };
+  const defined = color && MINERALS_BY_ID.get(mineralId)?.colorVarieties[color];
+  return { mineralId, mineralName, variety: stone.variety ?? defined ?? null, color };
 }
 
-/** The identity that an identification gives a stone, keeping what it does not contradict. */
+/** The identity that an identification gives a stone. Its variety stays while its mineral does. */
 export function identifiedAs(
   candidate: { mineralId: string; name: string },
   color: GemColor | null,
@@ -54,6 +52,14 @@ export function identifiedAs(
   const { mineralId, name: mineralName } = candidate;
   const variety = before?.mineralId === mineralId ? before.variety : null;
   return recolor({ mineralId, mineralName, variety, color }, color ?? before?.color ?? null);
+}
+
+/** True when a mineral or a variety that was set is replaced or removed. */
+export function changesIdentity(before: StoneIdentity, after: StoneIdentity): boolean {
+  const mineralKey = before.mineralId ? 'mineralId' : 'mineralName';
+  return ([mineralKey, 'variety'] as const).some(
+    (key) => before[key] !== null && before[key] !== after[key],
+  );
 }
 
 /** A stone that was confirmed as one mineral is not thereby confirmed as another. */

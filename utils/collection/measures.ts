@@ -1,12 +1,15 @@
-import type { Decimal, Notation, Units } from '@/types/settings';
-import type { DimensionDraft, DimensionKey } from '@/types/specimen';
+import type { Decimal, Notation, Units, WeightUnit } from '@/types/settings';
+import type { DimensionDraft, DimensionKey, Specimen } from '@/types/specimen';
 import { formatNumber } from '@/utils/numbers/formatNumber';
-import { mayMarkThousands, parseDecimal } from '@/utils/numbers/parseDecimal';
 
 const MM_PER_UNIT = { mm: 1, cm: 10, in: 25.4 } as const;
-const GRAMS_PER_CARAT = 0.2;
 
-type LengthUnit = keyof typeof MM_PER_UNIT;
+export const CARATS_PER_GRAM = 5;
+
+/** Grams take one more, so that any weight in carats can be written in them. */
+export const WEIGHT_DECIMALS: Record<WeightUnit, number> = { ct: 4, g: 5 };
+
+export type LengthUnit = keyof typeof MM_PER_UNIT;
 
 export const UNIT_SYMBOLS: Record<Units, LengthUnit> = { metric: 'mm', imperial: 'in' };
 
@@ -23,9 +26,9 @@ export function toMillimetres(length: number, unit: LengthUnit): number {
   return Number((length * MM_PER_UNIT[unit]).toPrecision(12));
 }
 
-function lengthFigure(mm: number, { units, decimal }: Notation): string {
+export function lengthFigure(mm: number, { units, decimal }: Notation, fewest: number = 2): string {
   return units === 'metric'
-    ? formatNumber(mm, decimal, 2, 4)
+    ? formatNumber(mm, decimal, fewest, 4)
     : formatNumber(mm / MM_PER_UNIT.in, decimal, 3);
 }
 
@@ -37,31 +40,29 @@ export function dimensionDraft(mm: number | null, notation: Notation): Dimension
   return { text: mm === null ? '' : lengthFigure(mm, notation), exactMm: mm };
 }
 
-export function formatCarat(carat: number, decimal: Decimal): string {
-  return `${formatNumber(carat, decimal, 2, 4)} ct`;
+/** A weight in carats as it is written in this unit. A rough piece weighs "96 g", not "96.00 g". */
+export function weightFigure(carat: number, unit: WeightUnit, decimal: Decimal): string {
+  return unit === 'ct'
+    ? formatNumber(carat, decimal, 2, WEIGHT_DECIMALS.ct)
+    : formatNumber(carat / CARATS_PER_GRAM, decimal, 0, WEIGHT_DECIMALS.g);
 }
 
-export function formatGrams(carat: number, decimal: Decimal): string {
-  return `${formatNumber(carat * GRAMS_PER_CARAT, decimal, 2, 5)} g`;
+export function formatWeight(carat: number, unit: WeightUnit, decimal: Decimal): string {
+  return `${weightFigure(carat, unit, decimal)} ${unit}`;
 }
 
-const REPORT_LINE =
-  /^([\d.,]+)\s*(?:mm\s*)?[x×*–-]\s*([\d.,]+)\s*(?:mm\s*)?[x×*]\s*([\d.,]+)\s*(mm|cm|in)?\.?$/;
+export function otherWeightUnit(unit: WeightUnit): WeightUnit {
+  return unit === 'ct' ? 'g' : 'ct';
+}
 
-/**
- * Reads three dimensions as a lab report writes them: `12.04 × 8.88 × 7.53 mm`, or for a round
- * stone `6.47 - 6.50 x 4.01 mm`. A report keeps its own separator, so either is taken unless it
- * could mark thousands. A line without a unit is in the current one.
- */
-export function parseReportDimensions(text: string, notation: Notation): number[] | null {
-  const match = REPORT_LINE.exec(text.trim().toLowerCase());
-  if (!match) return null;
-  const unit = (match[4] as LengthUnit | undefined) ?? UNIT_SYMBOLS[notation.units];
-  const lengths = match.slice(1, 4).flatMap((part) => {
-    const parsed = parseDecimal(part, notation.decimal);
-    const isClear =
-      parsed.kind === 'number' || (parsed.kind === 'otherSeparator' && !mayMarkThousands(parsed));
-    return isClear ? [toMillimetres(parsed.value, unit)] : [];
-  });
-  return lengths.length === 3 ? lengths : null;
+/** "7.1 × 5.2 × 3.9 mm". A dimension that is missing before a given one shows as a dash. */
+export function formatSize(
+  specimen: Pick<Specimen, DimensionKey>,
+  notation: Notation,
+): string | null {
+  const lengths = DIMENSION_KEYS.map((key) => specimen[key]);
+  while (lengths[lengths.length - 1] === null) lengths.pop();
+  if (lengths.length === 0) return null;
+  const figures = lengths.map((mm) => (mm === null ? '–' : lengthFigure(mm, notation, 0)));
+  return `${figures.join(' × ')} ${UNIT_SYMBOLS[notation.units]}`;
 }

@@ -4,19 +4,25 @@ import type { Fact } from '@/utils/readings/formatReading';
 import { formatDay } from '@/utils/text/dates';
 import { capitalize, dotted } from '@/utils/text/wording';
 
-import { DIMENSION_KEYS, DIMENSION_LABELS, formatCarat, formatLength } from './measures';
+import { DIMENSION_KEYS, DIMENSION_LABELS, formatLength, formatWeight } from './measures';
 
 const NOT_GIVEN = '–';
 
 /** "2.15 ct · #0007" */
-export function specimenCaption({ carat, catalogNumber }: Specimen, decimal: Decimal): string {
-  return dotted([carat !== null && formatCarat(carat, decimal), `#${catalogNumber}`]);
+export function specimenCaption(
+  { carat, weightUnit, catalogNumber }: Specimen,
+  decimal: Decimal,
+): string {
+  return dotted([carat !== null && formatWeight(carat, weightUnit, decimal), `#${catalogNumber}`]);
 }
 
 export function measurementFacts(specimen: Specimen, notation: Notation): Fact[] {
   const { carat } = specimen;
   return [
-    { label: 'Carat', value: carat === null ? NOT_GIVEN : formatCarat(carat, notation.decimal) },
+    {
+      label: 'Carat',
+      value: carat === null ? NOT_GIVEN : formatWeight(carat, 'ct', notation.decimal),
+    },
     ...DIMENSION_KEYS.map((key) => {
       const mm = specimen[key];
       return {

@@ -1,36 +1,38 @@
 import type { Notation } from '@/types/settings';
+import { specimenSchema } from '@/types/specimen';
 import type { Specimen, SpecimenDraft, SpecimenForm } from '@/types/specimen';
-import { formatNumber } from '@/utils/numbers/formatNumber';
 
-import { dimensionDraft } from './measures';
+import { dimensionDraft, weightFigure } from './measures';
+import { formatDate } from './readDate';
 
 export type SpecimenSeed = Omit<Specimen, 'createdAt' | 'updatedAt'>;
 
-export const BLANK_SPECIMEN: SpecimenSeed = {
-  id: '',
-  catalogNumber: '',
-  formerNumbers: [],
-  name: '',
-  mineralId: null,
-  mineralName: null,
-  variety: null,
-  color: null,
-  status: 'unknown',
-  carat: null,
-  lengthMm: null,
-  widthMm: null,
-  depthMm: null,
-  storagePlace: '',
-  originNotes: '',
-  authenticityConfirmed: false,
-  notes: '',
-  photos: [],
-};
+/** The fields that every record must have. The schema's defaults fill in the rest. */
+export const BLANK_SPECIMEN: SpecimenSeed = specimenSchema
+  .omit({ id: true, createdAt: true, updatedAt: true })
+  .transform((fields) => ({ ...fields, id: '' }))
+  .parse({
+    name: '',
+    mineralId: null,
+    status: 'unknown',
+    carat: null,
+    lengthMm: null,
+    widthMm: null,
+    depthMm: null,
+    originNotes: '',
+    authenticityConfirmed: false,
+    notes: '',
+    photos: [],
+  });
 
 export function formOf(specimen: SpecimenSeed, notation: Notation): SpecimenForm {
   return {
     ...specimen,
-    carat: specimen.carat === null ? '' : formatNumber(specimen.carat, notation.decimal, 2, 9),
+    carat:
+      specimen.carat === null
+        ? ''
+        : weightFigure(specimen.carat, specimen.weightUnit, notation.decimal),
+    acquiredOn: formatDate(specimen.acquiredOn),
     lengthMm: dimensionDraft(specimen.lengthMm, notation),
     widthMm: dimensionDraft(specimen.widthMm, notation),
     depthMm: dimensionDraft(specimen.depthMm, notation),
