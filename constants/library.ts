@@ -3,6 +3,9 @@ import type { Mineral } from '@/types/mineral';
 
 export const LIBRARY_VERSION: string = library.libraryVersion;
 
+/** The places, people and brands with which a variety's name may begin. */
+export const PROPER_NAMES: readonly string[] = library.properNames;
+
 /** A test holds every row to the Mineral shape, so start-up does not. */
 export const MINERALS = library.minerals as readonly Mineral[];
 

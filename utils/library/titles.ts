@@ -1,4 +1,4 @@
-import { MINERALS_BY_ID } from '@/constants/library';
+import { MINERALS_BY_ID, PROPER_NAMES } from '@/constants/library';
 import type { ManMadeKind, Mineral } from '@/types/mineral';
 import type { Candidate } from '@/types/session';
 import { capitalize } from '@/utils/text/wording';
@@ -18,9 +18,9 @@ export function mineralNameOf(mineralId: string): string {
   return MINERALS_BY_ID.get(mineralId)?.name ?? capitalize(mineralId.replace(/[-_]/g, ' '));
 }
 
-/** Varieties that begin with a place, a person or an acronym keep their capital. */
-const PROPER_NAME =
-  /^([A-Z]{2}|(Akoya|Apache|Baltic|Biron|Bohemian|Chatham|Dominican|Eilat|Ethiopian|French|Gilson|Hetian|Iceland|Inca|London|Malaya|Oregon|Paraíba|Persian|Qingtian|Shoushan|Slocum|South|Swiss|Tahitian|Transvaal|Welo|Whitby)\b)/;
+/** A variety keeps its capital when it begins with an acronym or a proper name. */
+const keepsCapital = (variety: string): boolean =>
+  /^[A-Z]{2}/.test(variety) || PROPER_NAMES.some((name) => `${variety} `.startsWith(`${name} `));
 
 const stemsOf = (text: string): string[] => text.toLowerCase().split(/[\s()-]+/);
 
@@ -32,5 +32,5 @@ export function candidateTitle({ name, variety }: Pick<Candidate, 'name' | 'vari
     .filter((word) => !said.includes(stemsOf(word)[0]))
     .join(' ');
   if (!rest) return name;
-  return `${name}, ${PROPER_NAME.test(rest) ? rest : rest.charAt(0).toLowerCase() + rest.slice(1)}`;
+  return `${name}, ${keepsCapital(rest) ? rest : rest.charAt(0).toLowerCase() + rest.slice(1)}`;
 }
