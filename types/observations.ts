@@ -1,14 +1,26 @@
+/** What a stone must have for a test: to pass light, to show shadow edges, to have a color. */
+export type TestNeed = 'light' | 'edges' | 'hue';
+
 interface Observation {
   name: string;
   /** How to make the test, in a line. */
   howTo: string;
   /** What can be seen, each with the words on its chip. */
   values: Record<string, string>;
-  /** Several values can be seen at once. */
+  /** Several values can be seen at once, or none of them. */
   isList?: true;
+  /** The values run in order, and each is easily taken for its neighbour. */
+  isScale?: true;
+  needs?: readonly TestNeed[];
+  /** The chance of each value in a material that has no data for the test. */
+  usualChances?: readonly number[];
 }
 
-const GLOWS = { inert: 'Inert', weak: 'Weak', strong: 'Strong' } as const;
+const GLOW = {
+  values: { inert: 'Inert', weak: 'Weak', strong: 'Strong' },
+  isScale: true,
+  usualChances: [0.55, 0.3, 0.15],
+} as const;
 
 /**
  * Every input that is seen rather than measured. The chips, summaries, schema, reasons and next
@@ -37,6 +49,7 @@ const TABLE = {
     name: 'Transparency',
     howTo: 'Hold a torch behind the stone.',
     values: { transparent: 'Transparent', translucent: 'Translucent', opaque: 'Opaque' },
+    isScale: true,
   },
   phenomenon: {
     name: 'Phenomenon',
@@ -49,28 +62,35 @@ const TABLE = {
       sheen: 'Sheen',
       glitter: 'Glitter',
     },
+    usualChances: [0.02, 0.04, 0.02, 0.02, 0.02, 0.02],
   },
   polariscope: {
     name: 'Polariscope',
     howTo:
-      'Turn it between crossed filters, in three positions. Single stays dark, double blinks, an aggregate stays light, and anomalous shows moving patches.',
-    values: { single: 'Single', double: 'Double', aggregate: 'Aggregate', anomalous: 'Anomalous' },
+      'Turn it between crossed filters, in three positions. Single stays dark, anomalous shows moving patches, double blinks, and an aggregate stays light.',
+    values: { single: 'Single', anomalous: 'Anomalous', double: 'Double', aggregate: 'Aggregate' },
+    isScale: true,
+    needs: ['light'],
   },
   opticCharacter: {
     name: 'Optic character',
     howTo:
       'Turn the stone on the refractometer. One edge is isotropic; of two, one moves if uniaxial and both if biaxial.',
     values: { isotropic: 'Isotropic', uniaxial: 'Uniaxial', biaxial: 'Biaxial' },
+    needs: ['edges'],
   },
   opticSign: {
     name: 'Optic sign',
     howTo: 'Turn the stone on the refractometer. It is positive when the higher edge moves more.',
     values: { positive: 'Positive', negative: 'Negative' },
+    needs: ['edges'],
   },
   pleochroism: {
     name: 'Pleochroism',
     howTo: 'Compare the dichroscope’s two windows, from three directions.',
     values: { none: 'None', weak: 'Weak', strong: 'Strong' },
+    isScale: true,
+    needs: ['light', 'hue'],
   },
   loupe: {
     name: 'Loupe',
@@ -86,12 +106,12 @@ const TABLE = {
   longWave: {
     name: 'Long-wave UV',
     howTo: 'In the dark, on a black ground, at 365 nm.',
-    values: GLOWS,
+    ...GLOW,
   },
   shortWave: {
     name: 'Short-wave UV',
     howTo: 'At 254 nm, with eyes and skin shielded. Count a bright chalky glow as strong.',
-    values: GLOWS,
+    ...GLOW,
   },
 } as const satisfies Record<string, Observation>;
 

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { record } from './fields';
 import type { GemColor, OpticCharacter } from './mineral';
 import { EXTRA_TEST_KEYS, OBSERVATIONS, valuesOf } from './observations';
-import type { Observations } from './observations';
+import type { ObservationKey, Observations } from './observations';
 import { weightUnitSchema } from './settings';
 
 const figure = z.number().finite().nullable();
@@ -54,6 +54,9 @@ export type ParamInput = z.infer<typeof paramInputSchema>;
 export type Readings = z.infer<typeof readingsSchema>;
 
 export type ParamKey = 'ri' | 'birefringence' | 'sg';
+
+/** Any input of the Identify form that is evidence about the stone. */
+export type InputKey = ParamKey | ObservationKey;
 
 export type ParamMode = ParamInput['mode'];
 

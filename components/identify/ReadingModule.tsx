@@ -15,7 +15,6 @@ import type { Segment } from '@/components/ui/Segmented';
 import { PARAM_RULES } from '@/constants/readings';
 import { useAppDispatch, useAppSelector, useDecimal } from '@/hooks/storeHooks';
 import { useNumberKeyboard } from '@/hooks/useNumberKeyboard';
-import { useReveal } from '@/hooks/useReveal';
 import { useWantedInput } from '@/hooks/useWantedInput';
 import { identifyEdited } from '@/store/slices/identifySlice';
 import type { EntryField, ParamEntry, ParamKey, ParamMode } from '@/types/reading';
@@ -38,7 +37,6 @@ export function ReadingModule({ param }: { param: ParamKey }): ReactElement {
   const entry = useAppSelector((state) => state.identify[param]);
   const showHints = useAppSelector((state) => state.settings.showHints);
   const keyboard = useNumberKeyboard();
-  const { follow } = useReveal();
   const [focusedIndex, setFocusedIndex] = useState(-1);
   const frame = useRef<View>(null);
   const firstInput = useRef<TextInput>(null);
@@ -76,10 +74,7 @@ export function ReadingModule({ param }: { param: ParamKey }): ReactElement {
               value={entry[field]}
               isInvalid={problem?.field === field}
               onChangeText={(text) => handleChange(typeInto(entry, field, text))}
-              onFocusChange={(isFocused) => {
-                setFocusedIndex(isFocused ? index : -1);
-                follow(isFocused ? frame.current : null);
-              }}
+              onFocusChange={(isFocused) => setFocusedIndex(isFocused ? index : -1)}
               className="flex-1 px-3"
             />
           ))}

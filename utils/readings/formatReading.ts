@@ -1,10 +1,13 @@
 import { PARAM_RULES } from '@/constants/readings';
+import { EXTRA_TEST_KEYS, OBSERVATIONS } from '@/types/observations';
 import type { ParamInput, ParamKey, Readings, Span } from '@/types/reading';
 import type { ResultFigures } from '@/types/session';
 import type { Decimal } from '@/types/settings';
 import { formatNumber } from '@/utils/numbers/formatNumber';
 import { capitalize, dotted, listOf } from '@/utils/text/wording';
 
+import { describeSeen, seenIn } from './observations';
+import type { Observed } from './observations';
 import { inputSpan, measurementsOf, spanBetween } from './spans';
 
 export interface Fact {
@@ -27,8 +30,8 @@ export function formatInput(key: ParamKey, input: ParamInput, decimal: Decimal):
   return input.source === 'spot' ? `${figures} (spot)` : figures;
 }
 
-/** Every active parameter, in the order of the form. */
-export function readingFacts(readings: Readings, decimal: Decimal): Fact[] {
+/** The inputs that count toward Match %, in the order of the form. */
+export function matchedFacts(readings: Readings, decimal: Decimal): Fact[] {
   const facts = measurementsOf(readings).map(({ key, input }) => ({
     label: PARAM_RULES[key].shortName,
     value: formatInput(key, input, decimal),
@@ -39,11 +42,46 @@ export function readingFacts(readings: Readings, decimal: Decimal): Fact[] {
   return facts;
 }
 
+/** What the further tests showed. */
+export function observationFacts(readings: Observed): Fact[] {
+  const facts = EXTRA_TEST_KEYS.flatMap((key) => {
+    const seen = seenIn(readings, key);
+    return seen ? [{ label: OBSERVATIONS[key].name, value: describeSeen(key, seen) }] : [];
+  });
+  return readings.observations?.isMounted
+    ? [...facts, { label: 'Stone', value: 'Mounted' }]
+    : facts;
+}
+
+export function weightFacts({ sg }: Readings, decimal: Decimal): Fact[] {
+  const weights = sg?.weights;
+  if (!weights) return [];
+  return (['air', 'water'] as const).map((medium) => ({
+    label: `In ${medium}`,
+    value: `${formatNumber(weights[medium], decimal, 2, 6)} ${weights.unit}`,
+  }));
+}
+
+/** All that was entered about a stone. */
+export function readingFacts(readings: Readings, decimal: Decimal): Fact[] {
+  return [
+    ...matchedFacts(readings, decimal),
+    ...weightFacts(readings, decimal),
+    ...observationFacts(readings),
+  ];
+}
+
+/** "Polariscope: double · Stone: mounted" */
+export function summarizeFacts(facts: readonly Fact[]): string {
+  return dotted(facts.map(({ label, value }) => `${label}: ${value.toLowerCase()}`));
+}
+
+/** The inputs that count toward Match %, in a line. */
 export function summarizeReadings(readings: Readings, decimal: Decimal): string {
   // A figure needs its label. "Uniaxial" and "Red" speak for themselves.
   const figures = measurementsOf(readings).length;
   return dotted(
-    readingFacts(readings, decimal).map(({ label, value }, index) =>
+    matchedFacts(readings, decimal).map(({ label, value }, index) =>
       index < figures ? `${label} ${value}` : value,
     ),
   );
