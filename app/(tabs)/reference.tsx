@@ -5,6 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 
 import { FilterSheet } from '@/components/reference/FilterSheet';
+import { GuessHeading, notInLibrary } from '@/components/reference/GuessHeading';
 import { MineralRow } from '@/components/reference/MineralRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +13,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListPage } from '@/components/ui/ListPage';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { openMineral } from '@/hooks/navigation';
-import { countFilters, NO_FILTERS, passesFilters } from '@/utils/reference/filterMinerals';
+import { useNameIndex } from '@/hooks/useNameIndex';
+import { countFilters, NO_FILTERS } from '@/utils/reference/filterMinerals';
 import { searchMinerals } from '@/utils/reference/searchNames';
 import type { MineralName } from '@/utils/reference/nameIndex';
 import { countOf } from '@/utils/text/wording';
@@ -20,14 +22,12 @@ import { countOf } from '@/utils/text/wording';
 const handleOpen = ({ mineral }: MineralName): void => openMineral(mineral.id);
 
 export default function ReferenceRoute(): ReactElement {
+  useNameIndex();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isFiltering, setIsFiltering] = useState(false);
   const [resets, setResets] = useState(0);
-  const items = useMemo(
-    () => searchMinerals(query).filter(({ mineral }) => passesFilters(mineral, filters)),
-    [filters, query],
-  );
+  const items = useMemo(() => searchMinerals(query, filters), [filters, query]);
 
   const active = countFilters(filters);
   const reset = {
@@ -59,7 +59,7 @@ export default function ReferenceRoute(): ReactElement {
           <EmptyState
             icon={SearchX}
             title="No minerals match these filters"
-            text="Try another spelling, or fewer filters."
+            text={active ? 'Try another spelling, or fewer filters.' : notInLibrary(query)}
             action={reset}
           />
         }
@@ -67,9 +67,13 @@ export default function ReferenceRoute(): ReactElement {
         <SearchBox key={resets} label="Search name or variety" onSearch={setQuery} />
         {items.length > 0 && (
           <View className="flex-row items-center justify-between">
-            <AppText size="caps" tone="quiet" accessibilityLiveRegion="polite">
-              {countOf(items.length, 'mineral')}
-            </AppText>
+            {items[0].isGuess ? (
+              <GuessHeading query={query} />
+            ) : (
+              <AppText size="caps" tone="quiet" accessibilityLiveRegion="polite">
+                {countOf(items.length, 'mineral')}
+              </AppText>
+            )}
             {active > 0 && <Button kind="link" {...reset} className="-my-3 -mr-2" />}
           </View>
         )}

@@ -42,6 +42,7 @@ export function FilterSheet({
   onClose,
 }: FilterSheetProps): ReactElement {
   const [resets, setResets] = useState(0);
+  const [isRiValid, setIsRiValid] = useState(true);
   const { colors, crystalSystem } = filters;
   const handleColor = (color: GemColor): void =>
     onChange({
@@ -50,6 +51,7 @@ export function FilterSheet({
   const handleReset = (): void => {
     onChange(NO_FILTERS);
     setResets(resets + 1);
+    setIsRiValid(true);
   };
 
   return (
@@ -62,12 +64,13 @@ export function FilterSheet({
           <Button
             label={`Show ${countOf(matchCount, 'mineral')}`}
             onPress={onClose}
+            isDisabled={!isRiValid}
             className="grow"
           />
         </>
       }
     >
-      <RiFields key={resets} filters={filters} onChange={onChange} />
+      <RiFields key={resets} filters={filters} onChange={onChange} onCheck={setIsRiValid} />
       <Segmented
         label="Natural or synthetic"
         segments={ORIGINS}
@@ -85,11 +88,12 @@ export function FilterSheet({
   );
 }
 
+interface RiFieldsProps extends Pick<FilterSheetProps, 'filters' | 'onChange'> {
+  onCheck: (isValid: boolean) => void;
+}
+
 /** The typed text lives here, inside the sheet: an input controlled from outside it drops keys. */
-function RiFields({
-  filters,
-  onChange,
-}: Pick<FilterSheetProps, 'filters' | 'onChange'>): ReactElement {
+function RiFields({ filters, onChange, onCheck }: RiFieldsProps): ReactElement {
   const decimal = useDecimal();
   const keyboard = useNumberKeyboard();
   const [focused, setFocused] = useState<EntryField>();
@@ -103,7 +107,9 @@ function RiFields({
   const problem = shownProblem(checkRiBounds(entry, decimal).check, focused);
   const handleChange = (next: ParamEntry): void => {
     setEntry(next);
-    onChange(checkRiBounds(next, decimal).bounds);
+    const { bounds, check } = checkRiBounds(next, decimal);
+    onChange(bounds);
+    onCheck(check.status !== 'invalid');
   };
 
   return (

@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import SearchX from 'lucide-react-native/icons/search-x';
 
+import { GuessHeading } from '@/components/reference/GuessHeading';
 import { MineralRow } from '@/components/reference/MineralRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconWell } from '@/components/ui/IconWell';
 import { ListRow } from '@/components/ui/ListRow';
 import { PickerPage } from '@/components/ui/PickerPage';
-import { shortName } from '@/types/fields';
-import { searchNames } from '@/utils/reference/searchNames';
+import { useNameIndex } from '@/hooks/useNameIndex';
 import type { MineralName } from '@/utils/reference/nameIndex';
+import { pickerRows } from '@/utils/reference/pickerRows';
+import type { PickerRow } from '@/utils/reference/pickerRows';
 
 interface MineralPickerProps {
   onPick: (item: MineralName) => void;
@@ -18,32 +21,35 @@ interface MineralPickerProps {
   onClose: () => void;
 }
 
+const keyOf = (row: PickerRow): string =>
+  'kind' in row ? row.kind : `${row.mineral.id} ${row.variety}`;
+
 export function MineralPicker({ onPick, onType, onClose }: MineralPickerProps): ReactElement {
-  const search = (query: string): (MineralName | string)[] => {
-    const typed = query.trim();
-    return [
-      ...searchNames(query),
-      ...(onType && shortName.safeParse(typed).success ? [typed] : []),
-    ];
+  useNameIndex();
+  const renderRow = (row: PickerRow): ReactElement => {
+    if (!('kind' in row)) return <MineralRow item={row} leadsWithVariety onPress={onPick} />;
+    return row.kind === 'asTyped' ? (
+      <ListRow
+        title={`Use ‘${row.text}’ as typed`}
+        detail="Without a reference profile"
+        picture={<IconWell icon={PenLine} />}
+        onPress={() => onType?.(row.text)}
+      />
+    ) : (
+      <View className="pt-2">
+        <GuessHeading query={row.text} />
+      </View>
+    );
   };
+
   return (
     <PickerPage
       title="Choose a mineral"
       searchLabel="Search name or variety"
       autoFocus
-      search={search}
-      keyOf={(row) => (typeof row === 'string' ? 'typed' : `${row.mineral.id} ${row.variety}`)}
-      renderItem={(row) =>
-        typeof row === 'string' ? (
-          <ListRow
-            title={`Use ‘${row}’ as typed`}
-            picture={<IconWell icon={PenLine} />}
-            onPress={() => onType?.(row)}
-          />
-        ) : (
-          <MineralRow item={row} leadsWithVariety onPress={onPick} />
-        )
-      }
+      search={(query) => pickerRows(query, onType !== undefined)}
+      keyOf={keyOf}
+      renderItem={renderRow}
       empty={<EmptyState icon={SearchX} title="No such mineral" text="Try another spelling." />}
       onClose={onClose}
     />

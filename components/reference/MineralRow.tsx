@@ -5,11 +5,12 @@ import { GemDrawing } from '@/components/ui/GemDrawing';
 import { KindBadge } from '@/components/ui/KindBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { useDecimal } from '@/hooks/storeHooks';
-import { pickedIdentity } from '@/utils/collection/identity';
 import { candidateTitle, manMadeKind } from '@/utils/library/titles';
+import { colorsOfVariety } from '@/utils/library/varieties';
 import { formatSpan } from '@/utils/readings/formatReading';
 import { mineralSpan } from '@/utils/readings/spans';
 import type { MineralName } from '@/utils/reference/nameIndex';
+import { foldText } from '@/utils/text/foldText';
 import { capitalize, dotted } from '@/utils/text/wording';
 
 interface MineralRowProps {
@@ -24,17 +25,27 @@ export const MineralRow = memo(function MineralRow({
   onPress,
   leadsWithVariety = false,
 }: MineralRowProps): ReactElement {
-  const { mineral, variety } = item;
+  const { mineral, variety, otherName, color } = item;
   const ri = formatSpan('ri', mineralSpan(mineral, 'ri'), useDecimal());
   const varietyTitle = leadsWithVariety ? variety : null;
+  const alias = otherName && !foldText(mineral.name).includes(foldText(otherName)) && otherName;
   return (
     <ListRow
       title={varietyTitle ?? candidateTitle({ name: mineral.name, variety })}
-      detail={dotted([varietyTitle && mineral.name, `RI ${ri}`, capitalize(mineral.crystalSystem)])}
+      detail={dotted([
+        varietyTitle && mineral.name,
+        alias,
+        `RI ${ri}`,
+        capitalize(mineral.crystalSystem),
+      ])}
       picture={
         <GemDrawing
           mineralId={mineral.id}
-          color={pickedIdentity(mineral, variety, null).color}
+          color={
+            color ??
+            colorsOfVariety(mineral, variety ?? otherName ?? '')[0] ??
+            mineral.typicalColors[0]
+          }
           size={40}
         />
       }

@@ -1,5 +1,7 @@
 import { MINERALS } from '@/constants/library';
+import { checkRiBounds } from '@/utils/reference/checkRiBounds';
 import { countFilters, NO_FILTERS, passesFilters } from '@/utils/reference/filterMinerals';
+import { searchMinerals } from '@/utils/reference/searchNames';
 
 import { fixtureMineral } from './builders';
 
@@ -25,4 +27,25 @@ test('without filters every material passes', () => {
 test('several colors count as one filter, and so do both ends of the RI range', () => {
   expect(countFilters(NO_FILTERS)).toBe(0);
   expect(countFilters({ ...NO_FILTERS, colors: ['red', 'blue'], riMin: 1.5, riMax: 1.6 })).toBe(2);
+});
+
+test('a variety passes only in its own colors', () => {
+  const listed = (query, color) =>
+    searchMinerals(query, { ...NO_FILTERS, colors: [color] }).map(({ variety }) => variety);
+  expect(listed('ruby', 'red')).toContain('Ruby');
+  expect(listed('ruby', 'blue')).toEqual([]);
+  expect(listed('sapphire', 'pink')[0]).toBe('Pink sapphire');
+});
+
+test.each([
+  ['1.50', '1.60', 1.5, 1.6],
+  ['1.50', '', 1.5, null],
+  ['', '1.60', null, 1.6],
+  ['1.70', '1.60', null, null],
+  ['1.50', '16', null, null],
+  ['abc', '1.60', null, null],
+])('the RI pair "%s", "%s" filters from %s to %s', (min, max, riMin, riMax) => {
+  const { bounds, check } = checkRiBounds({ mode: 'range', value: '', min, max }, 'dot');
+  expect(bounds).toEqual({ riMin, riMax });
+  expect(check.status === 'invalid').toBe((riMin ?? riMax) === null);
 });

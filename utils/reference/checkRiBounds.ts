@@ -10,17 +10,18 @@ interface RiBounds {
   check: ParamCheck;
 }
 
-/** The filter's RI fields follow the rules of a reading, except that either may stand alone. */
+/**
+ * The filter's RI fields follow the rules of a reading, except that either may stand alone. An
+ * invalid pair sets no bound at all.
+ */
 export function checkRiBounds(entry: ParamEntry, decimal: Decimal): RiBounds {
+  const check = checkParam('ri', entry, decimal);
+  if (check.status === 'invalid' && entry[check.field].trim()) {
+    return { bounds: { riMin: null, riMax: null }, check };
+  }
   const [riMin, riMax] = [entry.min, entry.max].map((value) => {
     const end = checkParam('ri', { ...BLANK_PARAM, value }, decimal);
     return end.status === 'valid' ? end.input.value : null;
   });
-  const check = checkParam('ri', entry, decimal);
-  const isOneSided = check.status === 'invalid' && !entry[check.field].trim();
-  const isCrossed = riMin !== null && riMax !== null && riMin > riMax;
-  return {
-    bounds: { riMin, riMax: isCrossed ? null : riMax },
-    check: isOneSided ? { status: 'blank' } : check,
-  };
+  return { bounds: { riMin, riMax }, check: { status: 'blank' } };
 }

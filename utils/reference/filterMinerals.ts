@@ -1,4 +1,4 @@
-import type { Mineral, ReferenceFilters } from '@/types/mineral';
+import type { GemColor, Mineral, ReferenceFilters } from '@/types/mineral';
 
 export const NO_FILTERS: ReferenceFilters = {
   colors: [],
@@ -9,10 +9,14 @@ export const NO_FILTERS: ReferenceFilters = {
 };
 
 /** A mineral passes on any one of the chosen colors, and when its RI range overlaps the filter's. */
-export function passesFilters(mineral: Mineral, filters: ReferenceFilters): boolean {
+export function passesFilters(
+  mineral: Mineral,
+  filters: ReferenceFilters,
+  itsColors: readonly GemColor[] = mineral.colors,
+): boolean {
   const { colors, riMin, riMax, crystalSystem, origin } = filters;
   return (
-    (colors.length === 0 || colors.some((color) => mineral.colors.includes(color))) &&
+    (colors.length === 0 || colors.some((color) => itsColors.includes(color))) &&
     (riMin === null || mineral.riMax >= riMin) &&
     (riMax === null || mineral.riMin <= riMax) &&
     (crystalSystem === null || mineral.crystalSystem === crystalSystem) &&

@@ -1,34 +1,53 @@
 import Fuse from 'fuse.js/basic';
 
-import { NAMES } from './nameIndex';
-import type { Hit, IndexedName } from './nameIndex';
+import { nameIndex } from './nameIndex';
 
-/** Each whole name and each word of one, with the names that it belongs to. */
-const SPELLINGS = new Map<string, IndexedName[]>();
-for (const name of NAMES) {
-  for (const text of new Set([name.joined, ...name.words])) {
-    SPELLINGS.set(text, [...(SPELLINGS.get(text) ?? []), name]);
-  }
+/** The share of a word's letters that may be wrong. */
+const TOLERANCE = 0.3;
+const SHORTEST = 4;
+const MOST_GUESSES = 3;
+
+let spellings: string[] | undefined;
+
+/** Fuse counts two letters that changed places as two faults, which is too many in a short word. */
+function transpositions(word: string): string[] {
+  return [...word.slice(1)].map(
+    (letter, at) => word.slice(0, at) + letter + word[at] + word.slice(at + 2),
+  );
 }
 
-const fuse = new Fuse([...SPELLINGS.keys()], {
-  threshold: 0.3,
-  ignoreLocation: true,
-  includeScore: true,
-});
-
-/** A misspelling is usually right in its first letter and near in its length. */
-function unlikeness(query: string, text: string): number {
-  return (text[0] === query[0] ? 0 : 0.1) + Math.abs(text.length - query.length) / 100;
+function nearest(word: string, candidates: string[]): string[] {
+  // Most names end in -ite, so that ending earns no tolerance: cubanite is not nearly kyanite.
+  const threshold = (TOLERANCE * word.replace(/ite$/, '').length) / word.length;
+  return new Fuse(candidates, { threshold, ignoreLocation: true, includeScore: true })
+    .search(word)
+    .map(({ item, score = 0 }) => ({
+      item,
+      score: score + Math.abs(item.length - word.length) / 50,
+    }))
+    .sort((a, b) => a.score - b.score)
+    .slice(0, MOST_GUESSES)
+    .map(({ item }) => item);
 }
 
-export function misspelledHits(query: string): Hit[] {
-  const best = new Map<IndexedName, number>();
-  for (const { item: text, score = 0 } of fuse.search(query)) {
-    for (const name of SPELLINGS.get(text) ?? []) {
-      const distance = score + unlikeness(query, text) + (text === name.joined ? 0 : 0.005);
-      best.set(name, Math.min(distance, best.get(name) ?? Infinity));
-    }
-  }
-  return [...best].map(([item, score]) => ({ item, score }));
+/** The library's words and names that this word may be a misspelling of, likeliest first. */
+export function respellings(word: string): string[] {
+  if (word.length < SHORTEST) return [];
+  const { byWord, byJoined } = nameIndex();
+  const swapped = transpositions(word).filter((each) => byWord.has(each));
+  if (swapped.length > 0) return swapped;
+
+  // A misspelling is usually right in its first letter, and otherwise in its length.
+  spellings ??= [...new Set([...byWord.keys(), ...byJoined.keys()])];
+  const sameStart = nearest(
+    word,
+    spellings.filter(
+      (each) => each[0] === word[0] && (byWord.has(each) || each.length < word.length + 3),
+    ),
+  );
+  if (sameStart.length > 0) return sameStart;
+  return nearest(
+    word,
+    spellings.filter((each) => Math.abs(each.length - word.length) < 2),
+  );
 }

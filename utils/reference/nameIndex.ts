@@ -1,33 +1,107 @@
 import { MINERALS } from '@/constants/library';
-import type { Mineral } from '@/types/mineral';
-import { varietiesOf } from '@/utils/collection/identity';
-import { foldText } from '@/utils/text/foldText';
+import type { GemColor, Mineral } from '@/types/mineral';
+import { colorsOfVariety, varietiesOf } from '@/utils/library/varieties';
 
-/** A name that a material goes by: its own, or one of its varieties. */
+import { wordsOf } from './words';
+
+/** A material as someone names it: by itself, as one of its varieties, or in a color. */
 export interface MineralName {
   mineral: Mineral;
   variety: string | null;
+  /** The synonym or group name that led to it. */
+  otherName: string | null;
+  /** A color that was written beside the name. */
+  color: GemColor | null;
 }
 
 export interface IndexedName extends MineralName {
   words: string[];
-  /** The words run together, so that "aqua marine" and "tigers eye" match as typed. */
+  /** The words run together, so that "aqua marine" and "rosequartz" match as typed. */
   joined: string;
 }
 
-export interface Hit {
-  item: IndexedName;
-  score: number;
+const COMMONNESS_ORDER = ['common', 'occasional', 'rare', 'exotic'];
+
+/** 0 for a material's own name, 1 for a variety, 2 for a synonym or a group. */
+export function remoteness({ variety, otherName }: MineralName): number {
+  return otherName ? 2 : Number(variety !== null);
 }
 
-export const wordsOf = (text: string): string[] =>
-  foldText(text)
-    .replace(/'/g, '')
-    .match(/[^\s,()-]+/g) ?? [];
+/** Lower for what is likelier meant: common before rare, natural before synthetic. */
+export function standing(name: MineralName): number {
+  const { commonness, isSynthetic } = name.mineral;
+  return COMMONNESS_ORDER.indexOf(commonness) * 2 + Number(isSynthetic) + remoteness(name) / 4;
+}
 
-export const NAMES: IndexedName[] = MINERALS.flatMap((mineral) =>
-  [null, ...varietiesOf(mineral)].map((variety) => {
-    const words = wordsOf(variety ?? mineral.name);
-    return { mineral, variety, words, joined: words.join('') };
-  }),
-);
+export function ownName(mineral: Mineral): MineralName {
+  return { mineral, variety: null, otherName: null, color: null };
+}
+
+/** The colors that go with a name: corundum may be blue, but ruby is not. */
+export function colorsOf({ mineral, variety, otherName, color }: MineralName): GemColor[] {
+  if (color) return [color];
+  const named = colorsOfVariety(mineral, variety ?? otherName ?? '');
+  return named.length > 0 ? named : mineral.colors;
+}
+
+function namesOf(mineral: Mineral): IndexedName[] {
+  const indexed = (text: string, kind?: Partial<MineralName>): IndexedName => {
+    const words = wordsOf(text);
+    return { ...ownName(mineral), ...kind, words, joined: words.join('') };
+  };
+  // The id is the name without its group or its brackets: almandine, zircon.
+  const [full, short] = [indexed(mineral.name), indexed(mineral.id)];
+  return [
+    ...(short.joined === full.joined ? [full] : [full, short]),
+    ...varietiesOf(mineral).map((variety) => indexed(variety, { variety })),
+    ...(mineral.otherNames ?? []).map((otherName) => indexed(otherName, { otherName })),
+  ];
+}
+
+function groupBy(
+  names: readonly IndexedName[],
+  keysOf: (name: IndexedName) => string[],
+): Map<string, IndexedName[]> {
+  const groups = new Map<string, IndexedName[]>();
+  for (const name of names) {
+    for (const key of keysOf(name)) {
+      const group = groups.get(key);
+      if (group) group.push(name);
+      else groups.set(key, [name]);
+    }
+  }
+  return groups;
+}
+
+interface NameIndex {
+  /** The likeliest first. */
+  names: readonly IndexedName[];
+  byJoined: ReadonlyMap<string, IndexedName[]>;
+  byWord: ReadonlyMap<string, IndexedName[]>;
+}
+
+let index: NameIndex | undefined;
+
+/** Every name in the library. It is built on first use, to keep it out of start-up. */
+export function nameIndex(): NameIndex {
+  if (index) return index;
+  const names = MINERALS.flatMap(namesOf).sort(
+    (a, b) => standing(a) - standing(b) || a.words.length - b.words.length,
+  );
+  index = {
+    names,
+    byJoined: groupBy(names, ({ joined }) => [joined]),
+    byWord: groupBy(names, ({ words }) => words),
+  };
+  return index;
+}
+
+/** The words of what someone wrote, with the library's names in the singular. */
+export function writtenWords(text: string): string[] {
+  const { byWord } = nameIndex();
+  return wordsOf(text).map((word) => {
+    if (!word.endsWith('s')) return word;
+    const forms = [word, word.slice(0, -1), word.replace(/es$/, ''), word.replace(/ies$/, 'y')];
+    return forms.find((form) => byWord.has(form)) ?? word;
+  });
+}
