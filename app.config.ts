@@ -55,6 +55,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    // An app built with Xcode 27 does not launch on iOS 27 without a scene manifest.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['./plugins/withStorageCap', { megabytes: 256 }],
   ],
   experiments: { typedRoutes: true },

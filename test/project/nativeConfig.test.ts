@@ -78,6 +78,17 @@ describe('a release build', () => {
     expect(release.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   });
 
+  it('declares the scene that iOS 27 needs to launch it', () => {
+    expect(release.infoPlist.UIApplicationSceneManifest).toMatchObject({
+      UIApplicationSupportsMultipleScenes: false,
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [
+          { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+        ],
+      },
+    });
+  });
+
   it("raises Android's storage cap to 256 MB", () => {
     expect(release.gradleProperties).toContainEqual({
       type: 'property',
