@@ -13,6 +13,8 @@ interface IconButtonProps {
   tone?: TextTone;
   size?: number;
   isDisabled?: boolean;
+  /** Each of several quick taps counts. */
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -22,12 +24,14 @@ export function IconButton({
   tone = 'ink',
   size = 20,
   isDisabled = false,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   return (
     <Tappable
       role="button"
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       className="h-11 w-11 items-center justify-center rounded-full active:opacity-50"
     >
