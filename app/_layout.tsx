@@ -5,10 +5,13 @@ import { Platform } from 'react-native';
 import { Stack } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { CrashPage } from '@/components/shell/CrashPage';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useLaunch } from '@/hooks/useLaunch';
+
+export { AppCrashPage as ErrorBoundary } from '@/components/shell/CrashPage';
 
 void preventAutoHideAsync();
 
@@ -24,9 +27,11 @@ const SCREEN_OPTIONS = {
 export default function RootStack(): ReactElement | null {
   if (!useLaunch()) return null;
   return (
-    <ToastHost>
-      <StatusBar style="dark" />
-      <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={CrashPage} />
-    </ToastHost>
+    <KeyboardProvider>
+      <ToastHost>
+        <StatusBar style="dark" />
+        <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={CrashPage} />
+      </ToastHost>
+    </KeyboardProvider>
   );
 }

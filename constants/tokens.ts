@@ -61,4 +61,6 @@ export const METRICS = {
   gutter: 20,
   contentWidth: 760,
   tabBarHeight: 64,
+  /** The floating button and the gap under it. */
+  floatingRoom: 72,
 } as const;

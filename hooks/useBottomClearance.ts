@@ -2,7 +2,6 @@ import { createContext, use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { METRICS } from '@/constants/tokens';
-import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 
 export const UnderTabBarContext = createContext(false);
 
@@ -15,6 +14,5 @@ export function useTabBarOffset(): number {
 export function useBottomClearance(): number {
   const homeBar = useSafeAreaInsets().bottom;
   const tabBar = useTabBarOffset() + METRICS.tabBarHeight;
-  if (useKeyboardShown()) return 0;
   return use(UnderTabBarContext) ? tabBar : homeBar;
 }

@@ -1,17 +1,19 @@
-import { createContext, use, useMemo, useRef } from 'react';
+import { createContext, use, useMemo } from 'react';
 import type { RefObject } from 'react';
-import type { ScrollView, ScrollViewProps, View } from 'react-native';
+import type { ScrollView, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { useBottomClearance } from '@/hooks/useBottomClearance';
 
 const MARGIN = 12;
 
 interface Revealer {
   /** Scrolls just far enough to show a part of the page. */
   reveal: (part: View | null) => void;
-  /** Shows a part again whenever the keyboard or an error changes the room for it. */
   follow: (part: View | null) => void;
 }
 
-/** For fields that lie over a page rather than on it. */
+/** For what lies over a page rather than on it. */
 export const NO_REVEAL: Revealer = { reveal: () => undefined, follow: () => undefined };
 
 export const RevealContext = createContext(NO_REVEAL);
@@ -20,39 +22,32 @@ export function useReveal(): Revealer {
   return use(RevealContext);
 }
 
-/** The scrolling page's side of `useReveal`. */
+function edgesOf(view: Pick<View, 'measureInWindow'>): Promise<{ top: number; bottom: number }> {
+  return new Promise((resolve) => {
+    view.measureInWindow((_left, top, _width, height) => resolve({ top, bottom: top + height }));
+  });
+}
+
+/** The scrolling page's side of `useReveal`. It measures each time, and remembers no offset. */
 export function useRevealer(
   scroller: RefObject<ScrollView | null>,
   content: RefObject<View | null>,
-): { revealer: Revealer; scrollProps: ScrollViewProps } {
-  const view = useRef({ offset: 0, height: 0, followed: null as View | null });
-
+  hasFooter: boolean,
+): Revealer {
+  const clearance = useBottomClearance();
   return useMemo(() => {
-    const reveal = (part: View | null): void => {
-      if (!content.current) return;
-      part?.measureLayout(content.current, (_left, top, _width, height) => {
-        const { offset, height: room } = view.current;
-        const y = Math.min(top - MARGIN, Math.max(offset, top + height + MARGIN - room));
-        if (y !== offset) scroller.current?.scrollTo({ y: Math.max(0, y), animated: false });
-      });
+    const reveal = async (view: View | null): Promise<void> => {
+      const frame = scroller.current?.getNativeScrollRef();
+      if (!view || !frame || !content.current) return;
+      const [part, room, page] = await Promise.all([view, frame, content.current].map(edgesOf));
+      // A footer holds the clearance, and rides on the keyboard.
+      const covered =
+        Math.max(KeyboardController.state().height, clearance) - (hasFooter ? clearance : 0);
+      const overhang = part.bottom + MARGIN - (room.bottom - covered);
+      const distance = Math.min(part.top - MARGIN - room.top, Math.max(0, overhang));
+      const y = Math.max(0, room.top - page.top + distance);
+      if (distance !== 0) scroller.current?.scrollTo({ y, animated: false });
     };
-    const follow = (part: View | null): void => {
-      view.current.followed = part;
-      reveal(part);
-    };
-    return {
-      revealer: { reveal, follow },
-      scrollProps: {
-        scrollEventThrottle: 50,
-        onScroll: ({ nativeEvent }) => {
-          view.current.offset = nativeEvent.contentOffset.y;
-        },
-        onLayout: ({ nativeEvent }) => {
-          view.current.height = nativeEvent.layout.height || view.current.height;
-          reveal(view.current.followed);
-        },
-        onContentSizeChange: () => reveal(view.current.followed),
-      },
-    };
-  }, [content, scroller]);
+    return { ...NO_REVEAL, reveal: (view) => void reveal(view) };
+  }, [clearance, content, hasFooter, scroller]);
 }

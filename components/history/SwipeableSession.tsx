@@ -41,6 +41,8 @@ export const SwipeableSession = memo(function SwipeableSession({
   const handleOpen = (): void => {
     // The list hands this row to another session, which must find it closed.
     swipeable.current?.reset();
+    // Only closing turns off the gesture that takes an open row's taps.
+    swipeable.current?.close();
     isSwiped.current = false;
     remove(session);
   };

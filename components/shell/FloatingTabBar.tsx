@@ -7,13 +7,13 @@ import Gem from 'lucide-react-native/icons/gem';
 import History from 'lucide-react-native/icons/history';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Settings from 'lucide-react-native/icons/settings';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/ui/AppText';
 import { tabRole } from '@/components/ui/tabRole';
 import { Tappable } from '@/components/ui/Tappable';
 import { METRICS, PALETTE, FLOATING_SHADOW } from '@/constants/tokens';
 import { useTabBarOffset } from '@/hooks/useBottomClearance';
-import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 
 const TABS: readonly { route: string; label: string; icon: LucideIcon }[] = [
   { route: 'index', label: 'Identify', icon: ScanSearch },
@@ -25,7 +25,13 @@ const TABS: readonly { route: string; label: string; icon: LucideIcon }[] = [
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
   const bottom = useTabBarOffset();
-  if (useKeyboardShown()) return null;
+  if (useKeyboardState(({ isVisible }) => isVisible)) return null;
+
+  const current = state.routes[state.index];
+  // The page listens for this event, and returns to its top.
+  const handleReselect = (): void =>
+    void navigation.emit({ type: 'tabPress', target: current.key, canPreventDefault: true });
+
   return (
     <View className="absolute inset-x-4 items-center" style={{ bottom }}>
       <View
@@ -35,13 +41,13 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
         style={{ height: METRICS.tabBarHeight, boxShadow: FLOATING_SHADOW }}
       >
         {TABS.map(({ route, label, icon: Icon }) => {
-          const isCurrent = state.routes[state.index].name === route;
+          const isCurrent = current.name === route;
           return (
             <Tappable
               key={route}
               {...tabRole(isCurrent)}
               aria-label={label}
-              onPress={() => navigation.navigate(route)}
+              onPress={isCurrent ? handleReselect : () => navigation.navigate(route)}
               className="grow items-center justify-center gap-0.5 active:opacity-60"
             >
               <View

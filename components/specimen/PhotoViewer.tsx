@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -11,6 +11,7 @@ import { Gallery } from 'react-native-zoom-toolkit';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { StoredPhoto } from '@/components/collection/StoredPhoto';
+import { AppModal } from '@/components/ui/AppModal';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 
@@ -30,12 +31,7 @@ export function PhotoViewer({ photos, firstIndex, onClose }: PhotoViewerProps): 
     gallery.current?.setIndex((index + by + photos.length) % photos.length);
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Photos"
-      onRequestClose={onClose}
-    >
+    <AppModal label="Photos" onClose={onClose}>
       <StatusBar style="light" />
       <View className="flex-1 bg-night">
         <GestureHandlerRootView>
@@ -69,6 +65,7 @@ export function PhotoViewer({ photos, firstIndex, onClose }: PhotoViewerProps): 
               label="Previous photo"
               icon={ChevronLeft}
               tone="card"
+              isRepeatable
               onPress={() => step(-1)}
             />
             <AppText weight="strong" tone="card" accessibilityLiveRegion="polite">
@@ -78,11 +75,12 @@ export function PhotoViewer({ photos, firstIndex, onClose }: PhotoViewerProps): 
               label="Next photo"
               icon={ChevronRight}
               tone="card"
+              isRepeatable
               onPress={() => step(1)}
             />
           </View>
         )}
       </View>
-    </Modal>
+    </AppModal>
   );
 }

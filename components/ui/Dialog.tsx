@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { AppModal } from '@/components/ui/AppModal';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { NO_REVEAL, RevealContext } from '@/hooks/useReveal';
 import type { MessageAction } from '@/types/message';
+
+const FILL = { flex: 1 };
 
 interface DialogProps {
   title: string;
@@ -25,36 +28,32 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-night/50">
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="grow items-center justify-center px-4 py-12"
-        >
-          <View className="w-full max-w-[400px] gap-3 rounded-card bg-card p-5">
-            <AppText role="heading" aria-level={2} size="heading">
-              {title}
-            </AppText>
-            {text && <AppText tone="quiet">{text}</AppText>}
-            <RevealContext value={NO_REVEAL}>{children}</RevealContext>
-            <View className="mt-2 flex-row flex-wrap gap-3">
-              <Button
-                kind="plain"
-                label={cancelLabel}
-                onPress={onCancel}
-                className="min-w-24 grow"
-              />
-              {confirm && <Button {...confirm} className="min-w-24 grow" />}
+    <AppModal isTransparent label={title} onClose={onCancel}>
+      <View className="flex-1 bg-night/50">
+        <KeyboardAvoidingView behavior="padding" style={FILL}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow items-center justify-center px-4 py-12"
+          >
+            <View className="w-full max-w-[400px] gap-3 rounded-card bg-card p-5">
+              <AppText role="heading" aria-level={2} size="heading">
+                {title}
+              </AppText>
+              {text && <AppText tone="quiet">{text}</AppText>}
+              {children}
+              <View className="mt-2 flex-row flex-wrap gap-3">
+                <Button
+                  kind="plain"
+                  label={cancelLabel}
+                  onPress={onCancel}
+                  className="min-w-24 grow"
+                />
+                {confirm && <Button {...confirm} className="min-w-24 grow" />}
+              </View>
             </View>
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
-    </Modal>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </View>
+    </AppModal>
   );
 }

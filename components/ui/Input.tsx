@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import type { ReactElement, Ref } from 'react';
 import { TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
 
 import { TABULAR_FIGURES } from '@/components/ui/AppText';
 import { PALETTE } from '@/constants/tokens';
+import { useIsWindowReady } from '@/hooks/useIsWindowReady';
 
 export interface InputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -18,8 +19,19 @@ export function Input({
   isInvalid = false,
   onFocusChange,
   className = 'px-3',
+  autoFocus = false,
+  ref,
   ...props
 }: InputProps): ReactElement {
+  const input = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
+
+  // Android gives no keyboard to an input that takes focus before its window can.
+  const takesFocus = useIsWindowReady() && autoFocus;
+  useEffect(() => {
+    if (takesFocus) input.current?.focus();
+  }, [takesFocus]);
+
   const [isFocused, setIsFocused] = useState(false);
   const handleFocusChange = (hasFocus: boolean): void => {
     setIsFocused(hasFocus);
@@ -28,6 +40,7 @@ export function Input({
   const border = isFocused ? 'border-forest' : 'border-line';
   return (
     <TextInput
+      ref={input}
       aria-label={label}
       aria-invalid={isInvalid}
       autoComplete="off"

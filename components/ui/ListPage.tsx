@@ -1,6 +1,10 @@
+import { useEffect, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenProps } from '@/components/ui/Screen';
@@ -18,12 +22,13 @@ interface ListPageProps<T> extends ScreenProps, ScreenTitleProps {
   columns?: number;
   /** Floats over the list, which leaves room for it at its end. */
   floating?: ReactNode;
+  /** A new value returns the list to its top. */
+  scrollKey?: string | number;
 }
 
 const CELL_PADDING = 6;
 /** Every row drawn beyond the screen is redrawn on each key of a search. */
 const DRAW_DISTANCE = 100;
-const FLOATING_ROOM = 64;
 /** New records go on top, where they should come into view rather than push the list down. */
 const FROM_THE_TOP = { disabled: true };
 
@@ -39,15 +44,28 @@ export function ListPage<T>({
   empty,
   columns = 1,
   floating,
+  scrollKey,
   ...frame
 }: ListPageProps<T>): ReactElement {
+  const list = useRef<FlashListRef<T>>(null);
+  useScrollToTop(list);
+  const shownKey = useRef(scrollKey);
+  useEffect(() => {
+    if (shownKey.current !== scrollKey) list.current?.scrollToTop();
+    shownKey.current = scrollKey;
+  }, [scrollKey]);
+
   const clearance = useBottomClearance();
+  const keyboard = useKeyboardState(({ height }) => height);
   const paddingBottom =
-    METRICS.gutter + (frame.footer ? 0 : clearance) + (floating ? FLOATING_ROOM : 0);
+    METRICS.gutter +
+    Math.max(keyboard, frame.footer ? 0 : clearance) +
+    (floating ? METRICS.floatingRoom : 0);
   const cell = columns > 1 ? 'grow p-1.5' : 'px-1.5 py-1';
   return (
-    <Screen {...frame}>
+    <Screen {...frame} hasAside={Boolean(aside)} floating={floating}>
       <FlashList
+        ref={list}
         data={items}
         numColumns={columns}
         drawDistance={DRAW_DISTANCE}
@@ -64,7 +82,6 @@ export function ListPage<T>({
           </View>
         }
       />
-      {floating}
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ interface ListRowProps {
   detail?: string | null;
   picture: ReactNode;
   onPress: () => void;
+  onLongPress?: () => void;
   badge?: ReactNode;
   /** A control of its own, in place of the chevron. */
   control?: ReactNode;
@@ -25,6 +26,7 @@ export function ListRow({
   detail,
   picture,
   onPress,
+  onLongPress,
   badge,
   control,
 }: ListRowProps): ReactElement {
@@ -33,6 +35,7 @@ export function ListRow({
       <Tappable
         role="button"
         onPress={() => onPress()}
+        onLongPress={onLongPress}
         className="min-h-16 flex-1 flex-row items-center gap-3 px-3 py-2.5 active:opacity-60"
       >
         {picture}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Modal } from 'react-native';
 
+import { AppModal } from '@/components/ui/AppModal';
 import { ListPage } from '@/components/ui/ListPage';
 import { SearchBox } from '@/components/ui/SearchBox';
 
@@ -27,15 +27,10 @@ export function PickerPage<T>({
   const [query, setQuery] = useState('');
   const items = search(query);
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={list.title}
-      onRequestClose={onClose}
-    >
+    <AppModal label={list.title} onClose={onClose}>
       <ListPage {...list} items={items} onBack={onClose}>
         <SearchBox label={searchLabel} onSearch={setQuery} autoFocus={autoFocus} />
       </ListPage>
-    </Modal>
+    </AppModal>
   );
 }

@@ -1,6 +1,9 @@
 import { useRef } from 'react';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { useScrollToTop } from 'expo-router';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenProps } from '@/components/ui/Screen';
@@ -8,6 +11,7 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import type { ScreenTitleProps } from '@/components/ui/ScreenTitle';
 import { METRICS } from '@/constants/tokens';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { useKeyboardRoom } from '@/hooks/useKeyboardRoom';
 import { RevealContext, useRevealer } from '@/hooks/useReveal';
 
 interface ScrollPageProps extends ScreenProps, ScreenTitleProps {
@@ -23,20 +27,16 @@ export function ScrollPage({
   children,
   ...frame
 }: ScrollPageProps): ReactElement {
-  const scroller = useRef<ScrollView>(null);
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<View>(null);
-  const { revealer, scrollProps } = useRevealer(scroller, content);
+  useScrollToTop(scroller);
+  const revealer = useRevealer(scroller, content, Boolean(frame.footer));
+  const { scrollProps, onFooterLayout } = useKeyboardRoom();
   const clearance = useBottomClearance();
   const paddingBottom = METRICS.gutter + (frame.footer ? 0 : clearance);
   return (
-    <Screen {...frame}>
-      <ScrollView
-        key={scrollKey}
-        ref={scroller}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        {...scrollProps}
-      >
+    <Screen {...frame} hasAside={Boolean(aside)} onFooterLayout={onFooterLayout}>
+      <KeyboardAwareScrollView key={scrollKey} ref={scroller} tabIndex={0} {...scrollProps}>
         <View
           ref={content}
           collapsable={false}
@@ -46,7 +46,7 @@ export function ScrollPage({
           <ScreenTitle title={title} subtitle={subtitle} aside={aside} />
           <RevealContext value={revealer}>{children}</RevealContext>
         </View>
-      </ScrollView>
+      </KeyboardAwareScrollView>
     </Screen>
   );
 }

@@ -17,6 +17,8 @@ export interface SegmentedProps<T> {
   segments: readonly Segment<T>[];
   value: T;
   onChange: (value: T) => void;
+  /** Called for a tap on the segment that is already on. */
+  onReselect?: () => void;
   /** Tabs switch what a list shows; otherwise the segments are a choice, like radio buttons. */
   isTabs?: boolean;
 }
@@ -26,6 +28,7 @@ export function Segmented<T extends string>({
   segments,
   value,
   onChange,
+  onReselect,
   isTabs = false,
 }: SegmentedProps<T>): ReactElement {
   return (
@@ -40,7 +43,7 @@ export function Segmented<T extends string>({
           <Tappable
             key={segment.value}
             {...(isTabs ? tabRole(isOn) : { role: 'radio', 'aria-checked': isOn })}
-            onPress={() => isOn || onChange(segment.value)}
+            onPress={() => (isOn ? onReselect?.() : onChange(segment.value))}
             className="min-h-11 grow p-[3px] active:opacity-70"
           >
             <View

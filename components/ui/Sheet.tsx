@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, useWindowDimensions, View } from 'react-native';
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useWindowDimensions, View } from 'react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppModal } from '@/components/ui/AppModal';
 import { AppText } from '@/components/ui/AppText';
 import { PinnedActions } from '@/components/ui/PinnedActions';
+import { SheetScrollView } from '@/components/ui/SheetScrollView';
+import { useKeyboardRoom } from '@/hooks/useKeyboardRoom';
 
 import { Tappable } from './Tappable';
 
@@ -31,14 +34,9 @@ function Handle(): ReactElement {
 export function Sheet({ title, footer, onClose, children }: SheetProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const { scrollProps, onFooterLayout } = useKeyboardRoom();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal isTransparent label={title} onClose={onClose}>
       <GestureHandlerRootView>
         <Tappable
           role="button"
@@ -60,18 +58,20 @@ export function Sheet({ title, footer, onClose, children }: SheetProps): ReactEl
           onClose={onClose}
         >
           <View className="w-full max-w-content flex-1 self-center bg-card">
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <SheetScrollView {...scrollProps}>
               <View className="gap-4 px-5 pb-5">
                 <AppText role="heading" aria-level={2} size="heading">
                   {title}
                 </AppText>
                 {children}
               </View>
-            </BottomSheetScrollView>
-            <PinnedActions clearance={bottom}>{footer}</PinnedActions>
+            </SheetScrollView>
+            <PinnedActions clearance={bottom} onLayout={onFooterLayout}>
+              {footer}
+            </PinnedActions>
           </View>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }

@@ -1,67 +1,47 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useReducer } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/ui/AppText';
-import { METRICS, FLOATING_SHADOW } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useTabBarOffset } from '@/hooks/useBottomClearance';
-import { useKeyboardShown } from '@/hooks/useKeyboardShown';
-import { ToastContext } from '@/hooks/useToast';
+import { ShownToastContext, ToastContext } from '@/hooks/useToast';
 import type { ToastContent } from '@/hooks/useToast';
-
-import { Tappable } from './Tappable';
 
 const TOAST_MS = 4000;
 
-/** Room for a pinned or floating button, which the toast must leave free. */
-const BUTTON_ROOM = 84;
+const NO_TOASTS: ToastContent[] = [];
 
+/** The toasts that show as one, latest first. */
+function withToast(shown: ToastContent[], toast: ToastContent | null): ToastContent[] {
+  if (!toast) return NO_TOASTS;
+  return toast.joinedMessage && toast.message === shown[0]?.message ? [toast, ...shown] : [toast];
+}
+
+/** Keeps the toast across screens. The screen in front draws it. */
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
-  const [toast, setToast] = useState<ToastContent | null>(null);
-  const top = useSafeAreaInsets().top + 8;
-  const bottom = useTabBarOffset() + METRICS.tabBarHeight + BUTTON_ROOM;
-  const place = useKeyboardShown() ? { top } : { bottom };
-  useAnnouncement(toast?.message);
+  const [toasts, showToast] = useReducer(withToast, NO_TOASTS);
+
+  const shown = useMemo((): ToastContent | null => {
+    if (toasts.length === 0) return null;
+    const [{ message, action, joinedMessage }] = toasts;
+    const onPress = (): void => {
+      showToast(null);
+      for (const toast of toasts) toast.action?.onPress();
+    };
+    return {
+      message: joinedMessage && toasts.length > 1 ? joinedMessage(toasts.length) : message,
+      action: action && { label: action.label, onPress },
+    };
+  }, [toasts]);
+  useAnnouncement(shown?.message);
 
   useEffect(() => {
-    if (!toast) return undefined;
-    const timer = setTimeout(() => setToast(null), TOAST_MS);
+    if (!shown) return undefined;
+    const timer = setTimeout(() => showToast(null), TOAST_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
-
-  const handleAction = (): void => {
-    setToast(null);
-    toast?.action?.onPress();
-  };
+  }, [shown]);
 
   return (
-    <ToastContext value={setToast}>
-      {children}
-      <View role="status" className="absolute inset-x-5 items-center" style={place}>
-        {toast && (
-          <View
-            className="min-h-12 w-full max-w-[400px] flex-row items-center rounded-control border border-moss bg-night pl-4"
-            style={{ boxShadow: FLOATING_SHADOW }}
-          >
-            <AppText tone="card" className="flex-1 py-2 pr-2">
-              {toast.message}
-            </AppText>
-            {toast.action && (
-              <Tappable
-                role="button"
-                onPress={handleAction}
-                className="min-h-12 justify-center px-5 active:opacity-60"
-              >
-                <AppText weight="strong" tone="champagne">
-                  {toast.action.label}
-                </AppText>
-              </Tappable>
-            )}
-          </View>
-        )}
-      </View>
+    <ToastContext value={showToast}>
+      <ShownToastContext value={shown}>{children}</ShownToastContext>
     </ToastContext>
   );
 }

@@ -74,10 +74,19 @@ export async function goBackBySystem() {
   return send(top, event, { nativeEvent: { dismissCount: 1 } });
 }
 
-/** 'Show' or 'Hide'. Android tells of the keyboard only once it has moved. */
+export const KEYBOARD_HEIGHT = 300;
+
+/** 'Show' or 'Hide', as the keyboard library's native half reports it. */
 export async function moveKeyboard(move) {
-  const endCoordinates = { screenX: 0, screenY: 500, width: 400, height: 300 };
-  for (const moment of Platform.OS === 'ios' ? ['Will', 'Did'] : ['Did']) {
-    await act(async () => DeviceEventEmitter.emit(`keyboard${moment}${move}`, { endCoordinates }));
-  }
+  const progress = move === 'Show' ? 1 : 0;
+  const event = { height: progress * KEYBOARD_HEIGHT, progress, duration: 0, target: -1 };
+  const [view] = screen.UNSAFE_root.findAll(({ props }) => props.onKeyboardMoveReanimated);
+  const { worklet } = view.props.onKeyboardMoveReanimated.workletEventHandler;
+  await act(async () => {
+    DeviceEventEmitter.emit(`KeyboardController::keyboardWill${move}`, event);
+    for (const step of ['Start', '', 'End'])
+      worklet({ ...event, eventName: `onKeyboardMove${step}` });
+    DeviceEventEmitter.emit(`KeyboardController::keyboardDid${move}`, event);
+  });
+  await pass(50);
 }
