@@ -4,14 +4,21 @@ import { useAppDispatch } from '@/hooks/storeHooks';
 import { useTask } from '@/hooks/useTask';
 import type { TaskState } from '@/hooks/useTask';
 import { inspectExport, restoreExport } from '@/store/actions/restoreActions';
-import type { RestoreOffer } from '@/store/actions/restoreActions';
+import type { RestoreOffer, RestoreSource } from '@/store/actions/restoreActions';
+import type { RestoreMode } from '@/utils/export/planRestore';
 import { RestoreRefusal } from '@/utils/export/RestoreRefusal';
-import { addsAnything, describeOffer, describeRestored } from '@/utils/text/restoreWording';
+import { describeRestored } from '@/utils/export/restoreWording';
+
+export interface RestoreQuestion extends RestoreOffer {
+  source: RestoreSource;
+  confirm: (mode: RestoreMode) => void;
+  cancel: () => void;
+}
 
 interface RestoreFlow extends TaskState {
-  start: (source: 'file' | 'folder') => void;
+  start: (source: RestoreSource) => void;
   /** What was found. Nothing changes until the user confirms. */
-  question: { text: string; confirm?: () => void; cancel: () => void } | null;
+  question: RestoreQuestion | null;
 }
 
 function explainFailure(error: unknown): string {
@@ -22,29 +29,27 @@ function explainFailure(error: unknown): string {
 
 export function useRestore(): RestoreFlow {
   const dispatch = useAppDispatch();
-  const { run, ...state } = useTask(explainFailure);
-  const [offer, setOffer] = useState<RestoreOffer | null>(null);
+  const { run, activity, message } = useTask(explainFailure);
+  const [offer, setOffer] = useState<(RestoreOffer & { source: RestoreSource }) | null>(null);
 
-  const start = (source: 'file' | 'folder'): void =>
-    run('Reading the export', async () => {
-      setOffer(await dispatch(inspectExport(source)));
+  const start = (source: RestoreSource): void =>
+    run('Reading the export', async (onProgress) => {
+      const found = await dispatch(inspectExport(source, onProgress));
+      setOffer(found && { ...found, source });
       return null;
     });
 
-  if (!offer) return { ...state, start, question: null };
+  if (!offer) return { activity, message, start, question: null };
   const cancel = (): void => setOffer(null);
-  const confirm = (): void => {
+  const confirm = (mode: RestoreMode): void => {
     cancel();
     run('Restoring', async (onProgress) => {
-      const { counts, isStored } = await dispatch(restoreExport(offer.found, onProgress));
+      const outcome = await dispatch(restoreExport(offer.found, mode, onProgress));
       // A failed write has its own notice, with Retry.
-      return isStored ? { look: 'good', text: describeRestored(counts) } : null;
+      if (!outcome.isStored) return null;
+      const look = outcome.damagedPhotos.length > 0 ? 'bad' : 'good';
+      return { look, text: describeRestored(outcome) };
     });
   };
-  const text = describeOffer(offer.found.contents, offer.plan);
-  return {
-    ...state,
-    start,
-    question: { text, cancel, confirm: addsAnything(offer.plan) ? confirm : undefined },
-  };
+  return { activity, message, start, question: { ...offer, confirm, cancel } };
 }

@@ -3,13 +3,15 @@ import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/
 
 import type { Services } from '@/types/services';
 
-import { Keeper } from './persistence/Keeper';
+import { Persistence } from './persistence/Persistence';
+import { PhotoImporter } from './persistence/PhotoImporter';
 import { rootReducer } from './rootReducer';
 import type { AppState } from './rootReducer';
 import { settingsSlice } from './slices/settingsSlice';
 
 interface ThunkTools extends Services {
-  persistence: Keeper;
+  persistence: Persistence;
+  photoImporter: PhotoImporter;
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, AppState, ThunkTools, UnknownAction>;
@@ -17,17 +19,17 @@ export type AppDispatch = ThunkDispatch<AppState, ThunkTools, UnknownAction>;
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };
 
 export function createAppStore(services: Services): AppStore {
-  const persistence = new Keeper(services);
+  const settings = { ...settingsSlice.getInitialState(), decimal: services.device.regionDecimal };
+  const persistence = new Persistence(services, settings);
+  const photoImporter = new PhotoImporter(services, (path) => persistence.discardUnlessUsed(path));
   const store = configureStore({
     reducer: rootReducer,
-    preloadedState: {
-      settings: { ...settingsSlice.getInitialState(), decimal: services.device.regionDecimal },
-    },
+    preloadedState: { settings },
     devTools: false,
     middleware: (defaults) =>
       // The two development checks walk the whole collection on every keystroke.
       defaults({
-        thunk: { extraArgument: { ...services, persistence } },
+        thunk: { extraArgument: { ...services, persistence, photoImporter } },
         immutableCheck: false,
         serializableCheck: false,
       }),

@@ -3,6 +3,7 @@ import { createAction } from '@reduxjs/toolkit';
 import type { Session } from '@/types/session';
 import type { Settings } from '@/types/settings';
 import type { Specimen } from '@/types/specimen';
+import type { NumberRange } from '@/types/storage';
 
 /** Changes that more than one slice answers. */
 
@@ -26,5 +27,5 @@ export const allDataCleared = createAction('allDataCleared');
 export const logbookRestored = createAction<{
   specimens: Specimen[];
   sessions: Session[];
-  lastCatalogNumber: number;
+  retiredNumbers: NumberRange[];
 }>('logbookRestored');

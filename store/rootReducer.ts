@@ -3,6 +3,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { backupSlice } from './slices/backupSlice';
 import { draftSlice } from './slices/draftSlice';
 import { identifySlice } from './slices/identifySlice';
+import { lastImportSlice } from './slices/lastImportSlice';
 import { runsSlice } from './slices/runsSlice';
 import { sessionsSlice } from './slices/sessionsSlice';
 import { settingsSlice } from './slices/settingsSlice';
@@ -18,6 +19,7 @@ export const rootReducer = combineSlices(
   draftSlice,
   storageSlice,
   backupSlice,
+  lastImportSlice,
 );
 
 export type AppState = ReturnType<typeof rootReducer>;

@@ -2,8 +2,10 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import type { Run, Session } from '@/types/session';
 import type { Specimen } from '@/types/specimen';
-import { continueSeries, plainNumbersUpTo } from '@/utils/collection/catalogNumbers';
+import type { NumberRange } from '@/types/storage';
+import { continueSeries, rangesBefore } from '@/utils/collection/catalogNumbers';
 import { checkSpecimen, findNumberHolder } from '@/utils/collection/checkSpecimen';
+import { photosOf } from '@/utils/collection/photoPaths';
 import { isExportOverdue } from '@/utils/export/exportReminder';
 import type { Logbook } from '@/utils/export/writeExport';
 import { checkIdentifyForm } from '@/utils/readings/checkParam';
@@ -12,10 +14,16 @@ import { indexById } from '@/utils/storage/recordLists';
 import type { AppState } from './rootReducer';
 
 const specimensById = lruMemoize(indexById<Specimen>);
+const photosOfList = lruMemoize(photosOf);
 
 /** A link to a specimen that is gone reads as no link. */
 export function selectSpecimen(state: AppState, id: string | null): Specimen | undefined {
   return id === null ? undefined : specimensById(state.specimens.list).get(id);
+}
+
+/** The path of every photo that a specimen has. */
+export function selectPhotos(state: AppState): ReadonlySet<string> {
+  return photosOfList(state.specimens.list);
 }
 
 export function selectSession(state: AppState, id: string): Session | undefined {
@@ -47,10 +55,9 @@ export const selectCheckedDraft = createSelector(
   (draft, holder) => draft && checkSpecimen(draft.form, draft.notation, holder),
 );
 
-export const selectRetiredNumbers = createSelector(
-  [(state: AppState) => state.specimens.lastCatalogNumber],
-  plainNumbersUpTo,
-);
+export function selectRetiredNumbers(state: AppState): NumberRange[] {
+  return state.specimens.retiredNumbers;
+}
 
 export const selectNextCatalogNumber = createSelector(
   [(state: AppState) => state.specimens.list, selectRetiredNumbers],
@@ -58,9 +65,18 @@ export const selectNextCatalogNumber = createSelector(
   { memoize: lruMemoize },
 );
 
-export function selectLogbook({ settings, specimens, sessions }: AppState): Logbook {
-  const { lastCatalogNumber, list } = specimens;
-  return { settings, lastCatalogNumber, specimens: list, sessions: sessions.list };
+export function selectGivenNumbers(state: AppState): NumberRange[] {
+  return rangesBefore(selectNextCatalogNumber(state));
+}
+
+export function selectLogbook(state: AppState): Logbook {
+  return {
+    settings: state.settings,
+    lastCatalogNumber: selectGivenNumbers(state).find(({ prefix }) => !prefix)?.to ?? 0,
+    retiredNumbers: selectRetiredNumbers(state),
+    specimens: state.specimens.list,
+    sessions: state.sessions.list,
+  };
 }
 
 export const selectIsExportOverdue = createSelector(

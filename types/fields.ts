@@ -13,9 +13,15 @@ export const shortName = z.string().min(1).max(80);
 /** Made once: zod's own `datetime` builds this pattern anew for every value. */
 const ISO_MOMENT = z.datetimeRegex({ offset: true, local: true });
 
+const UTC_LENGTH = '2024-06-01T12:00:00.000Z'.length;
+
 /** Any ISO moment, kept in the one form that sorts as text. */
-export const moment = z
-  .string()
-  .regex(ISO_MOMENT, 'Invalid datetime')
-  .pipe(z.coerce.date())
-  .transform((date) => date.toISOString());
+export const moment = z.string().transform((text, context) => {
+  if (ISO_MOMENT.test(text)) {
+    if (text.length === UTC_LENGTH && text.endsWith('Z')) return text;
+    const utc: string | null = new Date(text).toJSON();
+    if (utc) return utc;
+  }
+  context.addIssue({ code: 'invalid_date' });
+  return z.NEVER;
+});

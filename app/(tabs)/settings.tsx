@@ -1,3 +1,4 @@
+import { Fragment, useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { AboutCard } from '@/components/settings/AboutCard';
@@ -8,12 +9,16 @@ import { RestoreCard } from '@/components/settings/RestoreCard';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 
 export default function SettingsRoute(): ReactElement {
+  // What an export or a restore reported no longer holds after a clear.
+  const [clears, setClears] = useState(0);
   return (
     <ScrollPage title="Settings">
       <Preferences />
-      <ExportCard />
-      <RestoreCard />
-      <ClearCard />
+      <Fragment key={clears}>
+        <ExportCard />
+        <RestoreCard />
+      </Fragment>
+      <ClearCard onCleared={() => setClears((count) => count + 1)} />
       <AboutCard />
     </ScrollPage>
   );

@@ -7,7 +7,11 @@ import { useToast } from '@/hooks/useToast';
 import { clearStored } from '@/store/actions/storageActions';
 import { countOf } from '@/utils/text/wording';
 
-export function ClearCard(): ReactElement {
+interface ClearCardProps {
+  onCleared: () => void;
+}
+
+export function ClearCard({ onCleared }: ClearCardProps): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const isCounted = useAppSelector((state) => state.sessions.isLoaded);
@@ -18,6 +22,7 @@ export function ClearCard(): ReactElement {
 
   const clear = async (scope: 'history' | 'all', done: string): Promise<void> => {
     const isCleared = await dispatch(clearStored(scope));
+    onCleared();
     showToast({ message: isCleared ? done : 'Not everything could be cleared. Try again.' });
   };
 

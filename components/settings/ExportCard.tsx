@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react';
 import Share from 'lucide-react-native/icons/share';
 
+import { PhotoStepPanel } from '@/components/settings/PhotoStepPanel';
 import { TaskStatus } from '@/components/settings/TaskStatus';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Dialog } from '@/components/ui/Dialog';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { useExport } from '@/hooks/useExport';
 import { useShareSetAside } from '@/hooks/useStorageMessage';
-import { countOf } from '@/utils/text/wording';
+import { describeLastExport } from '@/utils/export/exportReminder';
 
 export function ExportCard(): ReactElement {
   const { start, photoStep, ...task } = useExport();
   const isBusy = task.activity !== null;
   const hasSetAside = useAppSelector((state) => state.storage.setAside > 0);
+  const lastExport = useAppSelector(({ specimens, backup }) =>
+    specimens.isLoaded ? describeLastExport(backup) : ' ',
+  );
   const shareSetAside = useShareSetAside();
   return (
     <Card title="Back up">
@@ -23,24 +26,18 @@ export function ExportCard(): ReactElement {
         elsewhere.
       </AppText>
       <Button
+        kind={photoStep ? 'plain' : 'main'}
         icon={Share}
         label="Export Collection and History"
         isDisabled={isBusy}
         onPress={start}
       />
-      {!photoStep && <TaskStatus {...task} />}
+      <AppText size="meta" tone="quiet" className="text-center">
+        {lastExport}
+      </AppText>
+      {photoStep && <PhotoStepPanel {...photoStep} isBusy={isBusy} />}
+      <TaskStatus {...task} />
       {hasSetAside && <Button kind="plain" label="Share damaged data" onPress={shareSetAside} />}
-      {photoStep && (
-        <Dialog
-          title="Save the photos too"
-          text={`The JSON file holds no photos. Choose where to save a folder with your ${countOf(photoStep.count, 'photo')} and a copy of that file.`}
-          confirm={{ label: 'Choose folder', onPress: photoStep.save, isDisabled: isBusy }}
-          cancelLabel={isBusy ? 'Hide' : 'Skip photos'}
-          onCancel={photoStep.skip}
-        >
-          <TaskStatus {...task} />
-        </Dialog>
-      )}
     </Card>
   );
 }

@@ -1,8 +1,10 @@
 import { createAppStore } from '@/store/createAppStore';
 import type { AppThunk } from '@/store/createAppStore';
 import { logbookRestored } from '@/store/events';
+import { backupChanged } from '@/store/slices/backupSlice';
 import type { Services } from '@/types/services';
 import { thumbnailOf } from '@/utils/collection/photoPaths';
+import { timestamp } from '@/utils/text/dates';
 
 import { demoSample } from './demoSample';
 import { generatedSample } from './generatedSample';
@@ -22,7 +24,7 @@ function readOnly(services: Services): Services {
   return {
     ...services,
     storage: { ...services.storage, set: skip, remove: skip },
-    files: { ...services.files, remove: skip },
+    files: { ...services.files, write: skip, remove: skip },
   };
 }
 
@@ -30,16 +32,17 @@ function holdsData(): AppThunk<Promise<boolean>> {
   return async (_dispatch, getState, { persistence }) => {
     await persistence.flush();
     const { specimens, sessions, draft, storage } = getState();
-    const faults = storage.unread + storage.newer + storage.setAside;
+    const faults = storage.unread + storage.newer + storage.setAside + storage.missing;
     return draft !== null || specimens.list.length + sessions.list.length + faults > 0;
   };
 }
 
 /** The first path gets its thumbnail from the real encoder, and the others are copies of it. */
 function storePicture(picture: Picture, [first, ...copies]: string[]): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, { persistence, files }) => {
+  return async (_dispatch, _getState, { photoImporter, files }) => {
     const photo = URL.createObjectURL(await drawPicture(picture));
-    await persistence.photos.importExported(first, photo);
+    await files.save(first, photo);
+    await photoImporter.addThumbnail(first);
     const thumbnail = await files.locate(thumbnailOf(first));
     for (const path of copies) {
       await Promise.all([files.save(path, photo), files.save(thumbnailOf(path), thumbnail)]);
@@ -50,13 +53,16 @@ function storePicture(picture: Picture, [first, ...copies]: string[]): AppThunk<
 
 function fillWith({ specimens, sessions, pictures }: Sample): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { persistence }) => {
-    await persistence.alone(async () => {
+    await persistence.runExclusive(async () => {
       await Promise.all(
         pictures.map(({ picture, paths }) => dispatch(storePicture(picture, paths))),
       );
-      dispatch(logbookRestored({ specimens, sessions, lastCatalogNumber: specimens.length }));
+      dispatch(logbookRestored({ specimens, sessions, retiredNumbers: [] }));
+      // The sample's dates are old, but its user has had no month in which to export it.
+      dispatch(backupChanged({ reminderDismissedAt: timestamp() }));
     });
-    return persistence.flush();
+    // This store must have nothing left to write once the app's own opens.
+    return persistence.flush().finally(() => persistence.refreshSafetyCopy());
   };
 }
 

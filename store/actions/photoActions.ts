@@ -1,9 +1,10 @@
 import { MAX_PHOTOS } from '@/constants/photos';
 import type { AppThunk } from '@/store/createAppStore';
-import { NotAnImage } from '@/store/persistence/PhotoKeeper';
+import { NotAnImage } from '@/store/persistence/PhotoImporter';
 import { photoAdded } from '@/store/slices/draftSlice';
 import type { OnProgress } from '@/types/progress';
 import type { PhotoOrigin } from '@/types/services';
+import type { SpecimenDraft } from '@/types/specimen';
 import { hasChanges } from '@/utils/collection/specimenForm';
 
 /** How many of the picked files were left out, by cause. */
@@ -13,21 +14,35 @@ export interface PhotoReport {
   overLimit: number;
 }
 
-function importPhotos(uris: string[], onProgress?: OnProgress): AppThunk<Promise<PhotoReport>> {
-  return async (dispatch, getState, { persistence, files }) => {
-    const report = { notImages: 0, notSaved: 0, overLimit: 0 };
-    const specimenId = getState().draft?.form.id ?? '';
+const NONE_LEFT_OUT: PhotoReport = { notImages: 0, notSaved: 0, overLimit: 0 };
+
+function roomIn(draft: SpecimenDraft | null): number {
+  return draft ? MAX_PHOTOS - draft.form.photos.length : 0;
+}
+
+/**
+ * `opened` is the form as it stood when the photos were asked for. Its `initial` is made anew each
+ * time a form is opened, discarded or saved, so a late photo never joins a later form.
+ */
+function importPhotos(
+  uris: string[],
+  opened: SpecimenDraft,
+  onProgress?: OnProgress,
+): AppThunk<Promise<PhotoReport>> {
+  return async (dispatch, getState, { persistence, photoImporter, files }) => {
+    const report = { ...NONE_LEFT_OUT };
+    const isOpen = (): boolean => getState().draft?.initial === opened.initial;
     for (const [done, uri] of uris.entries()) {
-      const form = getState().draft?.form;
-      if (form?.id !== specimenId || form.photos.length >= MAX_PHOTOS) {
-        report.overLimit += 1;
+      if (!isOpen() || roomIn(getState().draft) <= 0) {
+        if (isOpen()) report.overLimit += 1;
         await files.release(uri);
         continue;
       }
       onProgress?.({ done, total: uris.length });
       try {
-        await persistence.alone(async () => {
-          dispatch(photoAdded({ specimenId, path: await persistence.photos.importPicked(uri) }));
+        await persistence.runExclusive(async () => {
+          const path = await photoImporter.importPicked(uri);
+          if (isOpen()) dispatch(photoAdded({ specimenId: opened.form.id, path }));
         });
       } catch (error) {
         report[error instanceof NotAnImage ? 'notImages' : 'notSaved'] += 1;
@@ -44,20 +59,22 @@ export function addPhotos(
   onProgress?: OnProgress,
 ): AppThunk<Promise<PhotoReport | 'denied'>> {
   return async (dispatch, getState, { persistence, picker }) => {
-    const room = MAX_PHOTOS - (getState().draft?.form.photos.length ?? MAX_PHOTOS);
+    const { draft } = getState();
+    if (!draft || roomIn(draft) <= 0) return NONE_LEFT_OUT;
     // Android may kill the app while the camera is open.
     await persistence.flush();
-    const picked = room > 0 ? await picker.pick(origin, room) : [];
-    return picked === 'denied' ? picked : dispatch(importPhotos(picked, onProgress));
+    const picked = await picker.pick(origin, roomIn(draft));
+    return picked === 'denied' ? picked : dispatch(importPhotos(picked, draft, onProgress));
   };
 }
 
 /** After a launch: takes in a photo that a kill cut off, and says whether a form is unfinished. */
 export function recoverDraft(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { picker }) => {
-    if (!getState().draft) return false;
+    const { draft } = getState();
+    if (!draft) return false;
     const uris = await picker.recover().catch(() => []);
-    if (uris.length > 0) await dispatch(importPhotos(uris));
+    if (uris.length > 0) await dispatch(importPhotos(uris, draft));
     return hasChanges(getState().draft);
   };
 }

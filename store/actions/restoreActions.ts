@@ -1,83 +1,146 @@
-import { PHOTO_FOLDER, THUMBNAIL_FOLDER } from '@/constants/photos';
+import { shallowEqual } from 'react-redux';
+
 import type { AppThunk } from '@/store/createAppStore';
 import { logbookRestored } from '@/store/events';
-import { NotAnImage } from '@/store/persistence/PhotoKeeper';
+import type { AppState } from '@/store/rootReducer';
 import { selectLogbook } from '@/store/selectors';
+import { backupChanged } from '@/store/slices/backupSlice';
 import type { OnProgress } from '@/types/progress';
-import { thumbnailOf } from '@/utils/collection/photoPaths';
 import { findExport } from '@/utils/export/findExport';
 import type { FoundExport } from '@/utils/export/findExport';
+import { takePhotoStock } from '@/utils/export/photoStock';
+import type { PhotoStock } from '@/utils/export/photoStock';
 import { planRestore } from '@/utils/export/planRestore';
-import type { RestoreCounts, RestorePlan } from '@/utils/export/planRestore';
+import type { PhotoSupply, RestoreMode } from '@/utils/export/planRestore';
+import { NO_CONTENTS } from '@/utils/export/readExport';
+import type { RestoreSummary } from '@/utils/export/restoreWording';
+import { createPacer } from '@/utils/storage/pacing';
 
 import { changeSettings } from './storageActions';
 
+export type RestoreSource = 'file' | 'folder' | 'safetyCopy';
+
 export interface RestoreOffer {
   found: FoundExport;
-  plan: RestorePlan;
+  /** What updating would do. */
+  plan: RestoreSummary;
 }
 
-interface RestoreResult {
-  counts: RestoreCounts;
+interface RestoreOutcome extends RestoreSummary {
   isStored: boolean;
 }
 
-function planFor({ contents, photos }: FoundExport): AppThunk<Promise<RestorePlan>> {
-  return async (_dispatch, getState, { files, persistence }) => {
-    // A photo without its thumbnail is what an interrupted copy leaves, and has to be finished.
-    const thumbnails = new Set(await files.list(THUMBNAIL_FOLDER));
-    const whole = (await files.list(PHOTO_FOLDER)).filter((path) =>
-      thumbnails.has(thumbnailOf(path)),
-    );
-    const supply = { stored: new Set(whole), offered: new Set(photos.keys()) };
-    // An app whose records could not be read only looks empty.
-    const settings = persistence.logbook.mayHideRecords() ? null : contents.settings;
-    return planRestore({ ...contents, settings }, selectLogbook(getState()), supply);
+function isEmpty({ specimens, sessions, storage }: AppState): boolean {
+  // An app whose records could not be read only looks empty.
+  return specimens.list.length + sessions.list.length + storage.unread + storage.newer === 0;
+}
+
+function supplyOf({ photos }: FoundExport, { present, ready }: PhotoStock): PhotoSupply {
+  return { ready, offered: new Set([...photos.keys(), ...present]), damaged: new Set() };
+}
+
+function planFor(
+  { contents }: FoundExport,
+  supply: PhotoSupply,
+  mode: RestoreMode,
+): AppThunk<RestoreSummary> {
+  return (_dispatch, getState, { persistence }) => {
+    const state = getState();
+    const hasSettings =
+      isEmpty(state) &&
+      persistence.hasDefaultSettings() &&
+      !shallowEqual(contents.settings ?? state.settings, state.settings);
+    return { ...planRestore(contents, selectLogbook(state), supply, mode), hasSettings };
   };
 }
 
-/** Reads an export and works out what it would add, changing nothing. Null on cancel. */
-export function inspectExport(source: 'file' | 'folder'): AppThunk<Promise<RestoreOffer | null>> {
-  return async (dispatch, _getState, { persistence, exchange }) => {
+function findMissing(): AppThunk<Promise<FoundExport>> {
+  return async (_dispatch, _getState, { persistence }) => {
+    // The save is what strikes out specimens that were deleted a moment ago.
+    await persistence.flush();
+    const contents = { ...NO_CONTENTS, specimens: persistence.missingSpecimens() };
+    return { contents, photos: new Map(), passedOver: [] };
+  };
+}
+
+function findIn(
+  source: RestoreSource,
+  onProgress?: OnProgress,
+): AppThunk<Promise<FoundExport | null>> {
+  return async (dispatch, getState, { exchange }) => {
+    if (source === 'safetyCopy') return dispatch(findMissing());
     const picked = await (source === 'file' ? exchange.pickFile('export') : exchange.pickFolder());
-    if (!picked) return null;
-    const found = await findExport(picked);
-    await persistence.load();
-    return { found, plan: await dispatch(planFor(found)) };
+    return picked && findExport(picked, getState().settings, onProgress);
   };
 }
 
-/** Copies the photos, then adds the records. Rejects, with no record added, when a copy fails. */
+/** Reads an export and works out what it would change, changing nothing. Null on cancel. */
+export function inspectExport(
+  source: RestoreSource,
+  onProgress?: OnProgress,
+): AppThunk<Promise<RestoreOffer | null>> {
+  return async (dispatch, _getState, { persistence, files }) => {
+    const found = await dispatch(findIn(source, onProgress));
+    if (!found) return null;
+    await persistence.load();
+    const supply = supplyOf(found, await takePhotoStock(files, found.photos));
+    return { found, plan: dispatch(planFor(found, supply, 'update')) };
+  };
+}
+
+/** Copies or mends the photos that the restore needs, and gives what there then is. */
+function bringPhotos(
+  found: FoundExport,
+  mode: RestoreMode,
+  onProgress?: OnProgress,
+): AppThunk<Promise<PhotoSupply>> {
+  return async (dispatch, _getState, { photoImporter, files }) => {
+    const stock = await takePhotoStock(files, found.photos);
+    const wanted = [...dispatch(planFor(found, supplyOf(found, stock), mode)).photosToCopy];
+    const [offered, damaged] = [new Set<string>(), new Set<string>()];
+    for (const [done, path] of wanted.entries()) {
+      onProgress?.({ done, total: wanted.length });
+      const file = found.photos.get(path);
+      const isSound = await (file && !stock.present.has(path)
+        ? photoImporter.importExported(path, file)
+        : photoImporter.mend(path, file));
+      (isSound ? offered : damaged).add(path);
+    }
+    return { ready: stock.ready, offered, damaged };
+  };
+}
+
+/** Copies the photos, then adds the records. Rejects, with no record changed, when a copy fails. */
 export function restoreExport(
   found: FoundExport,
+  mode: RestoreMode,
   onProgress?: OnProgress,
-): AppThunk<Promise<RestoreResult>> {
-  return async (dispatch, _getState, { persistence, files }) => {
-    const restoring = persistence.alone(async () => {
-      const { photosToCopy } = await dispatch(planFor(found));
-      const wanted = [...found.photos].filter(([path]) => photosToCopy.has(path));
-      const present = new Set(await files.list(PHOTO_FOLDER));
-      let copied = 0;
-      for (const [done, [path, file]] of wanted.entries()) {
-        onProgress?.({ done, total: wanted.length });
-        try {
-          if (present.has(path)) await persistence.photos.addThumbnail(path);
-          else await persistence.photos.importExported(path, await file.uri());
-          copied += 1;
-        } catch (error) {
-          if (!(error instanceof NotAnImage)) throw error;
-        }
-      }
-
+): AppThunk<Promise<RestoreOutcome>> {
+  return async (dispatch, getState, { persistence }) => {
+    const { exportedAt, settings, retiredNumbers } = found.contents;
+    const pace = createPacer();
+    const restoring = persistence.runExclusive(async () => {
+      const supply = await dispatch(bringPhotos(found, mode, onProgress));
+      await pace();
       // Planned again from the files that arrived, and from the records as they are by now.
-      const plan = await dispatch(planFor({ ...found, photos: new Map() }));
-      const { specimens, sessions, lastCatalogNumber, settings, counts } = plan;
-      if (settings) void dispatch(changeSettings(settings));
-      dispatch(logbookRestored({ specimens, sessions, lastCatalogNumber }));
-      return { ...counts, photos: Math.max(counts.photos, copied) };
+      const plan = dispatch(planFor(found, supply, mode));
+      if (exportedAt && isEmpty(getState()) && !getState().backup.lastExport) {
+        dispatch(backupChanged({ lastExport: { at: exportedAt, to: null } }));
+      }
+      if (settings && plan.hasSettings) void dispatch(changeSettings(settings));
+      dispatch(
+        logbookRestored({ specimens: plan.specimens, sessions: plan.sessions, retiredNumbers }),
+      );
+      await pace();
+      return plan;
     });
     // After a failure too: the write is what deletes the photos that were copied for nothing.
-    const counts = await restoring.finally(() => void persistence.flush());
-    return { counts, isStored: await persistence.flush() };
+    const plan = await restoring.finally(() => void persistence.flush(onProgress));
+    return { ...plan, isStored: await persistence.flush() };
   };
+}
+
+/** Restores the specimens that the storage lost, from the safety copy. */
+export function recoverSpecimens(): AppThunk<Promise<RestoreOutcome>> {
+  return async (dispatch) => dispatch(restoreExport(await dispatch(findMissing()), 'update'));
 }

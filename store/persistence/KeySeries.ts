@@ -1,7 +1,7 @@
 import type { StoredKey } from './StoredKey';
 
 /** Keys are read this many at a time, and a batch with no value in it ends the series. */
-const BATCH = 8;
+export const BATCH = 8;
 /** After this many batches in a row with neither a value nor the end, the storage is down. */
 const MAX_BLIND_BATCHES = 4;
 
@@ -12,19 +12,24 @@ export class KeySeries<Key extends StoredKey> {
 
   constructor(private readonly makeKey: (index: number) => Key) {}
 
+  /** Makes the series at least this long, so that a scan goes on past any gap below. */
+  extendTo(length: number): void {
+    if (this.isEndKnown) return;
+    while (this.keys.length < length) this.keys.push(this.makeKey(this.keys.length));
+  }
+
   /** Visits each key up to the end of the series. `visit` reads it. */
   async scan(visit: (key: Key) => Promise<void>): Promise<void> {
     let blindBatches = 0;
     for (let start = 0; blindBatches < MAX_BLIND_BATCHES; start += BATCH) {
-      if (start >= this.keys.length) {
-        if (this.isEndKnown) return;
-        while (this.keys.length < start + BATCH) this.keys.push(this.makeKey(this.keys.length));
-      }
+      this.extendTo(start + BATCH);
       const batch = this.keys.slice(start, start + BATCH);
+      if (batch.length === 0) return;
       await Promise.all(batch.map(visit));
 
-      blindBatches = batch.some(({ hasValue }) => hasValue) ? 0 : blindBatches + 1;
-      if (batch.every(({ condition }) => condition === 'absent')) this.isEndKnown = true;
+      const isEmpty = batch.every(({ condition }) => condition === 'absent');
+      blindBatches = isEmpty || batch.some(({ hasValue }) => hasValue) ? 0 : blindBatches + 1;
+      if (isEmpty && start + BATCH >= this.keys.length) this.isEndKnown = true;
     }
   }
 

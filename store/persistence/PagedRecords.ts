@@ -1,16 +1,17 @@
-import { sealRecords } from '@/utils/storage/envelope';
+import type { PageHint } from '@/types/storage';
+import { serializeRecords } from '@/utils/storage/envelope';
+import { PAGE_SIZES } from '@/utils/storage/pageSizes';
+import type { PagedKind } from '@/utils/storage/pageSizes';
 import { indexById } from '@/utils/storage/recordLists';
 import { checkRecord } from '@/utils/storage/storedRecords';
 import type { StoredRecords } from '@/utils/storage/storedRecords';
 
 import { KeySeries } from './KeySeries';
 import { RecordKey } from './RecordKey';
-import type { Shelf } from './RecordKey';
+import type { KeyContext } from './RecordKey';
 
-/** Few enough that a page stays under 1 MB at the text limits, at JSON's six bytes a character. */
-const PAGE_SIZES = { specimens: 10, sessions: 20 } as const;
-
-type PagedKind = keyof typeof PAGE_SIZES;
+/** More than the first screen of a list shows. */
+const NEWEST_COUNT = 12;
 
 /**
  * Records spread over numbered pages. A record stays on its page for life, so saving it rewrites
@@ -18,37 +19,64 @@ type PagedKind = keyof typeof PAGE_SIZES;
  */
 export class PagedRecords<K extends PagedKind> {
   readonly series: KeySeries<RecordKey<K>>;
-  private readonly homes = new Map<string, RecordKey<K>>();
+  private readonly pageOf = new Map<string, RecordKey<K>>();
   private written: readonly StoredRecords[K][] | null = null;
 
   constructor(
-    private readonly shelf: Shelf,
+    private readonly context: KeyContext,
     private readonly kind: K,
   ) {
-    this.series = new KeySeries((index) => new RecordKey(shelf, kind, `${kind}:${index}`));
+    this.series = new KeySeries((index) => new RecordKey(context, kind, `${kind}:${index}`));
+  }
+
+  /** Reads the pages that held the newest records at the last save, ahead of the others. */
+  async loadNewest({ pageCount, newestPages }: PageHint): Promise<StoredRecords[K][]> {
+    this.series.extendTo(pageCount);
+    const pages = this.series.keys.filter((_, index) => newestPages.includes(index));
+    const found = new Map<string, StoredRecords[K]>();
+    await Promise.all(pages.map((page) => this.loadPage(page, found, new Map())));
+    return [...found.values()];
   }
 
   /** Reads the pages that had not been read, and gives what they add to the `known` records. */
   async load(known: readonly StoredRecords[K][]): Promise<StoredRecords[K][]> {
     const shown = indexById(known);
     const found = new Map<string, StoredRecords[K]>();
-    await this.series.scan(async (page) => {
-      for (const record of await page.load()) {
-        // A record added again while its page was unread exists twice. The later version stays,
-        // and the other is set aside, since each may have changes that the other lacks.
-        const twin = found.get(record.id) ?? shown.get(record.id);
-        const isLater = !twin || record.updatedAt > twin.updatedAt;
-        const differs = twin && this.sealed(twin) !== this.sealed(record);
-        if (differs) this.shelf.setAside(this.sealed(isLater ? twin : record));
-        if (isLater) found.set(record.id, record);
-        if (isLater || !differs) this.homes.set(record.id, page);
-      }
-    });
+    await this.series.scan((page) => this.loadPage(page, found, shown));
     this.written = null;
     return [...found.values()];
   }
 
-  async save(records: readonly StoredRecords[K][]): Promise<void> {
+  /** Whether no page is unread, damaged or from a newer format. */
+  isWhole(): boolean {
+    return this.series.keys.every(({ isWhole }) => isWhole);
+  }
+
+  /** The ids that have a place on a page, and are not among these records. */
+  absentFrom(records: readonly StoredRecords[K][]): Set<string> {
+    if (records === this.written) return new Set();
+    const ids = new Set(this.pageOf.keys());
+    for (const { id } of records) ids.delete(id);
+    return ids;
+  }
+
+  /** Describes the pages as they were last saved. */
+  hint(): PageHint {
+    const { keys } = this.series;
+    const newest = new Set(
+      this.written?.slice(0, NEWEST_COUNT).map(({ id }) => this.pageOf.get(id)),
+    );
+    return {
+      pageCount: keys.findLastIndex(({ hasValue }) => hasValue) + 1,
+      newestPages: keys.flatMap((key, index) => (newest.has(key) ? index : [])),
+    };
+  }
+
+  /** After each write, `onStored` gets the number of records that are stored so far. */
+  async save(
+    records: readonly StoredRecords[K][],
+    onStored?: (count: number) => void,
+  ): Promise<void> {
     if (records === this.written) return;
     this.written = null;
     const contents = this.place(records);
@@ -56,12 +84,33 @@ export class PagedRecords<K extends PagedKind> {
 
     // An empty page below a used one stays, and pages go from the end, so no gap ever opens.
     const spare = keys.slice(keys.findLastIndex((key) => !key.isWritable || contents.has(key)) + 1);
+    let count = 0;
     for (const page of this.series.usable()) {
       const due = contents.get(page) ?? [];
-      if (!page.holds(due) && !spare.includes(page)) await page.save(due);
+      count += due.length;
+      if (page.holds(due) || spare.includes(page)) continue;
+      await page.save(due);
+      onStored?.(count);
     }
     for (const page of spare.reverse()) await page.saveOnly(null);
     this.written = records;
+  }
+
+  private async loadPage(
+    page: RecordKey<K>,
+    found: Map<string, StoredRecords[K]>,
+    shown: ReadonlyMap<string | null, StoredRecords[K]>,
+  ): Promise<void> {
+    for (const record of await page.load()) {
+      // A record added again while its page was unread exists twice. The later version stays,
+      // and the other is set aside, since each may have changes that the other lacks.
+      const twin = found.get(record.id) ?? shown.get(record.id);
+      const isLater = !twin || record.updatedAt > twin.updatedAt;
+      const differs = twin && this.serialized(twin) !== this.serialized(record);
+      if (differs) this.context.setAside(this.serialized(isLater ? twin : record));
+      if (isLater) found.set(record.id, record);
+      if (isLater || !differs) this.pageOf.set(record.id, page);
+    }
   }
 
   /** Sorts the records onto their pages, giving each new one the first free place. */
@@ -71,30 +120,29 @@ export class PagedRecords<K extends PagedKind> {
       if (!contents.get(page)?.push(record)) contents.set(page, [record]);
     };
 
-    const homeless: StoredRecords[K][] = [];
+    const unplaced: StoredRecords[K][] = [];
     for (const record of records) {
-      const home = this.homes.get(record.id);
-      if (home) put(home, record);
-      else homeless.push(record);
+      const page = this.pageOf.get(record.id);
+      if (page) put(page, record);
+      else unplaced.push(record);
     }
-    if (this.homes.size > records.length - homeless.length) {
-      const ids = new Set(records.map(({ id }) => id));
-      for (const id of this.homes.keys()) if (!ids.has(id)) this.homes.delete(id);
+    if (this.pageOf.size > records.length - unplaced.length) {
+      for (const id of this.absentFrom(records)) this.pageOf.delete(id);
     }
 
     const hasRoom = (page: RecordKey<K>): boolean =>
       (contents.get(page)?.length ?? 0) < PAGE_SIZES[this.kind];
     let page: RecordKey<K> | undefined;
-    for (const record of homeless) {
+    for (const record of unplaced) {
       if (!page || !hasRoom(page)) page = this.series.findRoom(hasRoom);
-      this.homes.set(record.id, page);
+      this.pageOf.set(record.id, page);
       put(page, record);
     }
     return contents;
   }
 
   /** The record as a stored value. Checking it puts its fields in one order, for comparing. */
-  private sealed(record: StoredRecords[K]): string {
-    return sealRecords([checkRecord(this.kind, record) ?? record]);
+  private serialized(record: StoredRecords[K]): string {
+    return serializeRecords([checkRecord(this.kind, record) ?? record]);
   }
 }

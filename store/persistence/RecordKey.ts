@@ -1,10 +1,11 @@
 import type { KeyValueStorage } from '@/types/services';
-import { openRecords, sealRecords } from '@/utils/storage/envelope';
+import { parseRecords, serializeRecords } from '@/utils/storage/envelope';
 import type { RecordKind, StoredRecords } from '@/utils/storage/storedRecords';
 
 import { StoredKey } from './StoredKey';
 
-export interface Shelf {
+/** What the keys of one logbook share. */
+export interface KeyContext {
   storage: KeyValueStorage;
   /** Keeps a text that the next write would otherwise destroy. */
   setAside: (text: string) => void;
@@ -16,22 +17,27 @@ export class RecordKey<K extends RecordKind> extends StoredKey {
   private held: ReadonlySet<StoredRecords[K]> | null = null;
 
   constructor(
-    private readonly shelf: Shelf,
+    private readonly context: KeyContext,
     private readonly kind: K,
     key: string = kind,
   ) {
-    super(shelf.storage, key);
+    super(context.storage, key);
   }
 
   /** The sound records in the key, the first time that it can be read. */
   async load(): Promise<StoredRecords[K][]> {
     const text = await this.read();
     if (text === null) return [];
-    const { condition, records } = openRecords(this.kind, text);
-    if (condition === 'newer') this.condition = 'newer';
-    else if (condition === 'damaged') this.shelf.setAside(text);
-    else this.held = new Set(records);
-    return records;
+    const value = parseRecords(this.kind, text);
+    if (value.condition === 'damaged') this.context.setAside(value.rest);
+    else if (value.condition === 'newer') this.condition = 'newer';
+    else this.held = new Set(value.records);
+    return value.records;
+  }
+
+  /** Whether all that the key holds is known. */
+  get isWhole(): boolean {
+    return this.condition === 'absent' || this.held !== null;
   }
 
   holds(records: readonly StoredRecords[K][]): boolean {
@@ -42,7 +48,7 @@ export class RecordKey<K extends RecordKind> extends StoredKey {
   async save(records: readonly StoredRecords[K][]): Promise<void> {
     if (this.holds(records) || !this.isWritable) return;
     this.held = null;
-    await this.write(sealRecords(records));
+    await this.write(serializeRecords(records));
     this.held = new Set(records);
   }
 
@@ -51,7 +57,7 @@ export class RecordKey<K extends RecordKind> extends StoredKey {
     if (record === null) {
       this.held = null;
       if (this.isWritable) await this.remove();
-    } else if (sealRecords([record]) !== sealRecords([...(this.held ?? [])])) {
+    } else if (serializeRecords([record]) !== serializeRecords([...(this.held ?? [])])) {
       await this.save([record]);
     }
   }

@@ -4,6 +4,9 @@ import type { KeyValueStorage } from '@/types/services';
 export class StoredKey {
   /** Only a key that was read, and holds nothing from a newer format, may be written. */
   condition: 'unread' | 'newer' | 'absent' | 'present' = 'unread';
+  /** A read rejected, and a later one gave null. */
+  hasVanished = false;
+  private hasRejected = false;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -23,9 +26,12 @@ export class StoredKey {
     if (this.condition !== 'unread') return null;
     try {
       const text = await this.storage.get(`loupebook:${this.key}`);
-      this.condition = text === null ? 'absent' : 'present';
+      // iOS forgets a key whose file it once failed to read, so that null proves nothing.
+      this.hasVanished = this.hasRejected && text === null;
+      if (!this.hasVanished) this.condition = text === null ? 'absent' : 'present';
       return text;
     } catch {
+      this.hasRejected = true;
       return null;
     }
   }
@@ -43,7 +49,7 @@ export class StoredKey {
   }
 
   /** Gives up whatever the key holds, read or not. Only the user's Clear does this. */
-  forfeit(): void {
+  allowOverwrite(): void {
     if (!this.isWritable) this.condition = 'present';
   }
 }

@@ -8,12 +8,18 @@ export const NO_BACKUP: Backup = {
   lastExport: null,
   arePhotosDue: false,
   reminderDismissedAt: null,
+  isDamageNew: false,
+  dismissedLoss: null,
 };
 
 export const backupSlice = createSlice({
   name: 'backup',
   initialState: NO_BACKUP,
   reducers: {
+    backupLoaded: (state, { payload }: PayloadAction<Backup>) => ({
+      ...payload,
+      isDamageNew: payload.isDamageNew || state.isDamageNew,
+    }),
     backupChanged: (state, { payload }: PayloadAction<Partial<Backup>>) => ({
       ...state,
       ...payload,
@@ -24,4 +30,4 @@ export const backupSlice = createSlice({
   },
 });
 
-export const { backupChanged } = backupSlice.actions;
+export const { backupLoaded, backupChanged } = backupSlice.actions;

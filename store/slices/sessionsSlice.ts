@@ -3,10 +3,10 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 
 import { allDataCleared, logbookRestored, specimensDeleted } from '@/store/events';
 import type { Session } from '@/types/session';
-import { withLoaded, withRecords } from '@/utils/storage/recordLists';
+import { withRecords } from '@/utils/storage/recordLists';
 
-import { changeList } from './recordList';
-import type { RecordList } from './recordList';
+import { addLoaded, changeList } from './recordList';
+import type { LoadedRecords, RecordList } from './recordList';
 
 const initialState: RecordList<Session> = { list: [], isLoaded: false };
 
@@ -14,9 +14,8 @@ export const sessionsSlice = createSlice({
   name: 'sessions',
   initialState,
   reducers: {
-    sessionsLoaded(state, { payload }: PayloadAction<Session[]>) {
-      changeList(state, (list) => withLoaded(list, payload));
-      state.isLoaded = true;
+    sessionsLoaded(state, { payload }: PayloadAction<LoadedRecords<Session>>) {
+      addLoaded(state, payload);
     },
     sessionSaved(state, { payload }: PayloadAction<Session>) {
       changeList(state, (list) => withRecords(list, [payload]));

@@ -3,52 +3,52 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 
 import { allDataCleared, logbookRestored, specimensDeleted, specimensSaved } from '@/store/events';
 import type { Specimen } from '@/types/specimen';
-import { advanceSequence } from '@/utils/collection/catalogNumbers';
-import { withLoaded, withRecords } from '@/utils/storage/recordLists';
+import type { NumberRange } from '@/types/storage';
+import { joinRanges, rangesOf } from '@/utils/collection/catalogNumbers';
+import { withRecords } from '@/utils/storage/recordLists';
 
-import { changeList } from './recordList';
-import type { RecordList } from './recordList';
+import { addLoaded, changeList } from './recordList';
+import type { LoadedRecords, RecordList } from './recordList';
 
 interface SpecimensState extends RecordList<Specimen> {
-  /** It outlives deleted specimens, so that no number is given twice. */
-  lastCatalogNumber: number;
+  /** The catalog numbers that are never given again, such as those of deleted specimens. */
+  retiredNumbers: NumberRange[];
 }
 
-const initialState: SpecimensState = { list: [], isLoaded: false, lastCatalogNumber: 0 };
+const initialState: SpecimensState = { list: [], isLoaded: false, retiredNumbers: [] };
+
+function retire(state: SpecimensState, ranges: readonly NumberRange[]): void {
+  if (ranges.length > 0) state.retiredNumbers = joinRanges([...state.retiredNumbers, ...ranges]);
+}
 
 export const specimensSlice = createSlice({
   name: 'specimens',
   initialState,
   reducers: {
-    specimensLoaded(
-      state,
-      { payload }: PayloadAction<{ specimens: Specimen[]; lastNumber: number }>,
-    ) {
-      changeList(state, (list) => withLoaded(list, payload.specimens));
-      state.lastCatalogNumber = payload.specimens.reduce(
-        (last, { catalogNumber }) => advanceSequence(last, catalogNumber),
-        Math.max(state.lastCatalogNumber, payload.lastNumber),
-      );
-      state.isLoaded = true;
+    specimensLoaded(state, { payload }: PayloadAction<LoadedRecords<Specimen>>) {
+      addLoaded(state, payload);
+    },
+    numbersRetired(state, { payload }: PayloadAction<NumberRange[]>) {
+      retire(state, payload);
     },
   },
   extraReducers: (builder) => {
     builder
       .addCase(specimensSaved, (state, { payload }) => {
         changeList(state, (list) => withRecords(list, payload));
-        for (const { catalogNumber } of payload) {
-          state.lastCatalogNumber = advanceSequence(state.lastCatalogNumber, catalogNumber);
-        }
       })
-      .addCase(specimensDeleted, (state, { payload }) => {
-        changeList(state, (list) => list.filter(({ id }) => !payload.has(id)));
+      .addCase(specimensDeleted, (state, { payload, meta }) => {
+        changeList(state, (list) => {
+          if (!meta.freesNumbers) retire(state, rangesOf(list.filter(({ id }) => payload.has(id))));
+          return list.filter(({ id }) => !payload.has(id));
+        });
       })
       .addCase(logbookRestored, (state, { payload }) => {
         changeList(state, (list) => withRecords(list, payload.specimens));
-        state.lastCatalogNumber = payload.lastCatalogNumber;
+        retire(state, payload.retiredNumbers);
       })
       .addCase(allDataCleared, (state) => ({ ...initialState, isLoaded: state.isLoaded }));
   },
 });
 
-export const { specimensLoaded } = specimensSlice.actions;
+export const { specimensLoaded, numbersRetired } = specimensSlice.actions;

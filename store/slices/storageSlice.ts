@@ -1,23 +1,24 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
-import type { StorageFaults } from '@/types/storage';
+import type { Losses, StorageFaults } from '@/types/storage';
 
-interface StorageState extends StorageFaults {
+interface StorageState extends StorageFaults, Losses {
   /** The settings and any unfinished form are read, so the first screen can show. */
   isOpen: boolean;
   hasWriteFailed: boolean;
-  /** Damage was found since this launch, and the user has not dismissed the notice. */
-  isDamageNew: boolean;
 }
 
 const initialState: StorageState = {
   isOpen: false,
   hasWriteFailed: false,
-  isDamageNew: false,
   unread: 0,
+  needsRestart: false,
   newer: 0,
   setAside: 0,
+  missing: 0,
+  strayPhotos: 0,
+  lossMark: null,
 };
 
 export const storageSlice = createSlice({

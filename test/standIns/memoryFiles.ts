@@ -18,7 +18,8 @@ export async function joined(parts: TextParts) {
 }
 
 export function readable(name: string, find: () => Omit<MemoryFile, 'name'>): ReadableFile {
-  const bytes = async () => find().bytes ?? Buffer.from(find().text);
+  const encoding = name.endsWith('.jpg') ? 'latin1' : 'utf8';
+  const bytes = async () => find().bytes ?? Buffer.from(find().text, encoding);
   return {
     name,
     bytes,
@@ -32,8 +33,10 @@ export function readable(name: string, find: () => Omit<MemoryFile, 'name'>): Re
 
 /** A file's bytes are a string here, so that tests can compare and print them. */
 export class MemoryFiles implements StoredFiles {
-  /** The document directory, by relative path. */
+  /** The photos and thumbnails in the document directory, by relative path. */
   readonly stored = new Map<string, string>();
+  /** The text files there. */
+  readonly texts = new Map<string, string>();
   /** Temporary files of the picker and the encoder, by URI. */
   readonly cache = new Map<string, string>();
   /** The user's own files, by URI. */
@@ -52,11 +55,13 @@ export class MemoryFiles implements StoredFiles {
 
   async write(path: string, text: TextParts) {
     if (this.failSaves) throw new Error('No space left on device');
-    this.stored.set(path, await joined(text));
+    this.texts.set(path, await joined(text));
   }
 
   open(path: string) {
-    return readable(path, () => ({ text: this.read(this.documentDirectory + path) }));
+    return readable(path, () => ({
+      text: this.texts.get(path) ?? this.read(this.documentDirectory + path),
+    }));
   }
 
   async base64(path: string) {
@@ -68,12 +73,15 @@ export class MemoryFiles implements StoredFiles {
   }
 
   async list(folder: string) {
-    return [...this.stored.keys()].filter((path) => path.startsWith(`${folder}/`));
+    return [...this.stored.keys(), ...this.texts.keys()].filter((path) =>
+      path.startsWith(`${folder}/`),
+    );
   }
 
   async remove(path: string) {
     if (this.failRemoves) throw new Error('Input/output error');
     this.stored.delete(path);
+    this.texts.delete(path);
   }
 
   async release(uri: string) {

@@ -4,7 +4,10 @@ import type { MemoryFiles } from './memoryFiles';
 
 const IMAGE_MARK = 'image:';
 
-/** The bytes of an image file. The encoder rejects any other string. */
+/** Like a phone's decoder, it takes anything that starts as a JPEG does, even if it is cut off. */
+const DECODABLE = new RegExp(`^(${IMAGE_MARK}|\xff\xd8)`);
+
+/** The bytes of an image file. */
 export const image = (subject: string) => IMAGE_MARK + subject;
 
 /** What the encoder makes of an image. */
@@ -14,7 +17,7 @@ export function createMemoryEncoder(files: MemoryFiles): ImageEncoder {
   return {
     async toJpeg(uri, maxEdge) {
       const bytes = files.read(uri);
-      if (!bytes.startsWith(IMAGE_MARK)) throw new Error('Could not decode the image');
+      if (!DECODABLE.test(bytes)) throw new Error('Could not decode the image');
       return files.add('cache', encoded(bytes, maxEdge));
     },
   };

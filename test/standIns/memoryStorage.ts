@@ -16,11 +16,15 @@ export class MemoryStorage implements KeyValueStorage {
   /** The key of each `set` and `remove` that was tried, in order. */
   writes: string[] = [];
   failReads: Failure = false;
+  /** As on iOS, where a key whose file cannot be read is dropped from the manifest. */
+  losesUnreadKeys = false;
   failWrites: Failure = false;
   limits: typeof ANDROID_LIMITS | null = null;
 
   async get(key: string) {
-    if (fails(this.failReads, key)) throw new Error('disk I/O error');
+    if (fails(this.failReads, key) && (!this.losesUnreadKeys || this.values.delete(key))) {
+      throw new Error('disk I/O error');
+    }
     const value = this.values.get(key) ?? null;
     if (this.limits && this.bytesOf(key) > this.limits.value) {
       throw new Error('Row too big to fit into CursorWindow');

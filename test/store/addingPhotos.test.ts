@@ -1,6 +1,6 @@
 import { PHOTO_EDGE, THUMBNAIL_EDGE } from '@/constants/photos';
 import { addPhotos } from '@/store/actions/photoActions';
-import { startSpecimen } from '@/store/actions/specimenActions';
+import { editSpecimen, revertDraft, startSpecimen } from '@/store/actions/specimenActions';
 import { draftClosed } from '@/store/slices/draftSlice';
 import { encoded, image } from '@/test/standIns/memoryPhotos';
 import { thumbnailOf } from '@/utils/collection/photoPaths';
@@ -83,4 +83,25 @@ test('leaving the form while its photos are prepared leaves no files', async () 
   app.phone.picker.next = times(3, image);
   await app.dispatch(addPhotos('gallery', () => app.dispatch(draftClosed())));
   expect([files.stored.size, files.cache.size]).toEqual([0, 0]);
+});
+
+describe.each([
+  ['picked', 'picker', 'pick'],
+  ['prepared', 'encoder', 'toJpeg'],
+])('a photo still being %s', (_, service, method) => {
+  test.each([
+    ['a discarded form', () => [revertDraft()]],
+    ['the same specimen’s next form', (specimen) => [draftClosed(), editSpecimen(specimen)]],
+    ['a new specimen’s form', () => [draftClosed(), startSpecimen()]],
+  ])('does not turn up in %s', async (_, leave) => {
+    const specimen = await app.submit({ name: 'Ruby' });
+    app.dispatch(editSpecimen(specimen));
+    const work = app.phone[service][method].bind(app.phone[service]);
+    jest.spyOn(app.phone[service], method).mockImplementationOnce((...args) => {
+      for (const action of leave(specimen)) app.dispatch(action);
+      return work(...args);
+    });
+    expect(await app.pick([image('late'), image('later')])).toEqual(NONE_LEFT_OUT);
+    expect([photos(), files.stored.size, files.cache.size]).toEqual([[], 0, 0]);
+  });
 });

@@ -14,6 +14,7 @@ beforeEach(async () => {
   await app.addSession();
   await app.dispatch(startSpecimen());
   await app.pick([image('in the form')]);
+  await app.rest();
 });
 
 test('Clear All History removes the sessions and nothing else', async () => {
@@ -34,10 +35,12 @@ test('Clear all data leaves only the settings, whatever state a value is in', as
   expect(await app.dispatch(clearStored('all'))).toBe(true);
   expect([...phone.storage.values.keys()]).toEqual(['loupebook:settings']);
   expect([phone.files.stored.size, phone.files.cacheClears]).toEqual([0, 1]);
+  expect(phone.files.texts.size).toBe(0);
   expect(app.getState()).toMatchObject({
     settings: { units: 'imperial' },
     draft: null,
-    storage: { unread: 0, newer: 0, setAside: 0, isDamageNew: false },
+    storage: { unread: 0, newer: 0, setAside: 0, lossMark: null },
+    backup: { isDamageNew: false },
   });
 });
 
@@ -48,12 +51,28 @@ test('a clear that cannot read the storage fails and removes nothing', async () 
   expect(contentsOf(phone)).toEqual(before);
 });
 
+test('a clear that cannot remove the safety copy fails and removes no record', async () => {
+  const before = contentsOf(phone);
+  phone.files.failRemoves = true;
+  expect(await (await launch(phone)).dispatch(clearStored('all'))).toBe(false);
+  expect(contentsOf(phone)).toEqual(before);
+});
+
 test('a clear that leaves photos behind fails, and Retry finishes it', async () => {
   const app = await launch(phone);
+  phone.files.texts.clear();
   phone.files.failRemoves = true;
   expect(await app.dispatch(clearStored('all'))).toBe(false);
 
   phone.files.failRemoves = false;
   expect(await app.dispatch(retryStorage())).toBe(true);
   expect([phone.files.stored.size, phone.files.cacheClears]).toEqual([0, 1]);
+});
+
+test('Clear all data needs no room on the disk, and takes photos that no record names', async () => {
+  phone.files.stored.set('photos/stray.jpg', image('stray'));
+  phone.files.failSaves = true;
+  expect(await (await launch(phone)).dispatch(clearStored('all'))).toBe(true);
+  expect([phone.files.stored.size, phone.files.texts.size]).toEqual([0, 0]);
+  expect((await launch(phone)).getState().storage.lossMark).toBeNull();
 });

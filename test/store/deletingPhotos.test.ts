@@ -52,20 +52,20 @@ test('a file that cannot be deleted fails no save, and goes at the next launch',
 
 test.each([
   ['unread', (storage, page) => (storage.failReads = (key) => key === page)],
+  ['missing', (storage, page) => storage.values.delete(page)],
   ['set aside', (storage, page) => storage.values.set(page, 'garbage')],
   ['from a newer format', (storage, page) => storage.values.set(page, '{"version":2}')],
-])('unreferenced photos are not swept while a value is %s', async (_, spoil) => {
+])('no photo is deleted because its page is %s', async (_, spoil) => {
   spoil(app.phone.storage, 'loupebook:specimens:0');
   await launch(app.phone);
   await (await launch(app.phone)).add();
   expect(storedFiles()).toEqual(filesOf(specimen));
 });
 
-test('discarding a form keeps the photos that a set-aside record names', async () => {
+test('discarding a form keeps the photos of its specimen, though the storage has lost that', async () => {
   app.dispatch(editSpecimen(specimen));
   await app.idle();
-  const { values } = app.phone.storage;
-  values.set('loupebook:specimens:0', values.get('loupebook:specimens:0').slice(1));
+  app.phone.storage.values.delete('loupebook:specimens:0');
 
   const next = await launch(app.phone);
   next.dispatch(draftClosed());

@@ -1,7 +1,7 @@
 import { saveExportFolder, shareExport } from '@/store/actions/exportActions';
 import { image } from '@/test/standIns/memoryPhotos';
 
-import { contentsOf, launch, start } from './support/app';
+import { launch, start } from './support/app';
 import { bareExport, bareSession, bareSpecimen, times } from './support/records';
 
 let app;
@@ -15,8 +15,10 @@ beforeEach(async () => {
   await app.addSession('1.762', { specimenId: specimen.id });
 });
 
-const saveFolder = async (onProgress) =>
-  app.dispatch(saveExportFolder(await app.dispatch(shareExport()), onProgress));
+async function saveFolder(onProgress) {
+  await app.dispatch(shareExport());
+  return app.dispatch(saveExportFolder(onProgress));
+}
 
 test('the JSON has every field of the base format, even straight after a launch', async () => {
   await start(app.phone).dispatch(shareExport());
@@ -40,7 +42,7 @@ test('the JSON has every field of the base format, even straight after a launch'
 
 test('the folder gets the photos, with progress, and then the same JSON', async () => {
   const onProgress = jest.fn();
-  expect(await saveFolder(onProgress)).toEqual({ copied: 2, missing: 0 });
+  expect(await saveFolder(onProgress)).toMatchObject({ copied: 2, missing: 0 });
   const [{ name, text }] = exchange.shared;
   const [{ entries }] = exchange.folders;
   expect(Object.keys(entries)).toEqual(['photos', name]);
@@ -51,14 +53,22 @@ test('the folder gets the photos, with progress, and then the same JSON', async 
 
 test('a photo whose file is gone is counted, and the rest are saved', async () => {
   app.phone.files.stored.delete(specimen.photos[0]);
-  expect(await saveFolder()).toEqual({ copied: 1, missing: 1 });
+  expect(await saveFolder()).toMatchObject({ copied: 1, missing: 1 });
 });
 
-test('cancelling the folder picker is no error and changes nothing', async () => {
-  const before = contentsOf(app.phone);
+test('cancelling the folder picker is no error, and the photos stay due until they are saved', async () => {
   exchange.cancelExportFolder = true;
   expect(await saveFolder()).toBeNull();
-  expect(contentsOf(app.phone)).toEqual(before);
+  await app.idle();
+
+  const next = await launch(app.phone);
+  expect(next.getState().backup).toMatchObject({ lastExport: { to: 'sheet' }, arePhotosDue: true });
+  exchange.cancelExportFolder = false;
+  await next.dispatch(saveExportFolder());
+  expect(next.getState().backup).toMatchObject({
+    lastExport: { to: 'folder' },
+    arePhotosDue: false,
+  });
 });
 
 test('a failed write rejects, and leaves no JSON in an unfinished folder', async () => {

@@ -8,7 +8,7 @@ const SEED = Number(process.env.FAULT_SEED ?? 1);
 
 const sometimes = (arbitrary) => fc.oneof(fc.constant(null), arbitrary);
 
-const kind = fc.constantFrom('fail', 'landThenFail', 'kill');
+const kind = fc.constantFrom('fail', 'landThenFail', 'vanish', 'kill');
 const length = fc.constantFrom(1, 1, 1, 2, 8, 30, 1000);
 
 /** Most steps are reads, so half of the faults are aimed at one of the next few writes. */
@@ -25,7 +25,7 @@ const faultWithin = (steps) =>
 
 /** Keys that stay unreadable until Retry: one, a run of pages, every other page, or all. */
 const unreadable = fc.oneof(
-  fc.constantFrom(/settings/, /catalog/, /draft/, /./),
+  fc.constantFrom(/settings/, /backup/, /catalog/, /draft/, /./),
   fc
     .tuple(
       fc.constantFrom('specimens', 'sessions', 'set-aside', ''),
@@ -47,6 +47,10 @@ const step = fc.record({
     'clear',
     'retry',
     'corrupt',
+    'loseKey',
+    'emptyStore',
+    'rest',
+    'rest',
     'relaunch',
     'relaunch',
   ),
@@ -75,6 +79,7 @@ test(
           await trial.take(each);
         }
         await trial.finish();
+        jest.clearAllTimers();
         expect(trial.problems).toEqual([]);
       }),
       { numRuns: RUNS, seed: SEED, unbiased: true, includeErrorInReport: true },

@@ -28,6 +28,8 @@ async function launchWithout(phone, keys) {
 test.each(KEYS)('%s is never written while unread, and Retry brings it back', async (key) => {
   const first = await launch();
   await changeEverything(first);
+  await first.dispatch(startSpecimen());
+  await first.idle();
   first.phone.storage.writes = [];
 
   const app = await launchWithout(first.phone, key);
@@ -120,4 +122,23 @@ test('a form that Retry finds while another is open is set aside', async () => {
   await app.dispatch(retryStorage());
   expect(app.getState().draft.form.name).toBe('Open form');
   expect(app.phone.storage.values.get('loupebook:set-aside:0')).toContain('Earlier form');
+});
+
+test('a key that rejects once and then reads null stays unread, with its photos', async () => {
+  const first = await launch();
+  const specimen = await first.add({}, [image('stone')]);
+  const { storage, files } = first.phone;
+  const page = storage.values.get('loupebook:specimens:0');
+  storage.losesUnreadKeys = true;
+
+  const app = await launchWithout(first.phone, 'specimens:0');
+  storage.writes = [];
+  await app.dispatch(retryStorage());
+  const added = await app.add();
+  expect(app.getState().storage).toMatchObject({ unread: 1, needsRestart: true });
+  expect(storage.writes).not.toContain('loupebook:specimens:0');
+  expect(files.stored.has(specimen.photos[0])).toBe(true);
+
+  storage.values.set('loupebook:specimens:0', page);
+  expect((await launch(app.phone)).specimens()).toEqual(expect.arrayContaining([added, specimen]));
 });

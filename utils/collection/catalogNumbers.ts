@@ -96,20 +96,13 @@ export function rangesOf(specimens: readonly Numbered[]): NumberRange[] {
   return inSeries(specimens).map(({ prefix, place }) => ({ prefix, from: place, to: place }));
 }
 
-/** Version 1.0 kept only the last plain number that it gave. */
-export function plainNumbersUpTo(last: number): NumberRange[] {
-  return last > 0 ? [{ prefix: '', from: 1, to: last }] : [];
+/** The numbers of its series that come before this one. */
+export function rangesBefore(catalogNumber: string): NumberRange[] {
+  return inSeries([{ catalogNumber }])
+    .filter(({ place }) => place > 1)
+    .map(({ prefix, place }) => ({ prefix, from: Math.max(1, place - LEAP), to: place - 1 }));
 }
 
 export function formatCatalogNumber(place: number): string {
-  return String(place).padStart(4, '0');
-}
-
-/**
- * The highest place in the sequence once this number is in use. A number with letters is outside
- * the sequence, and so is a leap of a million or more, such as a lab report's number.
- */
-export function advanceSequence(lastPlace: number, catalogNumber: string): number {
-  const place = /^\d+$/.test(catalogNumber) ? Number(catalogNumber) : 0;
-  return place > lastPlace && place - lastPlace < 1_000_000 ? place : lastPlace;
+  return String(place).padStart(PLAIN_WIDTH, '0');
 }

@@ -13,3 +13,9 @@ export function photoPath(fileName: string): string {
 export function thumbnailOf(photo: string): string {
   return THUMBNAIL_FOLDER + photo.slice(PHOTO_FOLDER.length);
 }
+
+export function photosOf(specimens: readonly { photos: readonly string[] }[]): Set<string> {
+  const paths = new Set<string>();
+  for (const { photos } of specimens) for (const path of photos) paths.add(path);
+  return paths;
+}

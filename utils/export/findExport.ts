@@ -1,65 +1,117 @@
-import { MAX_RESTORE_MB } from '@/constants/limits';
 import { PHOTO_FOLDER } from '@/constants/photos';
+import type { OnProgress } from '@/types/progress';
 import type { PickedFile, PickedFolder } from '@/types/services';
-import { photoPath } from '@/utils/collection/photoPaths';
+import type { Notation } from '@/types/settings';
+import { photoPath, photosOf } from '@/utils/collection/photoPaths';
 import { compareText } from '@/utils/text/foldText';
-import { decodeUtf8 } from '@/utils/text/utf8';
 
-import { readExport } from './readExport';
+import { readExport, readExportedAt } from './readExport';
 import type { ExportContents } from './readExport';
-import { RestoreRefusal } from './RestoreRefusal';
+import { FileRefusal, RestoreRefusal } from './RestoreRefusal';
 import { EXPORT_PREFIX } from './writeExport';
 
 export interface FoundExport {
   contents: ExportContents;
-  /** The files in the export's photos folder, by the path that a specimen gives them. */
+  /** The photo files that its specimens name, by the path that they give them. */
   photos: ReadonlyMap<string, PickedFile>;
+  /** Each other export in the folder, with why it was not taken. */
+  passedOver: string[];
 }
 
-type Entry = PickedFile | PickedFolder;
-
-const isFile = (entry: Entry): entry is PickedFile => entry.kind === 'file';
-const isFolder = (entry: Entry): entry is PickedFolder => entry.kind === 'folder';
-const isJson = (entry: Entry): entry is PickedFile =>
-  isFile(entry) && /^[^.].*\.json$/i.test(entry.name);
-
-/** The entries that the app named, latest first. */
-function exportsAmong<T extends Entry>(entries: readonly T[]): T[] {
-  return entries
-    .filter(({ name }) => name.startsWith(EXPORT_PREFIX))
-    .sort((a, b) => compareText(b.name, a.name));
+interface JsonFile {
+  file: PickedFile;
+  /** The photos folder beside it. */
+  photoFolder?: PickedFolder;
+  /** Empty when it is not known. */
+  exportedAt: string;
 }
 
-async function readFile(file: PickedFile): Promise<ExportContents> {
-  if ((await file.size()) > MAX_RESTORE_MB * 1e6) {
-    throw new RestoreRefusal(`This file is too large. The limit is ${MAX_RESTORE_MB} MB.`);
+/** Unzipping nests an export a few levels down. The limits end the search of a whole drive. */
+const MAX_DEPTH = 4;
+const MAX_FOLDERS = 1000;
+
+const HIDDEN = /^(\.|__MACOSX$)/;
+
+async function listJsonFiles(root: PickedFolder): Promise<JsonFile[]> {
+  const found: JsonFile[] = [];
+  const folders = [{ folder: root, depth: 0 }];
+  for (let index = 0; index < folders.length; index += 1) {
+    if (folders.length > MAX_FOLDERS) {
+      throw new RestoreRefusal(
+        'This folder holds too many others. Choose the export’s own folder.',
+      );
+    }
+    const { folder, depth } = folders[index];
+    const entries = (await folder.list()).filter(({ name }) => !HIDDEN.test(name));
+    const inner = entries.filter((entry) => entry.kind === 'folder');
+    const files = entries.filter((entry) => entry.kind === 'file');
+    const photoFolder = inner.find(({ name }) => name.toLowerCase() === PHOTO_FOLDER);
+    for (const file of files.filter(({ name }) => /\.json( \(\d+\))?$/i.test(name))) {
+      // One that cannot be read is tried with the others, and refused then.
+      const exportedAt = (await readExportedAt(file).catch(() => null)) ?? '';
+      found.push({ file, photoFolder, exportedAt });
+    }
+    for (const each of depth < MAX_DEPTH ? inner : []) {
+      if (each !== photoFolder) folders.push({ folder: each, depth: depth + 1 });
+    }
   }
-  return readExport(decodeUtf8(await file.bytes()));
+  return found.sort(
+    (a, b) => compareText(b.exportedAt, a.exportedAt) || +!a.photoFolder - +!b.photoFolder,
+  );
 }
 
-/** The entries of the latest finished export in the folder, or else the folder's own. */
-async function exportEntries(folder: PickedFolder): Promise<Entry[]> {
-  const entries = await folder.list();
-  for (const inner of exportsAmong(entries.filter(isFolder))) {
-    const innerEntries = await inner.list();
-    if (innerEntries.some(isJson)) return innerEntries;
+/** Looks beside each file in turn: a loose JSON file's photos may lie with an earlier export. */
+async function findPhotos(
+  { specimens }: ExportContents,
+  files: JsonFile[],
+): Promise<Map<string, PickedFile>> {
+  const wanted = photosOf(specimens);
+  const photos = new Map<string, PickedFile>();
+  for (const folder of new Set(files.map(({ photoFolder }) => photoFolder))) {
+    if (!folder || wanted.size === 0) continue;
+    for (const entry of await folder.list()) {
+      const path = photoPath(entry.name);
+      if (entry.kind === 'file' && wanted.delete(path)) photos.set(path, entry);
+    }
   }
-  return entries;
+  return photos;
 }
 
-/** Reads the JSON file, an export's folder, or the latest export in the folder above those. */
-export async function findExport(picked: Entry): Promise<FoundExport> {
-  if (isFile(picked)) return { contents: await readFile(picked), photos: new Map() };
+/** Reads the JSON file, or the latest export in a folder that can be read. */
+export async function findExport(
+  picked: PickedFile | PickedFolder,
+  notation: Notation,
+  onProgress?: OnProgress,
+): Promise<FoundExport> {
+  const read = (file: PickedFile): Promise<ExportContents> =>
+    readExport(file, notation, onProgress);
+  if (picked.kind === 'file') {
+    return { contents: await read(picked), photos: new Map(), passedOver: [] };
+  }
 
-  const entries = await exportEntries(picked);
-  const jsonFiles = entries.filter(isJson);
-  const file = exportsAmong(jsonFiles)[0] ?? jsonFiles[0];
-  if (!file) throw new RestoreRefusal('This folder holds no Loupebook export file.');
-
-  const photoFolder = entries.filter(isFolder).find(({ name }) => name === PHOTO_FOLDER);
-  const photos = ((await photoFolder?.list()) ?? []).filter(isFile);
-  return {
-    contents: await readFile(file),
-    photos: new Map(photos.map((photo) => [photoPath(photo.name), photo])),
-  };
+  const files = await listJsonFiles(picked);
+  const passedOver: string[] = [];
+  let latest: (JsonFile & { contents: ExportContents }) | undefined;
+  for (const each of files) {
+    const { name } = each.file;
+    if (latest && each.exportedAt) {
+      if (each.exportedAt < latest.exportedAt) passedOver.push(`${name} is older.`);
+      continue;
+    }
+    try {
+      const contents = await read(each.file);
+      if (latest) passedOver.push(`${name} has no date.`);
+      latest ??= { ...each, contents };
+    } catch (error) {
+      const refusal = error instanceof FileRefusal ? error : new FileRefusal('unreadable');
+      const isForeign = refusal.reason === 'foreign' || refusal.reason === 'notJson';
+      if (!isForeign || name.startsWith(EXPORT_PREFIX)) passedOver.push(refusal.about(name));
+    }
+  }
+  if (!latest) {
+    throw new RestoreRefusal(passedOver[0] ?? 'This folder holds no Loupebook export file.');
+  }
+  const { contents } = latest;
+  const photos = await findPhotos(contents, [latest, ...files]);
+  return { contents, photos, passedOver: [...new Set(passedOver)] };
 }

@@ -1,123 +1,147 @@
 import { MAX_PHOTOS } from '@/constants/photos';
 import type { Session } from '@/types/session';
-import type { Settings } from '@/types/settings';
 import type { Specimen } from '@/types/specimen';
-import {
-  advanceSequence,
-  catalogKey,
-  formatCatalogNumber,
-} from '@/utils/collection/catalogNumbers';
 import { isPhotoPath } from '@/utils/collection/photoPaths';
 import { indexById } from '@/utils/storage/recordLists';
-import { newestFirst } from '@/utils/text/dates';
 
 import type { ExportContents } from './readExport';
+import { settleNumbers } from './settleNumbers';
+import type { NumberChange } from './settleNumbers';
 import type { Logbook } from './writeExport';
 
-interface PhotoSupply {
-  /** The photo files that the phone has. */
-  stored: ReadonlySet<string>;
-  /** The photo files that can be copied from the export. */
+/** Whether a record that the export has in a later version replaces the phone's. */
+export type RestoreMode = 'add' | 'update';
+
+export interface PhotoSupply {
+  /** The photos that the phone has, ready to show. */
+  ready: ReadonlySet<string>;
+  /** The others that there is a file for, in the export or on the phone. */
   offered: ReadonlySet<string>;
+  /** Those that turned out to be cut off or no image. */
+  damaged: ReadonlySet<string>;
 }
 
-export interface RestoreCounts {
-  specimens: number;
-  sessions: number;
-  links: number;
-  photos: number;
-  missingPhotos: number;
-  renumbered: number;
-}
+const NO_COUNTS = {
+  specimens: 0,
+  sessions: 0,
+  links: 0,
+  photos: 0,
+  /** Records that the phone has in an earlier version, whether or not they are updated. */
+  newerSpecimens: 0,
+  newerSessions: 0,
+  missingPhotos: 0,
+  /** Photos that a full specimen has no room for. */
+  surplusPhotos: 0,
+};
+
+export type RestoreCounts = typeof NO_COUNTS;
 
 export interface RestorePlan {
-  /** New records, and the phone's own records where they gain a photo or a link. */
+  mode: RestoreMode;
+  /** New records, and the phone's own where they are updated or gain a photo or a link. */
   specimens: Specimen[];
   sessions: Session[];
-  settings: Settings | null;
-  lastCatalogNumber: number;
   photosToCopy: Set<string>;
+  /** The specimen of each damaged photo. */
+  damagedPhotos: Specimen[];
+  renumbered: NumberChange[];
   counts: RestoreCounts;
 }
 
-/** The specimen's photos, followed by those of the export that it lacks and that can be had. */
+/** The specimen's own photos, followed by those of its exported version that can be had. */
 function gatherPhotos(
   own: string[],
-  entries: string[],
+  exported: Specimen,
   supply: PhotoSupply,
   plan: RestorePlan,
 ): string[] {
   const photos = [...own];
-  for (const path of new Set(entries)) {
-    const isStored = supply.stored.has(path);
-    const isOwn = own.includes(path);
-    if (isOwn ? isStored : photos.length >= MAX_PHOTOS) continue;
-    if (!isPhotoPath(path) || !(isStored || supply.offered.has(path))) {
+  for (const path of new Set(exported.photos)) {
+    const [isOwn, isReady] = [own.includes(path), supply.ready.has(path)];
+    if (isOwn && isReady) continue;
+    if (supply.damaged.has(path)) plan.damagedPhotos.push(exported);
+    else if (!isPhotoPath(path) || !(isReady || supply.offered.has(path))) {
       plan.counts.missingPhotos += 1;
-      continue;
+    } else if (!isOwn && photos.length >= MAX_PHOTOS) plan.counts.surplusPhotos += 1;
+    else {
+      plan.counts.photos += 1;
+      if (!isReady) plan.photosToCopy.add(path);
+      if (!isOwn) photos.push(path);
     }
-    plan.counts.photos += 1;
-    if (!isStored) plan.photosToCopy.add(path);
-    if (!isOwn) photos.push(path);
   }
   return photos;
 }
 
-/** Keeps each free number, then gives the rest the next ones in the sequence. */
-function settleNumbers(added: Specimen[], phone: Logbook, plan: RestorePlan): void {
-  const taken = new Set(phone.specimens.map(({ catalogNumber }) => catalogKey(catalogNumber)));
-  const unnumbered: Specimen[] = [];
-  for (const specimen of added) {
-    const key = catalogKey(specimen.catalogNumber);
-    if (!key || taken.has(key)) unnumbered.push(specimen);
-    taken.add(key);
-    plan.lastCatalogNumber = advanceSequence(plan.lastCatalogNumber, specimen.catalogNumber);
+function planSpecimen(
+  exported: Specimen,
+  own: Specimen | undefined,
+  supply: PhotoSupply,
+  plan: RestorePlan,
+): void {
+  const gathered = gatherPhotos(own?.photos ?? [], exported, supply, plan);
+  if (!own) {
+    plan.counts.specimens += 1;
+    plan.specimens.push({ ...exported, photos: gathered });
+    return;
   }
-  for (const specimen of unnumbered.sort(newestFirst).reverse()) {
-    if (specimen.catalogNumber) plan.counts.renumbered += 1;
-    do plan.lastCatalogNumber += 1;
-    while (taken.has(String(plan.lastCatalogNumber)));
-    specimen.catalogNumber = formatCatalogNumber(plan.lastCatalogNumber);
-  }
+
+  const isNewer = exported.updatedAt > own.updatedAt;
+  const isUpdated = isNewer && plan.mode === 'update';
+  if (isNewer) plan.counts.newerSpecimens += 1;
+  if (!isUpdated && gathered.length === own.photos.length) return;
+
+  // The version that stays decides which photo is the cover.
+  const order = isUpdated || exported.updatedAt === own.updatedAt ? exported.photos : [];
+  const photos = [...new Set([...order.filter((path) => gathered.includes(path)), ...gathered])];
+  const formerNumbers = [...new Set([...own.formerNumbers, ...exported.formerNumbers])];
+  plan.specimens.push(
+    isUpdated ? { ...own, ...exported, photos, formerNumbers } : { ...own, photos },
+  );
 }
 
-/** Works out what the phone lacks. A restore overwrites and deletes nothing. */
+/** Works out what a restore would change. It deletes no record and no photo. */
 export function planRestore(
   contents: ExportContents,
   phone: Logbook,
   supply: PhotoSupply,
+  mode: RestoreMode,
 ): RestorePlan {
-  const isEmpty = phone.specimens.length + phone.sessions.length === 0;
   const plan: RestorePlan = {
+    mode,
     specimens: [],
     sessions: [],
-    settings: isEmpty ? contents.settings : null,
-    lastCatalogNumber: Math.max(phone.lastCatalogNumber, contents.lastCatalogNumber),
     photosToCopy: new Set(),
-    counts: { specimens: 0, sessions: 0, links: 0, photos: 0, missingPhotos: 0, renumbered: 0 },
+    damagedPhotos: [],
+    renumbered: [],
+    counts: { ...NO_COUNTS },
   };
 
   const ownSpecimens = indexById(phone.specimens);
-  const fileSpecimens = indexById(contents.specimens);
-  const added: Specimen[] = [];
-  for (const specimen of fileSpecimens.values()) {
-    const own = ownSpecimens.get(specimen.id);
-    const photos = gatherPhotos(own?.photos ?? [], specimen.photos, supply, plan);
-    if (!own) added.push({ ...specimen, photos });
-    else if (photos.length > own.photos.length) plan.specimens.push({ ...own, photos });
-  }
-  settleNumbers(added, phone, plan);
-  plan.specimens = plan.specimens.concat(added);
-  plan.counts.specimens = added.length;
+  for (const each of contents.specimens)
+    planSpecimen(each, ownSpecimens.get(each.id), supply, plan);
+  const retired = [...phone.retiredNumbers, ...contents.retiredNumbers];
+  plan.renumbered = settleNumbers(plan.specimens, phone.specimens, retired);
 
+  const fileSpecimens = indexById(contents.specimens);
   const exists = (id: string | null): boolean => ownSpecimens.has(id) || fileSpecimens.has(id);
   const ownSessions = indexById(phone.sessions);
-  for (const session of indexById(contents.sessions).values()) {
-    const own = ownSessions.get(session.id);
-    const specimenId = exists(session.specimenId) ? session.specimenId : null;
-    if (own && (!specimenId || exists(own.specimenId))) continue;
-    plan.sessions.push({ ...(own ?? session), specimenId });
-    plan.counts[own ? 'links' : 'sessions'] += 1;
+  for (const exported of contents.sessions) {
+    const own = ownSessions.get(exported.id);
+    const specimenId = exists(exported.specimenId) ? exported.specimenId : null;
+    const isNewer = !!own && exported.updatedAt > own.updatedAt;
+    if (isNewer) plan.counts.newerSessions += 1;
+
+    if (!own) {
+      plan.counts.sessions += 1;
+      plan.sessions.push(
+        specimenId === exported.specimenId ? exported : { ...exported, specimenId },
+      );
+    } else if (isNewer && mode === 'update')
+      plan.sessions.push({ ...own, ...exported, specimenId });
+    else if (specimenId && !exists(own.specimenId)) {
+      plan.counts.links += 1;
+      plan.sessions.push({ ...own, specimenId });
+    }
   }
   return plan;
 }

@@ -1,3 +1,5 @@
+import { salvageRecords } from './damagedText';
+import { parseJson } from './jsonText';
 import { checkRecord } from './storedRecords';
 import type { RecordKind, StoredRecords } from './storedRecords';
 
@@ -9,36 +11,26 @@ const FORMAT_VERSION = 1;
  */
 const SAFE_LENGTH = 1025;
 
-export function sealRecords(records: readonly unknown[]): string {
+export function serializeRecords(records: readonly unknown[]): string {
   return JSON.stringify({ version: FORMAT_VERSION, records }).padEnd(SAFE_LENGTH);
 }
 
-interface OpenedValue<T> {
-  condition: 'whole' | 'damaged' | 'newer';
-  /** The sound records, which a damaged value may still have. */
-  records: T[];
-}
+/** A damaged value may still have sound records. `rest` is its text without them. */
+type ParsedValue<T> =
+  | { condition: 'whole' | 'newer'; records: T[] }
+  | { condition: 'damaged'; records: T[]; rest: string };
 
-export function openRecords<K extends RecordKind>(
+export function parseRecords<K extends RecordKind>(
   kind: K,
   text: string,
-): OpenedValue<StoredRecords[K]> {
-  let envelope: { version?: unknown; records?: unknown };
-  try {
-    envelope = Object(JSON.parse(text));
-  } catch {
-    return { condition: 'damaged', records: [] };
-  }
-
-  const { version, records: stored } = envelope;
+): ParsedValue<StoredRecords[K]> {
+  const { version, records: stored }: Record<string, unknown> = Object(parseJson(text));
   if (typeof version === 'number' && version > FORMAT_VERSION) {
     return { condition: 'newer', records: [] };
   }
-  if (version !== FORMAT_VERSION || !Array.isArray(stored)) {
-    return { condition: 'damaged', records: [] };
+  if (version === FORMAT_VERSION && Array.isArray(stored)) {
+    const records = stored.map((each) => checkRecord(kind, each));
+    if (records.every((each) => each !== undefined)) return { condition: 'whole', records };
   }
-  const records = stored
-    .map((each) => checkRecord(kind, each))
-    .filter((each) => each !== undefined);
-  return { condition: records.length === stored.length ? 'whole' : 'damaged', records };
+  return { condition: 'damaged', ...salvageRecords(kind, text) };
 }

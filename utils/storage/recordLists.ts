@@ -7,17 +7,30 @@ export function withRecords<T extends DatedRecord>(list: readonly T[], records: 
   return records.concat(list.filter(({ id }) => !ids.has(id))).sort(newestFirst);
 }
 
-/** As `withRecords`, for records read from storage: a later version in the list stays. */
-export function withLoaded<T extends DatedRecord>(list: readonly T[], loaded: readonly T[]): T[] {
-  const versions = new Map(list.map(({ id, updatedAt }) => [id, updatedAt]));
-  return withRecords(
-    list,
-    loaded.filter(({ id, updatedAt }) => updatedAt > (versions.get(id) ?? '')),
-  );
+/** The records that the list does not have, or has in an earlier version. */
+export function lackedBy<T extends DatedRecord>(list: readonly T[], records: readonly T[]): T[] {
+  if (records.length === 0) return [];
+  const listed = indexById(list);
+  return records.filter(({ id, updatedAt }) => updatedAt > (listed.get(id)?.updatedAt ?? ''));
 }
 
 export function indexById<T extends DatedRecord>(records: readonly T[]): Map<string | null, T> {
   const index = new Map<string | null, T>();
   for (const record of records) index.set(record.id, record);
   return index;
+}
+
+/** A short mark of which versions of which records these are, in any order. */
+export function fingerprintOf(records: readonly (DatedRecord & { photos: string[] })[]): string {
+  let sum = 0;
+  for (const { id, updatedAt, photos } of records) {
+    const text = id + updatedAt + photos.length;
+    // FNV-1a.
+    let hash = 0x811c9dc5;
+    for (let at = 0; at < text.length; at += 1) {
+      hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+    }
+    sum += hash >>> 0;
+  }
+  return sum.toString(36);
 }

@@ -1,27 +1,27 @@
 import { TEXT_LIMITS } from '@/constants/limits';
-import type { SpecimenDraft, SpecimenForm } from '@/types/specimen';
-import type { TextKey } from '@/utils/collection/checkSpecimen';
-import { DIMENSION_KEYS } from '@/utils/collection/measures';
+import type { SpecimenDraft } from '@/types/specimen';
 
 /** How many times its limit a text field may hold in a stored draft. */
 const OVERRUN = 4;
-const NUMBER_LENGTH = 200;
+/** For a field without a limit of its own, such as a figure or a date. */
+const OTHER_LIMIT = 100;
 
-function cutForm(form: SpecimenForm): SpecimenForm {
-  const cut = { ...form, carat: form.carat.slice(0, NUMBER_LENGTH) };
-  for (const key of DIMENSION_KEYS) {
-    cut[key] = { ...form[key], text: form[key].text.slice(0, NUMBER_LENGTH) };
-  }
-  for (const key of Object.keys(TEXT_LIMITS) as TextKey[]) {
-    cut[key] = form[key].slice(0, TEXT_LIMITS[key] * OVERRUN);
-  }
-  return cut;
+const LIMITS: Record<string, number | undefined> = TEXT_LIMITS;
+
+function cutTexts(value: unknown, length: number): unknown {
+  return JSON.parse(JSON.stringify(value), (_key, each: unknown) =>
+    typeof each === 'string' ? each.slice(0, length) : each,
+  );
 }
 
 /**
- * A form takes a paste of any length, and Android could never read such a value back. So text far
- * past its limit is cut from the stored copy.
+ * A form takes a paste of any length, and Android could never read such a value back. So in the
+ * stored copy, an edited field is cut far past its limit.
  */
 export function storableDraft(draft: SpecimenDraft): SpecimenDraft {
-  return { ...draft, form: cutForm(draft.form), initial: cutForm(draft.initial) };
+  const initial: Record<string, unknown> = draft.initial;
+  const edits = Object.entries(draft.form)
+    .filter(([key, value]) => JSON.stringify(value) !== JSON.stringify(initial[key]))
+    .map(([key, value]) => [key, cutTexts(value, (LIMITS[key] ?? OTHER_LIMIT) * OVERRUN)]);
+  return { ...draft, form: { ...draft.form, ...Object.fromEntries(edits) } };
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import type { z } from 'zod/v3';
 
 import { sessionSchema } from '@/types/session';
 import type { Session } from '@/types/session';
@@ -6,11 +6,14 @@ import { settingsSchema } from '@/types/settings';
 import type { Settings } from '@/types/settings';
 import { draftSchema, specimenSchema } from '@/types/specimen';
 import type { Specimen, SpecimenDraft } from '@/types/specimen';
+import { backupSchema, catalogSchema, pageHintsSchema } from '@/types/storage';
+import type { Backup, Catalog, PageHints } from '@/types/storage';
 
 export interface StoredRecords {
   settings: Settings;
-  /** The last place given in the sequence of catalog numbers. */
-  catalog: number;
+  backup: Backup;
+  catalog: Catalog;
+  hints: PageHints;
   specimens: Specimen;
   sessions: Session;
   draft: SpecimenDraft;
@@ -20,7 +23,9 @@ export type RecordKind = keyof StoredRecords;
 
 const SCHEMAS: { [K in RecordKind]: z.ZodType<StoredRecords[K], z.ZodTypeDef, unknown> } = {
   settings: settingsSchema,
-  catalog: z.number().int().nonnegative(),
+  backup: backupSchema,
+  catalog: catalogSchema,
+  hints: pageHintsSchema,
   specimens: specimenSchema,
   sessions: sessionSchema,
   draft: draftSchema,

@@ -40,6 +40,7 @@ export async function storedFiles(page, folder = '') {
   return Object.fromEntries(entries.filter(([path]) => path.startsWith(folder)));
 }
 
+/** The paths of the photos and their thumbnails. */
 export async function storedPaths(page) {
-  return Object.keys(await storedFiles(page));
+  return Object.keys(await storedFiles(page)).filter((path) => !path.startsWith('safety/'));
 }

@@ -1,4 +1,5 @@
 import { THUMBNAIL_FOLDER } from '@/constants/photos';
+import { joined } from '@/test/standIns/memoryFiles';
 
 const STEPS = {
   storage: ['get', 'set', 'remove'],
@@ -14,8 +15,10 @@ export class FaultyPhone {
   services;
   /** Once the app is killed, nothing that it goes on to do reaches the phone. */
   isKilled = false;
+  hasFailed = false;
   private fault = null;
   private wasRead = new Map();
+  private vanished = new Set();
   private givenUp = [];
 
   constructor(
@@ -29,11 +32,22 @@ export class FaultyPhone {
         this.services[service][method] = (...args) => this.step(service, method, args);
       }
     }
+    this.services.files.write = async (path, text) =>
+      this.step('files', 'write', [path, [await joined(text)]]);
+    this.services.files.open = (path) => {
+      const reach = () => this.step('files', 'open', [path]);
+      const size = async () => (await reach()).size();
+      return { ...phone.files.open(path), size, bytes: async () => (await reach()).bytes() };
+    };
   }
 
   /** After `after` more steps, the next `length` steps meet the fault. */
   arm(fault) {
     if (fault) this.fault = { ...fault };
+  }
+
+  get isCalm() {
+    return !this.isKilled && !(this.fault?.length > 0);
   }
 
   /** The user's Clear gives these keys up, read or not. */
@@ -44,10 +58,14 @@ export class FaultyPhone {
   private async step(service, method, args) {
     const isWrite = service === 'storage' && method !== 'get';
     const kind = this.nextFault(isWrite);
+    if (kind) this.hasFailed = true;
     if (kind === 'kill') this.isKilled = true;
     const [target] = args;
     if (method === 'get' && !this.wasRead.has(target)) this.wasRead.set(target, false);
-    if (this.isKilled || kind === 'fail') throw new Error('Injected fault');
+    if (method === 'get' && this.vanished.has(target)) return null;
+    // As on iOS: the read rejects, and for the rest of the launch the key reads null.
+    if (method === 'get' && kind === 'vanish') this.vanished.add(target);
+    if (this.isKilled || kind === 'fail' || kind === 'vanish') throw new Error('Injected fault');
 
     if (isWrite) this.checkWrite(target);
     if (service === 'files' && method === 'remove') this.checkDeletion(target);

@@ -26,6 +26,7 @@ export class Ledger {
   private claims = [];
   private changedThisLaunch = new Set();
   private corruptions = [];
+  private deleted = new Set();
   /** Records that were added again while a page was unread, and so may be stored twice. */
   private twins = new Set();
 
@@ -33,8 +34,12 @@ export class Ledger {
     this.changedThisLaunch = new Set();
   }
 
-  /** A change replaces only the version that the user saw. Any other is still owed. */
+  /** An edit replaces only the version that the user saw. A deletion may reach every version. */
   changed(kind, id, before, after) {
+    if (!after) {
+      this.deleted.add(id);
+      this.lost([before]);
+    }
     const seen = versionOf(before);
     const claims = this.claims.filter((claim) => claim.id === id && owed(claim).includes(seen));
     if (claims.length === 0) {
@@ -65,8 +70,14 @@ export class Ledger {
     if (isAcknowledged) this.claims = this.claims.filter((claim) => !isHit(claim));
   }
 
-  corrupted(text, records) {
-    this.corruptions.push({ text, lost: records.map(versionOf) });
+  corrupted(mark, records) {
+    this.corruptions.push({ mark, records });
+  }
+
+  /** The storage no longer owes these records, or with none given, any. `Safeguards` takes over. */
+  lost(records) {
+    const isLost = ({ id }) => records?.some((record) => record.id === id) ?? true;
+    for (const claim of this.claims.filter(isLost)) claim.history.push(null);
   }
 
   addedWhileUnread(id) {
@@ -75,9 +86,11 @@ export class Ledger {
 
   /** What is wrong with an app that read everything and has these records and set-aside texts. */
   audit(records, setAside) {
-    const damaged = this.corruptions.flatMap(({ text, lost }) =>
-      setAside.includes(text) ? lost : [],
-    );
+    const damaged = this.corruptions.flatMap(({ mark, records: lost }) => {
+      // Deleting a record also deletes what is left of it, which may be where the mark is.
+      const isKept = String(setAside).includes(mark) || lost.some(({ id }) => this.deleted.has(id));
+      return isKept ? lost.map(versionOf) : [];
+    });
     const spare = setAside.flatMap(recordsIn).filter(({ id }) => this.twins.has(id));
     const kept = new Set([null, ...damaged, ...[...records, ...spare].map(versionOf)]);
     const expected = new Set(this.claims.flatMap(owed));

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { recoverSpecimens } from '@/store/actions/restoreActions';
 import { saveRun } from '@/store/actions/runActions';
 import { deleteSession, linkSession } from '@/store/actions/sessionActions';
 import {
@@ -103,18 +104,24 @@ export const ACTIONS = {
     await app.exportAll().catch(onlyInjected(() => folders.pop()));
   },
 
-  async restore(app, choice) {
+  restore(app, choice) {
     const { folders, shared } = app.phone.exchange;
-    const result = await app
-      .restore(choose([...folders, ...shared], choice))
-      .catch(onlyInjected(() => null));
-    const allows = (before, after) =>
-      result &&
-      after &&
-      (!before || (before.updatedAt === after.updatedAt && before.notes === after.notes));
-    return { stored: result?.isStored, allows };
+    const mode = choice % 3 ? 'add' : 'update';
+    return restored(app.restore(choose([...folders, ...shared], choice), mode));
   },
+
+  recover: (app) => restored(app.dispatch(recoverSpecimens())),
 };
+
+async function restored(restoring) {
+  const result = await restoring.catch(onlyInjected(() => null));
+  const allows = (before, after) => {
+    if (!result || !after) return false;
+    if (!before || (result.mode === 'update' && after.updatedAt > before.updatedAt)) return true;
+    return before.updatedAt === after.updatedAt && before.notes === after.notes;
+  };
+  return { stored: result?.isStored, allows };
+}
 
 function onlyInjected(handle) {
   return (error) => {

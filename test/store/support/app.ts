@@ -11,22 +11,38 @@ import { identifyEdited } from '@/store/slices/identifySlice';
 import { createMemoryServices } from '@/test/standIns/memoryServices';
 import { BLANK_PARAM } from '@/utils/readings/entries';
 
+const launches = [];
+
+// No launch leaves its timer running past its test.
+afterEach(() => {
+  for (const persistence of launches.splice(0)) {
+    void persistence.runExclusive(() => persistence.refreshSafetyCopy());
+  }
+});
+
 /** One launch of the app, worked through the same actions as the screens use. */
 export function start(phone = createMemoryServices(), services = phone) {
   const { dispatch, getState } = createAppStore(services);
+  const persistence = dispatch((_dispatch, _state, tools) => tools.persistence);
+  if (services === phone) launches.push(persistence);
   const app = {
     phone,
     dispatch,
     getState,
+    persistence,
     specimens: () => getState().specimens.list,
     sessions: () => getState().sessions.list,
 
     /** Waits for the work that is queued, and what that queues, without asking for a write. */
     async idle() {
-      const drain = () =>
-        dispatch((_dispatch, _state, { persistence }) => persistence.alone(async () => {}));
-      await drain();
-      await drain();
+      await persistence.runExclusive(async () => {});
+      await persistence.runExclusive(async () => {});
+    },
+
+    /** As `idle`, with the seconds after which the safety copy is written. */
+    async rest() {
+      await app.idle();
+      await persistence.refreshSafetyCopy();
     },
 
     pick(files, origin = 'gallery') {
@@ -67,7 +83,9 @@ export function start(phone = createMemoryServices(), services = phone) {
     },
 
     async exportAll() {
-      await dispatch(saveExportFolder(await dispatch(shareExport())));
+      await dispatch(shareExport());
+      await dispatch(saveExportFolder());
+      await app.idle();
       return { file: phone.exchange.shared.at(-1), folder: phone.exchange.folders.at(-1) };
     },
 
@@ -77,8 +95,8 @@ export function start(phone = createMemoryServices(), services = phone) {
       return dispatch(inspectExport(isFolder ? 'folder' : 'file'));
     },
 
-    async restore(picked) {
-      return dispatch(restoreExport((await app.inspect(picked)).found));
+    async restore(picked, mode = 'add') {
+      return dispatch(restoreExport((await app.inspect(picked)).found, mode));
     },
   };
   return app;

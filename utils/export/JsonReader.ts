@@ -1,0 +1,71 @@
+import { endOfValue, parseJson } from '@/utils/storage/jsonText';
+import { NotUtf8, utf8Decoder } from '@/utils/text/utf8';
+
+import { FileRefusal } from './RestoreRefusal';
+import type { RefusalReason } from './RestoreRefusal';
+
+const SPACE = /\s*/y;
+
+/**
+ * Reads JSON one value at a time from a file's chunks, and keeps only the text that it has not yet
+ * given out. It finds where each value ends, and leaves the parsing to the engine.
+ */
+export class JsonReader {
+  bytesRead = 0;
+  private text = '';
+  private at = 0;
+  private readonly decode = utf8Decoder();
+
+  constructor(private readonly chunks: AsyncIterator<Uint8Array>) {}
+
+  /** The next character that is not white space, or '' at the end of the file. */
+  async peek(): Promise<string> {
+    do {
+      SPACE.lastIndex = this.at;
+      SPACE.test(this.text);
+      this.at = SPACE.lastIndex;
+    } while (this.at === this.text.length && (await this.readMore()));
+    return this.text.charAt(this.at);
+  }
+
+  /** Steps over this character if it is next. */
+  async skip(character: string): Promise<boolean> {
+    const isNext = (await this.peek()) === character;
+    if (isNext) this.at += 1;
+    return isNext;
+  }
+
+  async expect(character: string): Promise<void> {
+    if (!(await this.skip(character))) throw new FileRefusal('cutOff');
+  }
+
+  /** The next value, with its length as text. One longer than `limit` refuses the file. */
+  async value(limit: number, ifLonger: RefusalReason): Promise<{ value: unknown; length: number }> {
+    await this.peek();
+    for (;;) {
+      const end = endOfValue(this.text, this.at);
+      const length = (end === -1 ? this.text.length : end) - this.at;
+      if (length > limit) throw new FileRefusal(ifLonger);
+      if (end === -1 && (await this.readMore())) continue;
+
+      const value = end === -1 ? undefined : parseJson(this.text.slice(this.at, end));
+      if (value === undefined) throw new FileRefusal('cutOff');
+      this.at = end;
+      return { value, length };
+    }
+  }
+
+  private async readMore(): Promise<boolean> {
+    const { done, value: bytes } = await this.chunks.next();
+    if (done) return false;
+    try {
+      // Never told of the end: a file that stops inside a character is cut off, not misencoded.
+      this.text = this.text.slice(this.at) + this.decode(bytes, false);
+    } catch (error) {
+      throw error instanceof NotUtf8 ? new FileRefusal('notUtf8') : error;
+    }
+    this.at = 0;
+    this.bytesRead += bytes.length;
+    return true;
+  }
+}
