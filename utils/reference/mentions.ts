@@ -11,8 +11,8 @@ export interface Mention {
 }
 
 /**
- * The library's names among the words, spaced or ordered in any way. A name inside a longer one is
- * no mention: "ruby silver" does not mention ruby.
+ * The library's names among the words, spaced or ordered in any way. A name that shares a word with
+ * a longer one is no mention: "ruby silver" does not mention ruby.
  */
 export function findMentions(words: readonly string[]): Mention[] {
   const { byJoined, byWord } = nameIndex();
@@ -38,10 +38,10 @@ export function findMentions(words: readonly string[]): Mention[] {
   });
 
   const all = [...found.values()];
-  const isInside = ({ places }: Mention, other: Mention): boolean =>
-    other.places.length > places.length && places.every((place) => other.places.includes(place));
+  const yieldsTo = ({ places }: Mention, other: Mention): boolean =>
+    other.places.length > places.length && places.some((place) => other.places.includes(place));
   return all
-    .filter((mention) => !all.some((other) => isInside(mention, other)))
+    .filter((mention) => !all.some((other) => yieldsTo(mention, other)))
     .sort((a, b) => a.places[0] - b.places[0]);
 }
 

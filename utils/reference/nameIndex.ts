@@ -1,6 +1,7 @@
 import { MINERALS } from '@/constants/library';
 import type { GemColor, Mineral } from '@/types/mineral';
 import { colorsOfVariety, varietiesOf } from '@/utils/library/varieties';
+import { groupBy } from '@/utils/text/groupBy';
 
 import { wordsOf } from './words';
 
@@ -56,21 +57,6 @@ function namesOf(mineral: Mineral): IndexedName[] {
     ...varietiesOf(mineral).map((variety) => indexed(variety, { variety })),
     ...(mineral.otherNames ?? []).map((otherName) => indexed(otherName, { otherName })),
   ];
-}
-
-function groupBy(
-  names: readonly IndexedName[],
-  keysOf: (name: IndexedName) => string[],
-): Map<string, IndexedName[]> {
-  const groups = new Map<string, IndexedName[]>();
-  for (const name of names) {
-    for (const key of keysOf(name)) {
-      const group = groups.get(key);
-      if (group) group.push(name);
-      else groups.set(key, [name]);
-    }
-  }
-  return groups;
 }
 
 interface NameIndex {

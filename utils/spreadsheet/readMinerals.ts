@@ -1,0 +1,107 @@
+import { MAX_MINERAL_NAME } from '@/constants/limits';
+import type { StoneIdentity } from '@/types/specimen';
+import { pickedIdentity } from '@/utils/collection/identity';
+import { varietiesOf } from '@/utils/library/varieties';
+import { writtenWords } from '@/utils/reference/nameIndex';
+import type { MineralName } from '@/utils/reference/nameIndex';
+import { phraseOf, readName, resolveName } from '@/utils/reference/readName';
+import { splitNames } from '@/utils/reference/splitNames';
+import { looksLikeMineral, SYNTHETIC, wordsOf } from '@/utils/reference/words';
+import { capitalize } from '@/utils/text/wording';
+
+export interface MineralCells {
+  mineral: string;
+  variety: string;
+  /** Another cell of the row says that the stone was grown. */
+  isGrown: boolean;
+}
+
+export interface ReadMinerals {
+  identity: StoneIdentity;
+  associates: string[];
+  /** The first name as it was written, when it says more than the identity does. */
+  fullerName: string | null;
+  /** The variety's cell says something that the identity does not. */
+  hasVarietyLeft: boolean;
+  /** It was written with a question mark. */
+  isUnsure: boolean;
+}
+
+/** A longer cell is prose, not a list of minerals. */
+const MAX_LIST_LENGTH = 1_000;
+
+const NO_MINERAL = /^(unknown|unidentified|not identified|none|n\/?a|tbd|tbc)\b|^[\d\s?.–—-]*$/i;
+
+/** Whether the identity holds every word of the text. */
+function holdsAll(text: string, { mineralName, variety, color }: StoneIdentity): boolean {
+  const held = wordsOf(`${mineralName} ${variety ?? ''} ${color ?? ''} var variety`);
+  return !text.includes('?') && writtenWords(text).every((word) => held.includes(word));
+}
+
+function asTyped(text: string): StoneIdentity | null {
+  const name = text
+    .replace(/\s+\([^)]*\)|\?/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+  if (!name || name.length > MAX_MINERAL_NAME) return null;
+  return { mineralId: null, mineralName: capitalize(name), variety: null, color: null };
+}
+
+function resolveWithVariety(name: string, variety: string): MineralName | null {
+  const alone = resolveName(name);
+  if (!variety) return alone;
+  if (alone && varietiesOf(alone.mineral).includes(variety)) return { ...alone, variety };
+  return resolveName(`${name} var. ${variety}`) ?? alone;
+}
+
+export function readAssociates(cell: string): string[] {
+  return splitNames(cell.replace(/,(?![^(]{0,80}\))/g, ';')).map(capitalize);
+}
+
+/** Reads a mineral's cell and its variety's. A name that the library lacks stays as it was typed. */
+export function readMinerals({ mineral, variety, isGrown }: MineralCells): ReadMinerals | null {
+  if (NO_MINERAL.test(mineral) || mineral.length > MAX_LIST_LENGTH) return null;
+  const [first = '', ...others] = splitNames(mineral);
+  const name = isGrown ? `${SYNTHETIC} ${first}` : first;
+  const found = resolveWithVariety(name, variety);
+  const identity = found
+    ? pickedIdentity(found.mineral, found.variety, found.color)
+    : asTyped(first);
+  if (!identity) return null;
+
+  // A variety that the library lacks is kept too, unless it is the name of something else.
+  const isNewVariety =
+    !identity.variety &&
+    !holdsAll(variety, { ...identity, color: null }) &&
+    !NO_MINERAL.test(variety) &&
+    variety.length <= MAX_MINERAL_NAME &&
+    (!identity.mineralId ||
+      (resolveName(variety)?.mineral.id ?? identity.mineralId) === identity.mineralId);
+  if (isNewVariety) identity.variety = capitalize(variety);
+
+  return {
+    identity,
+    associates: others.map(capitalize),
+    fullerName: holdsAll(first, identity) ? null : first,
+    hasVarietyLeft: !isNewVariety && !holdsAll(variety, identity),
+    isUnsure: first.includes('?'),
+  };
+}
+
+function namesMineral(text: string): boolean {
+  const phrase = phraseOf(text);
+  const { names, isDoubtful } = readName(phrase);
+  const head = phrase.words.slice(0, phrase.asideAt);
+  return (
+    (names.length > 0 && !isDoubtful) || (head.length <= 2 && looksLikeMineral(head.at(-1) ?? ''))
+  );
+}
+
+/** The minerals in a specimen's name, which need not be about minerals at all. */
+export function readMineralsInName(name: string, isGrown: boolean): ReadMinerals | null {
+  const read = readMinerals({ mineral: name, variety: '', isGrown });
+  if (!read) return null;
+  const { mineralId, mineralName } = read.identity;
+  if (!mineralId && !namesMineral(mineralName ?? '')) return null;
+  return { ...read, associates: read.associates.filter(namesMineral), fullerName: null };
+}

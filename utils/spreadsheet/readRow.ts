@@ -1,0 +1,115 @@
+import { BLANK_SPECIMEN } from '@/utils/collection/specimenForm';
+import type { SpecimenSeed } from '@/utils/collection/specimenForm';
+import { specimenProblems } from '@/utils/collection/specimenRules';
+import type { CheckedKey } from '@/utils/collection/specimenRules';
+import { capitalize } from '@/utils/text/wording';
+
+import type { Column, SheetField } from './columns';
+import type { TableRow } from './parseTable';
+import { readCell } from './readCell';
+import type { Values } from './readCell';
+import { identityReader } from './readIdentity';
+import { unitNamed } from './headers';
+import { rowUnit } from './settleColumns';
+
+/** A cell that goes to the notes, under its header. */
+export interface NotedCell {
+  column: number;
+  header: string;
+  text: string;
+  /** Only a new specimen takes it. A known one has an export's readings in its sessions. */
+  isForNew: boolean;
+}
+
+export interface SheetRow extends TableRow {
+  /** What the cells state. `notes` holds the notes column alone. */
+  stated: Values;
+  noted: NotedCell[];
+  /** The row as a new specimen: what it states, what follows from that, and all of its notes. */
+  specimen: SpecimenSeed;
+}
+
+/** The columns to blame for a field that breaks one of the form's rules. */
+const SOURCES: Partial<Record<CheckedKey, SheetField[]>> = {
+  carat: ['weight'],
+  lengthMm: ['size', 'lengthMm'],
+  widthMm: ['size', 'widthMm'],
+  depthMm: ['size', 'depthMm'],
+};
+
+const IDENTITY_FIELDS: SheetField[] = ['mineral', 'variety', 'associates'];
+
+const CONTAINER = /^(room|cabinet|drawer|shelf|tray|box|case|flat|bin)/i;
+
+export const noteLine = ({ header, text }: Pick<NotedCell, 'header' | 'text'>): string =>
+  `${header}: ${text}`;
+
+/** A "3" under "Drawer" is Drawer 3. */
+function placeName(header: string, cell: string): string {
+  const container = /^([a-z]|[a-z]?\d+[a-z]?)$/i.test(cell) && CONTAINER.exec(header)?.[0];
+  return container ? `${capitalize(container.toLowerCase())} ${cell}` : cell;
+}
+
+/** Makes the reader of a sheet's rows. No cell is dropped: what fills no field goes to the notes. */
+export function rowReader(columns: readonly Column[]): (row: TableRow) => SheetRow {
+  const allFields = columns.map(({ field }) => field);
+  const readIdentity = identityReader(columns);
+
+  /** Adds a cell to what is stated. False when the cell says more than that took. */
+  const take = (
+    stated: Values,
+    cell: string,
+    column: Column,
+    field: SheetField,
+    cells: string[],
+  ): boolean => {
+    if (field === 'skip' || IDENTITY_FIELDS.includes(field)) return true;
+    if (field === 'extra' || field === 'reading') return false;
+    if (field === 'unit') return Boolean(unitNamed(cell, 'weight') ?? unitNamed(cell, 'size'));
+    if (field === 'originNotes' || field === 'storagePlace') {
+      const part = field === 'storagePlace' ? placeName(column.header, cell) : cell;
+      stated[field] = stated[field] ? `${stated[field]}, ${part}` : part;
+      return true;
+    }
+    const unit = rowUnit(cells, allFields, field);
+    const read = readCell(cell, field, unit ? { ...column, unit } : column);
+    if (read.kind !== 'read') return /^[–—-]+$/.test(cell);
+    if (Object.keys(read.values).some((key) => key in stated)) return false;
+    Object.assign(stated, read.values);
+    return !read.rest;
+  };
+
+  const readAs = (row: TableRow, fields: readonly SheetField[]): SheetRow => {
+    const { cells } = row;
+    const stated: Values = {};
+    const left = columns.flatMap((column, at) =>
+      !cells[at] || take(stated, cells[at], column, fields[at], cells) ? [] : at,
+    );
+    const identity = readIdentity(cells, stated.name);
+    Object.assign(stated, identity.stated);
+
+    const noted = [...left, ...identity.left]
+      .sort((a, b) => a - b)
+      .map((at) => ({
+        column: at,
+        header: columns[at].header,
+        text: cells[at],
+        isForNew: fields[at] === 'reading',
+      }));
+    const notes = [stated.notes, ...noted.map(noteLine)].filter(Boolean).join('\n');
+    const specimen = { ...BLANK_SPECIMEN, ...identity.implied, ...stated, notes };
+    return { ...row, stated, noted, specimen };
+  };
+
+  return (row) => {
+    const first = readAs(row, allFields);
+    const broken = Object.keys(specimenProblems(first.specimen)) as CheckedKey[];
+    if (broken.length === 0) return first;
+
+    const blamed: string[] = broken.flatMap((key): string[] => SOURCES[key] ?? [key]);
+    return readAs(
+      row,
+      allFields.map((field) => (blamed.includes(field) ? 'extra' : field)),
+    );
+  };
+}
