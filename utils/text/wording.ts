@@ -8,9 +8,9 @@ export function countOf(count: number, noun: string): string {
 }
 
 /** "RI", "RI and SG", "RI, SG and color". */
-export function listOf(words: readonly string[]): string {
+export function listOf(words: readonly string[], conjunction: 'and' | 'or' = 'and'): string {
   if (words.length < 2) return words.join('');
-  return `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}`;
+  return `${words.slice(0, -1).join(', ')} ${conjunction} ${words[words.length - 1]}`;
 }
 
 /** Joins the parts that are present into one line of facts. */
