@@ -22,5 +22,3 @@ export const TEXT_LIMITS = {
 
 /** The most characters that a session's label and note take. */
 export const SESSION_TEXT_LIMITS = { label: 100, note: 2_000 } as const;
-
-export const MAX_RESTORE_MB = 200;

@@ -96,3 +96,13 @@ export type SpecimenFacts = Omit<SpecimenForm, 'carat' | DimensionKey>;
 export type CollectionTab = 'all' | 'unknown' | 'needs_testing';
 
 export type CollectionOrder = 'newest' | 'name' | 'carat' | 'number';
+
+/** What the Collection screen shows, and in which order. */
+export interface CollectionView {
+  tab: CollectionTab;
+  query: string;
+  /** The name of the one place to show. It is empty for the specimens that have none. */
+  place: string | null;
+  order: CollectionOrder;
+  isReversed: boolean;
+}

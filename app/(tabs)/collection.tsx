@@ -1,61 +1,89 @@
-import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CollectionControls } from '@/components/collection/CollectionControls';
 import { CollectionEmpty } from '@/components/collection/CollectionEmpty';
+import { CollectionMenu } from '@/components/collection/CollectionMenu';
+import { SelectionBar } from '@/components/collection/SelectionBar';
 import { SpecimenCard } from '@/components/collection/SpecimenCard';
+import { useCollectionActions } from '@/components/collection/useCollectionActions';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { ListPage } from '@/components/ui/ListPage';
+import { Spinner } from '@/components/ui/Spinner';
 import { METRICS } from '@/constants/tokens';
 import { openSpecimenForm } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useBulkEdit } from '@/hooks/useBulkEdit';
+import { useCollectionView } from '@/hooks/useCollectionView';
+import { useSelection } from '@/hooks/useSelection';
 import { startSpecimen } from '@/store/actions/specimenActions';
-import type { CollectionOrder, CollectionTab } from '@/types/specimen';
-import { filterByTab, searchSpecimens, sortSpecimens } from '@/utils/collection/browseCollection';
 
 /** The window width that each column needs, at the normal text size. */
 const COLUMN_WIDTH = 160;
 
 export default function CollectionRoute(): ReactElement {
   const dispatch = useAppDispatch();
-  const specimens = useAppSelector((state) => state.specimens.list);
-  const [tab, setTab] = useState<CollectionTab>('all');
-  const [order, setOrder] = useState<CollectionOrder>('newest');
-  const [query, setQuery] = useState('');
-  // An empty collection has no search box, so no search may linger.
-  if (query && specimens.length === 0) setQuery('');
-  const sorted = useMemo(
-    () => sortSpecimens(filterByTab(specimens, tab), order),
-    [order, specimens, tab],
+  const browser = useCollectionView();
+  const { view, shown } = browser;
+  const selection = useSelection(shown);
+  const { ids, toggle, select } = selection;
+  const edit = useBulkEdit(() => select(null));
+  const actions = useCollectionActions();
+  const activity = edit.activity ?? actions.activity;
+  const isFilled = useAppSelector(
+    ({ specimens }) => specimens.isLoaded && specimens.list.length > 0,
   );
-  const items = useMemo(() => searchSpecimens(sorted, query), [query, sorted]);
 
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, METRICS.contentWidth) / Math.max(1, fontScale - 0.3);
 
+  const footer = activity ? (
+    <View className="grow">
+      <Spinner label={activity} />
+    </View>
+  ) : (
+    ids && <SelectionBar shown={shown} selection={selection} edit={edit} actions={actions} />
+  );
+
   return (
     <ListPage
       title="My Collection"
-      items={items}
+      aside={
+        isFilled &&
+        !footer && (
+          <CollectionMenu
+            shown={shown}
+            actions={actions}
+            onSelect={() => select(new Set())}
+            onMove={edit.move}
+          />
+        )
+      }
+      items={shown}
+      scrollKey={browser.scrollKey}
       columns={Math.max(1, Math.floor(room / COLUMN_WIDTH))}
       keyOf={({ id }) => id}
-      renderItem={(specimen) => <SpecimenCard specimen={specimen} />}
-      empty={<CollectionEmpty tab={tab} isSearching={query.trim() !== ''} />}
-      floating={
-        <FloatingButton
-          label="Add specimen"
-          onPress={() => dispatch(startSpecimen()).then(openSpecimenForm)}
+      renderItem={(specimen) => (
+        <SpecimenCard specimen={specimen} isSelected={ids?.has(specimen.id)} onToggle={toggle} />
+      )}
+      empty={
+        <CollectionEmpty
+          tab={view.tab}
+          isSearching={view.query.trim() !== '' || view.place !== null}
+          action={actions.imports[0]}
         />
       }
+      floating={
+        !footer && (
+          <FloatingButton
+            label="Add specimen"
+            onPress={() => dispatch(startSpecimen()).then(openSpecimenForm)}
+          />
+        )
+      }
+      footer={footer}
     >
-      <CollectionControls
-        tab={tab}
-        order={order}
-        onTab={setTab}
-        onOrder={setOrder}
-        onSearch={setQuery}
-      />
+      <CollectionControls browser={browser} />
     </ListPage>
   );
 }

@@ -16,6 +16,7 @@ import { useAppDispatch, useAppSelector, useSpecimen } from '@/hooks/storeHooks'
 import { useLastDefined } from '@/hooks/useLastDefined';
 import { duplicateSpecimen } from '@/store/actions/specimenActions';
 import { specimenTitle } from '@/utils/collection/identity';
+import { specimenSubtitle } from '@/utils/collection/specimenFacts';
 
 export default function SpecimenRoute(): ReactElement {
   const dispatch = useAppDispatch();
@@ -38,6 +39,7 @@ export default function SpecimenRoute(): ReactElement {
     <ListPage
       key={id}
       title={specimenTitle(specimen)}
+      subtitle={specimenSubtitle(specimen)}
       onBack={goBack}
       actions={
         <>
@@ -60,7 +62,7 @@ export default function SpecimenRoute(): ReactElement {
         <AppText tone="quiet">None yet. Identify this specimen to keep its readings here.</AppText>
       }
     >
-      <SpecimenProfile specimen={specimen} latestSession={sessions[0]} />
+      <SpecimenProfile specimen={specimen} sessions={sessions} />
       <AppText role="heading" aria-level={2} size="subhead" className="pt-1">
         Linked sessions
       </AppText>

@@ -1,61 +1,56 @@
-import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ChipGroup } from '@/components/ui/ChipGroup';
-import { HeroCard, HeroFigure } from '@/components/ui/HeroCard';
+import { CollectionTotals } from '@/components/collection/CollectionTotals';
+import { PlaceFilter } from '@/components/collection/PlaceFilter';
+import { SortChips } from '@/components/collection/SortChips';
+import { ExportReminder } from '@/components/settings/ExportReminder';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Segmented } from '@/components/ui/Segmented';
 import { STATUS_LABELS } from '@/constants/vocabulary';
-import { useAppSelector, useDecimal } from '@/hooks/storeHooks';
-import type { CollectionOrder, CollectionTab } from '@/types/specimen';
-import { filterByTab, totalCarats } from '@/utils/collection/browseCollection';
-import { formatNumber } from '@/utils/numbers/formatNumber';
+import { useAppSelector } from '@/hooks/storeHooks';
+import type { CollectionBrowser } from '@/hooks/useCollectionView';
+import type { CollectionTab } from '@/types/specimen';
+import { filterByTab } from '@/utils/collection/browseCollection';
 
 const TABS: CollectionTab[] = ['all', 'unknown', 'needs_testing'];
-const ORDERS: CollectionOrder[] = ['newest', 'name', 'carat', 'number'];
 
-interface CollectionControlsProps {
-  tab: CollectionTab;
-  order: CollectionOrder;
-  onTab: (tab: CollectionTab) => void;
-  onOrder: (order: CollectionOrder) => void;
-  onSearch: (query: string) => void;
-}
-
-export const CollectionControls = memo(function CollectionControls({
-  tab,
-  order,
-  onTab,
-  onOrder,
-  onSearch,
-}: CollectionControlsProps): ReactElement {
-  const decimal = useDecimal();
-  const specimens = useAppSelector((state) => state.specimens.list);
+export function CollectionControls({ browser }: { browser: CollectionBrowser }): ReactElement {
+  const { view, found, shown, change, searchKey } = browser;
+  const { list, isLoaded } = useAppSelector((state) => state.specimens);
   const tabs = TABS.map((value) => ({
     value,
     label: value === 'all' ? 'All' : STATUS_LABELS[value],
-    count: filterByTab(specimens, value).length,
+    count: isLoaded ? filterByTab(found, value).length : undefined,
   }));
 
   return (
-    <>
-      <HeroCard>
-        <View className="-my-1 flex-row flex-wrap gap-x-10 gap-y-2">
-          <HeroFigure label="Specimens" value={String(specimens.length)} />
-          <HeroFigure
-            label="Total carats"
-            value={formatNumber(totalCarats(specimens), decimal, 2)}
-          />
-        </View>
-      </HeroCard>
-      <Segmented isTabs label="Status" segments={tabs} value={tab} onChange={onTab} />
-      {specimens.length > 0 && (
-        <View className="-mb-1 gap-2">
-          <SearchBox label="Search specimens" onSearch={onSearch} />
-          <ChipGroup options={ORDERS} selected={[order]} onPress={onOrder} />
+    <View className="-mb-2 -mt-1 gap-2">
+      <CollectionTotals shown={shown} />
+      <ExportReminder />
+      <Segmented
+        isTabs
+        label="Status"
+        segments={tabs}
+        value={view.tab}
+        onChange={(tab) => change({ tab })}
+        onReselect={() => change({})}
+      />
+      {list.length > 0 && (
+        <View className="gap-1">
+          <View className="flex-row flex-wrap gap-2">
+            <View className="grow basis-40">
+              <SearchBox
+                key={searchKey}
+                label="Search specimens"
+                onSearch={(query) => change({ query })}
+              />
+            </View>
+            <PlaceFilter place={view.place} onChange={change} />
+          </View>
+          <SortChips order={view.order} isReversed={view.isReversed} onChange={change} />
         </View>
       )}
-    </>
+    </View>
   );
-});
+}

@@ -4,7 +4,7 @@ import { CollectionEmpty } from '@/components/collection/CollectionEmpty';
 import { SpecimenRow } from '@/components/collection/SpecimenRow';
 import { PickerPage } from '@/components/ui/PickerPage';
 import { useAppSelector } from '@/hooks/storeHooks';
-import { searchSpecimens } from '@/utils/collection/browseCollection';
+import { searchSpecimens } from '@/utils/collection/searchSpecimens';
 
 interface SpecimenPickerProps {
   onPick: (specimenId: string) => void;

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { StoredPhoto } from '@/components/collection/StoredPhoto';
 import { GemDrawing, gemTint } from '@/components/ui/GemDrawing';
-import type { SpecimenFacts } from '@/types/specimen';
 import { thumbnailOf } from '@/utils/collection/photoPaths';
+import { drawingOf } from '@/utils/collection/specimenDrawing';
+import type { SpecimenSeed } from '@/utils/collection/specimenForm';
 
 interface SpecimenPictureProps {
-  specimen: Pick<SpecimenFacts, 'photos' | 'color' | 'mineralId'>;
+  specimen: SpecimenSeed;
   /** Gives the picture its size and corners. */
   className: string;
 }
@@ -17,16 +18,13 @@ const WASH = '1F';
 
 /** The cover photo's thumbnail, or a drawing of the stone. */
 export function SpecimenPicture({ specimen, className }: SpecimenPictureProps): ReactElement {
-  const {
-    photos: [cover],
-    color,
-    mineralId,
-  } = specimen;
-  const drawing = <GemDrawing mineralId={mineralId} color={color} size="66%" />;
+  const [cover] = specimen.photos;
+  const stone = drawingOf(specimen);
+  const drawing = <GemDrawing {...stone} size="66%" />;
   return (
     <View
       className={`items-center justify-center overflow-hidden ${className}`}
-      style={{ backgroundColor: gemTint(color, mineralId) + WASH }}
+      style={{ backgroundColor: gemTint(stone.color) + WASH }}
     >
       {cover ? <StoredPhoto path={thumbnailOf(cover)} fallback={drawing} /> : drawing}
     </View>

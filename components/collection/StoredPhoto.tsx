@@ -7,7 +7,10 @@ import { usePhotoUri } from '@/hooks/usePhotoUri';
 
 const FILL = { width: '100%', height: '100%' } as const;
 
-interface StoredPhotoProps extends Pick<ImageProps, 'contentFit' | 'alt'> {
+interface StoredPhotoProps extends Pick<
+  ImageProps,
+  'contentFit' | 'alt' | 'allowDownscaling' | 'onLoad'
+> {
   path: string;
   /** Shown when the file is missing or unreadable. */
   fallback: ReactNode;
@@ -19,6 +22,9 @@ export function StoredPhoto({
   fallback,
   contentFit = 'cover',
   alt = '',
+  // Zooming needs every pixel.
+  allowDownscaling = contentFit === 'cover',
+  onLoad,
 }: StoredPhotoProps): ReactElement {
   const uri = usePhotoUri(path);
   const [failedUri, setFailedUri] = useState<string | null>(null);
@@ -31,8 +37,8 @@ export function StoredPhoto({
       contentFit={contentFit}
       // A disk cache would keep a copy of a photo that the user has deleted.
       cachePolicy="memory"
-      // Zooming needs every pixel.
-      allowDownscaling={contentFit === 'cover'}
+      allowDownscaling={allowDownscaling}
+      onLoad={onLoad}
       draggable={false}
       onError={() => setFailedUri(uri ?? null)}
       style={FILL}

@@ -2,6 +2,7 @@ import { use, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import type { FieldProps } from '@/components/ui/Field';
 import { InlineError } from '@/components/ui/InlineError';
@@ -13,7 +14,7 @@ import {
 } from '@/hooks/draftHooks';
 import type { CheckedKey, TextKey } from '@/utils/collection/specimenRules';
 
-interface DraftFieldProps extends FieldProps {
+export interface DraftFieldProps extends FieldProps {
   name: CheckedKey;
   onChangeText: (text: string) => void;
 }
@@ -23,8 +24,11 @@ export function DraftField({ name, children, className, ...props }: DraftFieldPr
   const frame = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   const found = useFieldProblem(name, frame);
-  const problem = !isFocused || use(BlockedSaveContext) || found?.fix ? found : undefined;
-  const fix = problem?.fix;
+  const hasSureFix = found?.fix && !found.otherFix;
+  const problem = !isFocused || use(BlockedSaveContext) || hasSureFix ? found : undefined;
+  const fixes = [problem?.fix, problem?.otherFix].flatMap((fix) =>
+    fix ? { label: `Use ${fix}`, onPress: () => props.onChangeText(fix) } : [],
+  );
   const handleFocusChange = (hasFocus: boolean): void => {
     setIsFocused(hasFocus);
     props.onFocusChange?.(hasFocus);
@@ -34,19 +38,26 @@ export function DraftField({ name, children, className, ...props }: DraftFieldPr
     <View ref={frame} collapsable={false} className={className}>
       <Field {...props} isInvalid={problem !== undefined} onFocusChange={handleFocusChange}>
         {problem ? (
-          <InlineError
-            message={problem.message}
-            fix={fix ? { label: `Use ${fix}`, onPress: () => props.onChangeText(fix) } : undefined}
-          />
+          <InlineError message={problem.message} fix={hasSureFix ? fixes[0] : undefined} />
         ) : (
           children
+        )}
+        {fixes.length > 1 && (
+          <View className="-mt-2 flex-row flex-wrap gap-x-2">
+            {fixes.map((fix) => (
+              <Button key={fix.label} kind="fix" {...fix} />
+            ))}
+          </View>
         )}
       </Field>
     </View>
   );
 }
 
-export function DraftTextField({ name, ...props }: FieldProps & { name: TextKey }): ReactElement {
+export function DraftTextField({
+  name,
+  ...props
+}: FieldProps & { name: TextKey | 'acquiredOn' }): ReactElement {
   const edit = useEditDraft();
   return (
     <DraftField

@@ -8,16 +8,21 @@ import { DraftTextField } from '@/components/specimen/DraftField';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ColorChips } from '@/components/ui/ColorChips';
+import { Dialog } from '@/components/ui/Dialog';
 import { GemDrawing } from '@/components/ui/GemDrawing';
 import { IconButton } from '@/components/ui/IconButton';
 import { InlineError } from '@/components/ui/InlineError';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { Segmented } from '@/components/ui/Segmented';
 import { STATUS_LABELS } from '@/constants/vocabulary';
 import { useDraftField, useEditDraft, useFieldProblem } from '@/hooks/draftHooks';
-import type { SpecimenStatus, StoneIdentity } from '@/types/specimen';
-import { identityTitle, pickedIdentity, recolor } from '@/utils/collection/identity';
+import { useDraftIdentity } from '@/hooks/useDraftIdentity';
+import type { SpecimenStatus } from '@/types/specimen';
+import { confirmationWarning, identityTitle, offerVariety } from '@/utils/collection/identity';
+import { drawingOf } from '@/utils/collection/specimenDrawing';
 import type { MineralName } from '@/utils/reference/nameIndex';
+import { capitalize } from '@/utils/text/wording';
 
 const STATUSES = Object.entries(STATUS_LABELS).map(([value, label]) => ({
   value: value as SpecimenStatus,
@@ -30,34 +35,35 @@ export function IdentityFields(): ReactElement {
   const status = useDraftField('status');
   const statusFrame = useRef<View>(null);
   const statusProblem = useFieldProblem('status', statusFrame);
-  const stone: StoneIdentity = {
-    mineralId: useDraftField('mineralId'),
-    mineralName: useDraftField('mineralName'),
-    variety: useDraftField('variety'),
-    color: useDraftField('color'),
-  };
+  const stoneForm = useDraftField('stoneForm');
+  const { stone, pending, pick, setMineralName, setVariety, setColor } = useDraftIdentity();
+  const title = identityTitle(stone);
+  const offer = offerVariety(stone);
 
-  const title = identityTitle(stone) ?? 'Choose a mineral';
-  const handleClear = (): void => edit({ mineralId: null, mineralName: null, variety: null });
-  const handlePick = ({ mineral, variety }: MineralName): void => {
-    // A stone with a mineral is no longer unknown, though it may still need testing.
-    edit({
-      ...pickedIdentity(mineral, variety, stone.color),
-      status: status === 'unknown' ? 'identified' : status,
-    });
+  const handlePick = ({ mineral, variety, color }: MineralName): void => {
     setIsPicking(false);
+    pick(mineral, variety, color);
+  };
+  const handleType = (name: string): void => {
+    setIsPicking(false);
+    setMineralName(capitalize(name));
   };
 
   return (
     <Card title="Identity">
       <DraftTextField name="name" label="Name" placeholder="What you call this stone" />
       <ListRow
-        title={title}
-        detail={stone.mineralId ? 'Identified mineral' : 'Identified mineral, if you know it'}
-        picture={<GemDrawing mineralId={stone.mineralId} color={stone.color} size={40} />}
+        title={title ?? 'Choose a mineral'}
+        detail={title ? 'Identified mineral' : 'Identified mineral, if you know it'}
+        picture={<GemDrawing {...drawingOf({ ...stone, stoneForm })} size={40} />}
         control={
-          stone.mineralId && (
-            <IconButton label="Clear mineral" icon={X} tone="quiet" onPress={handleClear} />
+          title && (
+            <IconButton
+              label="Clear mineral"
+              icon={X}
+              tone="quiet"
+              onPress={() => setMineralName(null)}
+            />
           )
         }
         onPress={() => setIsPicking(true)}
@@ -76,9 +82,35 @@ export function IdentityFields(): ReactElement {
       </View>
       <ColorChips
         selected={[stone.color]}
-        onPress={(color) => edit(recolor(stone, color === stone.color ? null : color))}
+        onPress={(color) => setColor(color === stone.color ? null : color)}
       />
-      {isPicking && <MineralPicker onPick={handlePick} onClose={() => setIsPicking(false)} />}
+      {offer && (
+        <Notice
+          look="info"
+          text={offer.reason}
+          actions={[
+            {
+              label: `Call it ${offer.variety ?? stone.mineralName}`,
+              onPress: () => setVariety(offer.variety),
+            },
+          ]}
+        />
+      )}
+      {isPicking && (
+        <MineralPicker
+          onPick={handlePick}
+          onType={handleType}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+      {pending && (
+        <Dialog
+          title="Change a confirmed specimen?"
+          text={confirmationWarning(stone, pending.stone)}
+          confirm={{ label: 'Change it', onPress: pending.confirm }}
+          onCancel={pending.cancel}
+        />
+      )}
     </Card>
   );
 }

@@ -9,12 +9,20 @@ import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { leaveDraft, revertDraft } from '@/store/actions/specimenActions';
 import { hasChanges } from '@/utils/collection/specimenForm';
 
+interface LeaveGuardProps {
+  id: string;
+  /** A photo on its way into the form is a change too. */
+  isPreparingPhoto: boolean;
+}
+
 /** Holds back every way of leaving a changed form, and asks first. */
-export function LeaveGuard({ id }: { id: string }): ReactElement | null {
+export function LeaveGuard({ id, isPreparingPhoto }: LeaveGuardProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
-  const isChanged = useAppSelector((state) => hasChanges(state.draft));
+  const isChanged = useAppSelector(
+    ({ draft }) => hasChanges(draft) || (draft !== null && isPreparingPhoto),
+  );
   usePreventRemove(isChanged, ({ data }) => setHeld(data.action));
   useEffect(() => () => void dispatch(leaveDraft(id)), [dispatch, id]);
 

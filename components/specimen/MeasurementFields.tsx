@@ -2,67 +2,105 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DraftField } from '@/components/specimen/DraftField';
+import type { DraftFieldProps } from '@/components/specimen/DraftField';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Segmented } from '@/components/ui/Segmented';
 import { useDraftField, useDraftNotation, useEditDraft } from '@/hooks/draftHooks';
-import { useAppSelector } from '@/hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useNumberKeyboard } from '@/hooks/useNumberKeyboard';
-import type { DimensionKey } from '@/types/specimen';
-import { checkWeight, spreadSize } from '@/utils/collection/checkMeasures';
+import { weightUnitChosen } from '@/store/slices/draftSlice';
+import { weightUnitSchema } from '@/types/settings';
+import type { DimensionKey, SpecimenForm } from '@/types/specimen';
+import { checkWeight, splitWeight, spreadSize } from '@/utils/collection/checkMeasures';
 import {
   DIMENSION_KEYS,
   DIMENSION_LABELS,
   formatWeight,
+  otherWeightUnit,
   UNIT_SYMBOLS,
 } from '@/utils/collection/measures';
 
-function CaratField(): ReactElement {
+const WEIGHT_UNITS = weightUnitSchema.options.map((value) => ({ value, label: value }));
+
+interface MeasureFieldProps extends DraftFieldProps {
+  value: string;
+  /** The fields that a text with units fills, or null for any other text. */
+  fieldsOf: (text: string) => Partial<SpecimenForm> | null;
+}
+
+/** A pasted text is taken in at once. A typed one waits for the field to be left, as it is unfinished. */
+function MeasureField({ fieldsOf, onChangeText, ...props }: MeasureFieldProps): ReactElement {
   const edit = useEditDraft();
-  const { decimal } = useDraftNotation();
-  const text = useDraftField('carat');
-  const carat = checkWeight(text, useDraftField('weightUnit'), decimal).value;
+  const takeIn = (text: string): boolean => {
+    const fields = fieldsOf(text);
+    if (fields) edit(fields);
+    return fields !== null;
+  };
+  const handleChange = (text: string): void => {
+    const isKeystroke = Math.abs(text.length - props.value.length) === 1;
+    if (isKeystroke || !takeIn(text)) onChangeText(text);
+  };
   return (
     <DraftField
       {...useNumberKeyboard()}
-      name="carat"
-      label="Carat"
-      value={text}
-      onChangeText={(next) => edit({ carat: next })}
-    >
-      {carat !== null && (
-        <AppText size="meta" tone="quiet">
-          = {formatWeight(carat, 'g', decimal)}
+      {...props}
+      onChangeText={handleChange}
+      onFocusChange={(isFocused) => isFocused || takeIn(props.value)}
+    />
+  );
+}
+
+function WeightField(): ReactElement {
+  const dispatch = useAppDispatch();
+  const edit = useEditDraft();
+  const { decimal } = useDraftNotation();
+  const text = useDraftField('carat');
+  const unit = useDraftField('weightUnit');
+  const carat = checkWeight(text, unit, decimal).value;
+  return (
+    <View className="flex-row items-start gap-2">
+      <MeasureField
+        name="carat"
+        label={unit === 'ct' ? 'Carat' : 'Grams'}
+        value={text}
+        fieldsOf={(next) => splitWeight(next, decimal)}
+        onChangeText={(next) => edit({ carat: next })}
+        className="flex-1"
+      >
+        {carat !== null && (
+          <AppText size="meta" tone="quiet">
+            = {formatWeight(carat, otherWeightUnit(unit), decimal)}
+          </AppText>
+        )}
+      </MeasureField>
+      <View className="min-w-[100px] gap-2">
+        <AppText size="caps" tone="quiet" aria-hidden>
+          Unit
         </AppText>
-      )}
-    </DraftField>
+        <Segmented
+          label="Weight unit"
+          segments={WEIGHT_UNITS}
+          value={unit}
+          onChange={(next) => dispatch(weightUnitChosen(next))}
+        />
+      </View>
+    </View>
   );
 }
 
 function DimensionField({ name }: { name: DimensionKey }): ReactElement {
   const edit = useEditDraft();
   const notation = useDraftNotation();
-  const current = useDraftField(name).text;
-
-  const spread = (text: string): boolean => {
-    const dimensions = spreadSize(text, name, notation);
-    if (dimensions) edit(dimensions);
-    return dimensions !== null;
-  };
-  // A pasted line spreads at once. A typed one waits for the field to be left, as it is unfinished.
-  const handleChange = (text: string): void => {
-    const isKeystroke = Math.abs(text.length - current.length) === 1;
-    if (isKeystroke || !spread(text)) edit({ [name]: { text, exactMm: null } });
-  };
-
+  const dimension = useDraftField(name);
   return (
-    <DraftField
-      {...useNumberKeyboard()}
+    <MeasureField
       name={name}
       label={`${DIMENSION_LABELS[name]} (${UNIT_SYMBOLS[notation.units]})`}
-      value={current}
-      onChangeText={handleChange}
-      onFocusChange={(isFocused) => isFocused || spread(current)}
+      value={dimension.text}
+      fieldsOf={(text) => spreadSize(text, name, notation)}
+      onChangeText={(text) => edit({ [name]: { ...dimension, text } })}
       className={useIsCramped() ? 'w-full' : 'grow basis-24'}
     />
   );
@@ -72,7 +110,7 @@ export function MeasurementFields(): ReactElement {
   const showHints = useAppSelector((state) => state.settings.showHints);
   return (
     <Card title="Measurements">
-      <CaratField />
+      <WeightField />
       <View className="flex-row flex-wrap gap-2">
         {DIMENSION_KEYS.map((name) => (
           <DimensionField key={name} name={name} />
@@ -80,7 +118,8 @@ export function MeasurementFields(): ReactElement {
       </View>
       {showHints && (
         <AppText size="meta" tone="quiet">
-          Paste a lab report’s length × width × depth into any of the three to fill them all.
+          Paste a size from a label or a report, such as 7 × 4 × 2 cm, into any of the three to fill
+          them all.
         </AppText>
       )}
     </Card>

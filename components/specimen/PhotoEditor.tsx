@@ -15,6 +15,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { MAX_PHOTOS } from '@/constants/photos';
 import { useDraftField, useEditDraft } from '@/hooks/draftHooks';
 import type { PhotoIntake } from '@/hooks/usePhotoIntake';
+import { BLANK_SPECIMEN } from '@/utils/collection/specimenForm';
 
 export function PhotoEditor({ intake }: { intake: PhotoIntake }): ReactElement {
   const edit = useEditDraft();
@@ -30,7 +31,7 @@ export function PhotoEditor({ intake }: { intake: PhotoIntake }): ReactElement {
           {photos.map((path, index) => (
             <View key={path} className="w-[100px]">
               <SpecimenPicture
-                specimen={{ photos: [path], color: null, mineralId: null }}
+                specimen={{ ...BLANK_SPECIMEN, photos: [path] }}
                 className="h-[100px] rounded-control"
               />
               <View className="flex-row flex-wrap items-center justify-between">

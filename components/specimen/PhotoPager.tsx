@@ -10,9 +10,14 @@ import { Badge } from '@/components/ui/Badge';
 import { Tappable } from '@/components/ui/Tappable';
 import type { Specimen } from '@/types/specimen';
 
+/** The frame takes its cover's shape between these, so that a tall photo leaves room for facts. */
+const [TALLEST, WIDEST] = [1, 3 / 2];
+
+/** Each photo shows whole. */
 export function PhotoPager({ specimen }: { specimen: Specimen }): ReactElement {
   const { photos } = specimen;
   const [width, setWidth] = useState(1);
+  const [coverShape, setCoverShape] = useState(4 / 3);
   const [page, setPage] = useState(0);
   const [viewed, setViewed] = useState<number | null>(null);
   if (photos.length === 0)
@@ -21,7 +26,8 @@ export function PhotoPager({ specimen }: { specimen: Specimen }): ReactElement {
   return (
     <View
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-      className="aspect-[4/3] overflow-hidden rounded-card bg-track"
+      className="w-full max-w-[480px] self-center overflow-hidden rounded-card bg-track"
+      style={{ aspectRatio: Math.max(TALLEST, Math.min(WIDEST, coverShape)) }}
     >
       <ScrollView
         horizontal
@@ -41,6 +47,11 @@ export function PhotoPager({ specimen }: { specimen: Specimen }): ReactElement {
           >
             <StoredPhoto
               path={path}
+              contentFit="contain"
+              allowDownscaling
+              onLoad={({ source }) =>
+                index === 0 && setCoverShape(source.width / source.height || coverShape)
+              }
               fallback={<AppText tone="quiet">This photo is missing</AppText>}
             />
           </Tappable>

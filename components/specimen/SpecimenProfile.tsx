@@ -16,24 +16,28 @@ import { useAppSelector } from '@/hooks/storeHooks';
 import type { Session } from '@/types/session';
 import type { Specimen } from '@/types/specimen';
 import { identityTitle } from '@/utils/collection/identity';
-import { formatWeight } from '@/utils/collection/measures';
-import { catalogFacts, measurementFacts } from '@/utils/collection/specimenFacts';
+import { formatWeight, otherWeightUnit } from '@/utils/collection/measures';
+import { drawingOf } from '@/utils/collection/specimenDrawing';
+import { acquisitionFacts, catalogFacts, measurementFacts } from '@/utils/collection/specimenFacts';
 import { manMadeKind } from '@/utils/library/titles';
 import { readingFacts } from '@/utils/readings/formatReading';
+import { latestReadings } from '@/utils/sessions/latestReadings';
 import { formatDay } from '@/utils/text/dates';
 
 interface SpecimenProfileProps {
   specimen: Specimen;
-  latestSession: Session | undefined;
+  /** Its linked sessions, newest first. */
+  sessions: readonly Session[];
 }
 
-export function SpecimenProfile({ specimen, latestSession }: SpecimenProfileProps): ReactElement {
+export function SpecimenProfile({ specimen, sessions }: SpecimenProfileProps): ReactElement {
   const settings = useAppSelector((state) => state.settings);
-  const { mineralId, color, carat } = specimen;
+  const { mineralId, carat, weightUnit } = specimen;
+  const readings = latestReadings(sessions);
   const mineral = MINERALS_BY_ID.get(mineralId);
   return (
     <>
-      <PhotoPager specimen={specimen} />
+      <PhotoPager key={specimen.photos.join()} specimen={specimen} />
       <View className="flex-row flex-wrap gap-2">
         <StatusBadge status={specimen.status} />
         {specimen.authenticityConfirmed ? (
@@ -47,23 +51,26 @@ export function SpecimenProfile({ specimen, latestSession }: SpecimenProfileProp
           title={identityTitle(specimen) ?? mineralId}
           detail="Open in the reference"
           badge={mineral && <KindBadge kind={manMadeKind(mineral)} />}
-          picture={<GemDrawing mineralId={mineralId} color={color} size={40} />}
+          picture={<GemDrawing {...drawingOf(specimen)} size={40} />}
           onPress={() => openMineral(mineralId)}
         />
       )}
       <FactGrid
         title="Measurements"
-        pill={carat === null ? null : formatWeight(carat, 'g', settings.decimal)}
+        pill={
+          carat === null ? null : formatWeight(carat, otherWeightUnit(weightUnit), settings.decimal)
+        }
         facts={measurementFacts(specimen, settings)}
       />
-      {latestSession && (
+      {readings && (
         <FactGrid
           title="Latest readings"
-          pill={formatDay(latestSession.createdAt)}
-          facts={readingFacts(latestSession, settings.decimal)}
+          pill={formatDay(sessions[0].createdAt)}
+          facts={readingFacts(readings, settings.decimal)}
         />
       )}
       <FactGrid title="Catalog" facts={catalogFacts(specimen)} />
+      <FactGrid title="Acquisition" facts={acquisitionFacts(specimen)} />
       <TextCard title="Origin notes" text={specimen.originNotes} />
       <TextCard title="Notes" text={specimen.notes} />
     </>

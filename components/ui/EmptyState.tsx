@@ -1,17 +1,16 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import type { LucideIcon } from 'lucide-react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconWell } from '@/components/ui/IconWell';
-import type { MessageAction } from '@/types/message';
 
 interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   text: string;
-  action?: MessageAction;
+  action?: ComponentProps<typeof Button>;
 }
 
 export function EmptyState({ icon, title, text, action }: EmptyStateProps): ReactElement {

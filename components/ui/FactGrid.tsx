@@ -13,8 +13,10 @@ interface FactGridProps {
   facts: readonly Fact[];
 }
 
-export function FactGrid({ title, pill, facts }: FactGridProps): ReactElement {
+/** A card of facts, left out when there are none. */
+export function FactGrid({ title, pill, facts }: FactGridProps): ReactElement | null {
   const cellWidth = useIsCramped() ? 'w-full' : 'w-1/2';
+  if (facts.length === 0) return null;
   return (
     <View className={`${CARD_FRAME} overflow-hidden`}>
       <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-3">

@@ -5,31 +5,33 @@ import Svg, { Path } from 'react-native-svg';
 import { MINERALS_BY_ID } from '@/constants/library';
 import { GEM_TINTS, PALETTE } from '@/constants/tokens';
 import type { GemColor } from '@/types/mineral';
-import { drawingColor } from '@/utils/collection/identity';
-import { cutOf, GEM_CUTS } from '@/utils/drawing/gemCuts';
+import type { StoneForm } from '@/types/specimen';
+import { shapeOf, STONE_SHAPES } from '@/utils/drawing/stoneShapes';
 
 interface GemDrawingProps {
   mineralId: string | null;
+  /** Without one the stone is drawn in a neutral tint, which claims none. */
   color: GemColor | null;
+  stoneForm?: StoneForm | null;
   size: number | `${number}%`;
 }
 
-export function gemTint(color: GemColor | null, mineralId: string | null): string {
-  const shown = drawingColor(color, mineralId);
-  return shown ? GEM_TINTS[shown] : PALETTE.mist;
+export function gemTint(color: GemColor | null): string {
+  return color ? GEM_TINTS[color] : PALETTE.mist;
 }
 
 export const GemDrawing = memo(function GemDrawing({
   mineralId,
   color,
+  stoneForm = null,
   size,
 }: GemDrawingProps): ReactElement {
-  const { outline, shades } = GEM_CUTS[cutOf(MINERALS_BY_ID.get(mineralId))];
+  const { outline, shades } = STONE_SHAPES[shapeOf(MINERALS_BY_ID.get(mineralId), stoneForm)];
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
       <Path
         d={outline}
-        fill={gemTint(color, mineralId)}
+        fill={gemTint(color)}
         stroke={PALETTE.night}
         strokeOpacity={0.25}
         strokeLinejoin="round"

@@ -1,10 +1,16 @@
 import type { AppThunk } from '@/store/createAppStore';
 import { specimensDeleted, specimensSaved } from '@/store/events';
 import { selectCheckedDraft, selectNextCatalogNumber, selectSpecimen } from '@/store/selectors';
-import { draftClosed, draftEdited, draftOpened, draftSaved } from '@/store/slices/draftSlice';
+import { draftClosed, draftOpened, draftSaved } from '@/store/slices/draftSlice';
+import type { OnProgress } from '@/types/progress';
 import type { Session } from '@/types/session';
 import type { Specimen } from '@/types/specimen';
-import { BLANK_SPECIMEN, formOf, hasChanges } from '@/utils/collection/specimenForm';
+import {
+  BLANK_SPECIMEN,
+  formOf,
+  hasChanges,
+  lastWeightUnit,
+} from '@/utils/collection/specimenForm';
 import type { SpecimenSeed } from '@/utils/collection/specimenForm';
 import { timestamp } from '@/utils/text/dates';
 
@@ -30,14 +36,19 @@ export function startSpecimen(
   return async (dispatch, getState, { persistence, device }) => {
     if (!getState().specimens.isLoaded) await persistence.load();
     const catalogNumber = selectNextCatalogNumber(getState());
-    dispatch(
-      editSpecimen({ ...BLANK_SPECIMEN, ...known, id: device.newId(), catalogNumber }, session),
-    );
+    const weightUnit = lastWeightUnit(getState().specimens.list);
+    const specimen = { ...BLANK_SPECIMEN, weightUnit, ...known, id: device.newId(), catalogNumber };
+    dispatch(editSpecimen(specimen, session));
   };
 }
 
 export function duplicateSpecimen(specimen: Specimen): AppThunk<Promise<void>> {
-  return startSpecimen({ ...specimen, photos: [], authenticityConfirmed: false });
+  return startSpecimen({
+    ...specimen,
+    formerNumbers: [],
+    photos: [],
+    authenticityConfirmed: false,
+  });
 }
 
 /** Saves the open form. Resolves to false as well when the form has problems. */
@@ -74,8 +85,13 @@ export function saveDraft(): SavingThunk {
   };
 }
 
+/** Opens the form anew, so that a photo still being prepared for it is discarded too. */
 export function revertDraft(): AppThunk {
-  return (dispatch, getState) => void dispatch(draftEdited(getState().draft?.initial ?? {}));
+  return (dispatch, getState) => {
+    const { draft } = getState();
+    if (draft)
+      dispatch(draftOpened({ ...draft, form: draft.initial, initial: { ...draft.initial } }));
+  };
 }
 
 /** Closes a form as its screen goes. One that still has changes, as after a crash, is kept. */
@@ -86,10 +102,34 @@ export function leaveDraft(id: string): AppThunk {
   };
 }
 
-export function deleteSpecimen(id: string): SavingThunk {
+export type SpecimenChange = Partial<Pick<Specimen, 'storagePlace' | 'status'>>;
+
+/**
+ * Makes each change to the specimen whose id is its key. A record is written whole, so after an
+ * interruption each specimen is either changed or as it was.
+ */
+export function changeSpecimens(
+  changes: ReadonlyMap<string, SpecimenChange>,
+  onProgress?: OnProgress,
+): SavingThunk {
+  return (dispatch, getState, { persistence }) => {
+    const updatedAt = timestamp();
+    const changed = getState()
+      .specimens.list.filter(({ id }) => changes.has(id))
+      .map((each) => ({ ...each, ...changes.get(each.id), updatedAt }));
+    dispatch(specimensSaved(changed));
+    return persistence.flush(onProgress);
+  };
+}
+
+export function deleteSpecimens(ids: readonly string[], onProgress?: OnProgress): SavingThunk {
   return async (dispatch, getState, { persistence }) => {
     if (!getState().specimens.isLoaded) await persistence.load();
-    dispatch(specimensDeleted(new Set([id])));
-    return persistence.flush();
+    dispatch(specimensDeleted(new Set(ids)));
+    return persistence.flush(onProgress);
   };
+}
+
+export function deleteSpecimen(id: string): SavingThunk {
+  return deleteSpecimens([id]);
 }

@@ -3,7 +3,9 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 
 import { MAX_PHOTOS } from '@/constants/photos';
 import { allDataCleared, specimensDeleted } from '@/store/events';
+import type { WeightUnit } from '@/types/settings';
 import type { SpecimenDraft, SpecimenForm } from '@/types/specimen';
+import { switchWeightUnit } from '@/utils/collection/checkMeasures';
 
 export const draftSlice = createSlice({
   name: 'draft',
@@ -12,6 +14,9 @@ export const draftSlice = createSlice({
     draftOpened: (_, { payload }: PayloadAction<SpecimenDraft>) => payload,
     draftEdited(draft, { payload }: PayloadAction<Partial<SpecimenForm>>) {
       if (draft) Object.assign(draft.form, payload);
+    },
+    weightUnitChosen(draft, { payload }: PayloadAction<WeightUnit>) {
+      if (draft) Object.assign(draft.form, switchWeightUnit(draft, payload));
     },
     /** Preparing a photo takes time, in which the form may have been left for another. */
     photoAdded(draft, { payload }: PayloadAction<{ specimenId: string; path: string }>) {
@@ -31,4 +36,5 @@ export const draftSlice = createSlice({
   },
 });
 
-export const { draftOpened, draftEdited, photoAdded, draftSaved, draftClosed } = draftSlice.actions;
+export const { draftOpened, draftEdited, weightUnitChosen, photoAdded, draftSaved, draftClosed } =
+  draftSlice.actions;

@@ -1,9 +1,5 @@
-import {
-  filterByTab,
-  searchSpecimens,
-  sortSpecimens,
-  totalCarats,
-} from '@/utils/collection/browseCollection';
+import { filterByTab, sortSpecimens, totalWeight } from '@/utils/collection/browseCollection';
+import { searchSpecimens } from '@/utils/collection/searchSpecimens';
 
 import { specimen } from './builders';
 
@@ -60,6 +56,38 @@ test.each([
   expect(ids(filterByTab(NEWEST_FIRST, tab))).toBe(held);
 });
 
-test('the total skips stones that were not weighed', () => {
-  expect(totalCarats(NEWEST_FIRST)).toBe(13.5);
+test.each([
+  ['newest', 'cba'],
+  ['name', 'bac'],
+  ['carat', 'bca'],
+  ['number', 'acb'],
+])('reversing %s gives %s, with an unweighed stone still last by carat', (order, sorted) => {
+  expect(ids(sortSpecimens(NEWEST_FIRST, order, true))).toBe(sorted);
+});
+
+test.each([
+  [
+    [
+      [1.5, 'ct'],
+      [null, 'ct'],
+      [12_344, 'ct'],
+    ],
+    'dot',
+    'Total carats',
+    '12,345.50',
+  ],
+  [[[12_345.5, 'ct']], 'comma', 'Total carats', '12.345,50'],
+  [[[480, 'g']], 'dot', 'Total weight', '96 g'],
+  [
+    [
+      [2.15, 'ct'],
+      [6000, 'g'],
+    ],
+    'dot',
+    'Total weight',
+    '2.15 ct + 1.2 kg',
+  ],
+])('the weights %j add up', (weights, decimal, label, value) => {
+  const specimens = weights.map(([carat, weightUnit]) => specimen({ carat, weightUnit }));
+  expect(totalWeight(specimens, decimal)).toEqual({ label, value });
 });

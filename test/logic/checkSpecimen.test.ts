@@ -72,6 +72,13 @@ test.each([
   [{ status: 'identified', name: '  ' }, ['status']],
   [{ status: 'identified', name: 'Ring stone' }, []],
   [{ status: 'identified', mineralId: 'quartz' }, []],
+  [{ status: 'identified', mineralName: 'Cubanite' }, []],
+  [{ associates: Array(21).fill('Quartz') }, ['associates']],
+  [{ acquiredOn: 'long ago' }, ['acquiredOn']],
+  [{ acquiredOn: 'Tucson 2019' }, ['acquiredOn']],
+  [{ carat: '64 g (with stand)' }, ['carat']],
+  [{ carat: '20000', weightUnit: 'g' }, []],
+  [{ carat: '20.1 kg' }, ['carat']],
 ])('%j has the problems %j', (fields, keys) => {
   expect(Object.keys(check(fields).problems)).toEqual(keys);
 });
@@ -88,4 +95,53 @@ test('a catalog number belongs to one specimen, however it is padded', () => {
   expect(findNumberHolder(all, 'a', '7')).toBeUndefined();
   expect(findNumberHolder(all, 'c', '')).toBeUndefined();
   expect(check({}, METRIC, holder).problems.catalogNumber.message).toContain('Ring stone');
+});
+
+test('text that still names its units is read as it would be on leaving the field', () => {
+  const typed = {
+    carat: '1.2 kg',
+    widthMm: { text: 'Ø4.28x2.87mm', exactMm: null },
+    acquiredOn: ' Oct 8, 2021',
+  };
+  expect(check(typed, IMPERIAL)).toEqual({
+    specimen: specimen({
+      carat: 6000,
+      weightUnit: 'g',
+      lengthMm: 4.28,
+      widthMm: 4.28,
+      depthMm: 2.87,
+      acquiredOn: '2021-10-08',
+    }),
+    problems: {},
+  });
+});
+
+test.each([
+  ['.255', 6.47],
+  ['0.2550', 6.47],
+  ['0.256', 6.5024],
+])('retyping 6.47 mm as %s in stores %s mm', (text, mm) => {
+  expect(check({ lengthMm: { text, exactMm: 6.47 } }, IMPERIAL).specimen.lengthMm).toBe(mm);
+});
+
+test('opening a specimen and saving it changes no figure', () => {
+  const figure = (max) => fc.integer({ min: 1, max: max * 1e4 }).map((count) => count / 1e4);
+  const stones = fc.record({
+    carat: figure(100_000),
+    weightUnit: fc.constantFrom('ct', 'g'),
+    lengthMm: figure(10_000),
+  });
+  const notations = fc.record({
+    units: fc.constantFrom('metric', 'imperial'),
+    decimal: fc.constantFrom('dot', 'comma'),
+  });
+  fc.assert(
+    fc.property(stones.map(specimen), notations, (stone, notation) => {
+      expect(checkSpecimen(formOf(stone, notation), notation)).toEqual({
+        specimen: stone,
+        problems: {},
+      });
+    }),
+    SEEDED,
+  );
 });

@@ -2,10 +2,13 @@ import {
   changesIdentity,
   identifiedAs,
   identityTitle,
+  offerVariety,
   pickedIdentity,
   recolor,
   specimenTitle,
 } from '@/utils/collection/identity';
+import { drawingOf } from '@/utils/collection/specimenDrawing';
+import { shapeOf } from '@/utils/drawing/stoneShapes';
 
 import { libraryRow, specimen } from './builders';
 
@@ -78,4 +81,33 @@ test.each([
 test('an identity reads as species, then variety', () => {
   expect(identityTitle(pick('corundum', 'Ruby'))).toBe('Corundum, ruby');
   expect(identityTitle(specimen())).toBeNull();
+});
+
+test.each([
+  ['beryl', null, 'green', 'Emerald'],
+  ['beryl', 'Aquamarine', 'pink', 'Morganite'],
+  ['corundum', 'Ruby', 'blue', 'Sapphire'],
+  ['corundum', 'Ruby', 'red', undefined],
+  ['quartz', 'Rutilated quartz', 'yellow', undefined],
+])('%s as %s in %s is offered %s, and not given it', (id, variety, color, offered) => {
+  const stone = recolor(pick(id, variety), color);
+  expect(stone.variety).toBe(variety);
+  expect(offerVariety(stone)?.variety).toBe(offered);
+});
+
+test.each([
+  [pick('corundum', null), 'oval', null],
+  [{ ...pick('corundum', 'Sapphire'), color: null }, 'oval', 'blue'],
+  [{ ...pick('corundum', 'Ruby'), stoneForm: 'cabochon' }, 'cabochon', 'red'],
+  [{ ...pick('nephrite', null), stoneForm: 'carving' }, 'bead', null],
+  [{ ...pick('opal', null), stoneForm: 'faceted' }, 'oval', null],
+  [{ ...pick('quartz', null), carat: 480 }, 'prisms', null],
+  [pick('galena', null), 'cubes', null],
+  [CUBANITE, 'rough', null],
+])('drawing %# claims only what is known', (fields, shape, color) => {
+  const drawn = drawingOf(specimen(fields));
+  expect([shapeOf(libraryRow(drawn.mineralId), drawn.stoneForm), drawn.color]).toEqual([
+    shape,
+    color,
+  ]);
 });

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { LIBRARY_VERSION, MINERALS, PROPER_NAMES } from '@/constants/library';
 import { CRYSTAL_SYSTEMS, GEM_COLORS, OPTIC_CHARACTERS } from '@/constants/vocabulary';
 import { valuesOf } from '@/types/observations';
-import { varietiesOf } from '@/utils/collection/identity';
+import { varietiesOf } from '@/utils/library/varieties';
 import { candidateTitle } from '@/utils/library/titles';
 import { mineralSpan } from '@/utils/readings/spans';
 

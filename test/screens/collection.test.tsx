@@ -18,6 +18,8 @@ test('the grid sorts by name, carat and number, under the total weight', async (
   expect(text('16.00')).toBeVisible();
   await tap('Name');
   expect(cards()).toEqual(['Amulet', 'Brooch', 'Crystal']);
+  await tap(/^Name/);
+  expect(cards()).toEqual(['Crystal', 'Brooch', 'Amulet']);
   await tap('Carat');
   expect(cards()).toEqual(['Crystal', 'Brooch', 'Amulet']);
   await tap('Number');
@@ -52,7 +54,13 @@ test('an empty tab and an empty search each have their own message', async () =>
 
 test('Duplicate gives a new number, without photos or confirmed authenticity', async () => {
   const pictures = [image('crown')];
-  const phone = await openSpecimen({ ...SPECIMENS[0], authenticityConfirmed: true, pictures });
+  const phone = await openSpecimen({
+    ...SPECIMENS[0],
+    formerNumbers: ['MOG-17'],
+    authenticityConfirmed: true,
+    pictures,
+  });
+  expect(text('MOG-17')).toBeVisible();
   await tap('Duplicate');
   await tap('Save');
 
@@ -66,6 +74,7 @@ test('Duplicate gives a new number, without photos or confirmed authenticity', a
   expect(numbered('0002')).toMatchObject({
     name: 'Brooch',
     carat: 3,
+    formerNumbers: [],
     photos: [],
     authenticityConfirmed: false,
   });

@@ -125,7 +125,15 @@ test('carats echo in grams, and an ambiguous figure gets no fix', async () => {
 test('a blocked Save scrolls to the field at fault', async () => {
   await openNewSpecimen();
   await fill({ Carat: '0' });
-  View.prototype.measureLayout.mockImplementationOnce((_, found) => found(0, 900, 300, 80));
+  // The field, the window onto the page, and the page, which is scrolled 1,200 points down.
+  for (const [top, height] of [
+    [-300, 80],
+    [0, 700],
+    [-1200, 2000],
+  ]) {
+    View.prototype.measureInWindow.mockImplementationOnce((found) => found(0, top, 300, height));
+  }
+  ScrollView.prototype.getNativeScrollRef.mockReturnValueOnce(View.prototype);
   await tap('Save');
   expect(ScrollView.prototype.scrollTo.mock.lastCall).toMatchObject([
     { y: expect.closeTo(900, -2) },

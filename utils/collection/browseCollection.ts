@@ -1,41 +1,15 @@
+import type { Decimal } from '@/types/settings';
 import type { CollectionOrder, CollectionTab, Specimen } from '@/types/specimen';
-import { compareText, foldText } from '@/utils/text/foldText';
+import { formatGrouped } from '@/utils/numbers/formatNumber';
+import type { Fact } from '@/utils/readings/formatReading';
+import { compareText, sortText } from '@/utils/text/foldText';
 
 import { specimenTitle } from './identity';
-
-/** Records never change in place, so what is derived from one holds as long as it lives. */
-function perSpecimen(derive: (specimen: Specimen) => string): (specimen: Specimen) => string {
-  const cache = new WeakMap<Specimen, string>();
-  return (specimen) => {
-    let text = cache.get(specimen);
-    if (text === undefined) {
-      text = derive(specimen);
-      cache.set(specimen, text);
-    }
-    return text;
-  };
-}
-
-const searchText = perSpecimen((each) =>
-  foldText(
-    [
-      specimenTitle(each),
-      each.mineralName,
-      each.variety,
-      each.catalogNumber,
-      each.storagePlace,
-      each.originNotes,
-      each.notes,
-    ].join('\n'),
-  ),
-);
-
-/** Pads numbers, so that "Parcel 9" sorts before "Parcel 10". */
-const sortText = (text: string): string =>
-  foldText(text).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+import { CARATS_PER_GRAM } from './measures';
+import { perSpecimen } from './perSpecimen';
 
 const nameKey = perSpecimen((specimen) => sortText(specimenTitle(specimen)));
-const numberKey = perSpecimen((specimen) => sortText(specimen.catalogNumber));
+const numberKey = perSpecimen((specimen) => sortText(specimen.catalogNumber.replace(/^#/, '')));
 
 const COMPARERS: Record<
   Exclude<CollectionOrder, 'newest'>,
@@ -46,25 +20,21 @@ const COMPARERS: Record<
   number: (a, b) => compareText(numberKey(a), numberKey(b)),
 };
 
-/** Takes the specimens newest first, as the store keeps them; equals stay in that order. */
+/**
+ * Takes the specimens newest first, as the store keeps them; equals stay in that order. Stones
+ * that were not weighed come last in either direction.
+ */
 export function sortSpecimens(
   specimens: readonly Specimen[],
   order: CollectionOrder,
+  isReversed = false,
 ): readonly Specimen[] {
-  return order === 'newest' ? specimens : [...specimens].sort(COMPARERS[order]);
-}
-
-/** The specimens that hold every word of the query, in any of their text fields. */
-export function searchSpecimens(
-  specimens: readonly Specimen[],
-  query: string,
-): readonly Specimen[] {
-  const words = foldText(query).match(/[^\s,#]+/g);
-  if (!words) return specimens;
-  return specimens.filter((specimen) => {
-    const text = searchText(specimen);
-    return words.every((word) => text.includes(word));
-  });
+  if (order === 'newest') return isReversed ? [...specimens].reverse() : specimens;
+  const compare = COMPARERS[order];
+  const isLast = ({ carat }: Specimen): number => Number(order === 'carat' && carat === null);
+  return [...specimens].sort(
+    isReversed ? (a, b) => isLast(a) - isLast(b) || compare(b, a) : compare,
+  );
 }
 
 export function filterByTab(
@@ -74,6 +44,18 @@ export function filterByTab(
   return tab === 'all' ? specimens : specimens.filter(({ status }) => status === tab);
 }
 
-export function totalCarats(specimens: readonly Specimen[]): number {
-  return specimens.reduce((sum, { carat }) => sum + (carat ?? 0), 0);
+/** Gems and rough are summed apart, since one cabinet piece outweighs a tray of cut stones. */
+export function totalWeight(specimens: readonly Specimen[], decimal: Decimal): Fact {
+  const carats = { ct: 0, g: 0 };
+  for (const { carat, weightUnit } of specimens) carats[weightUnit] += carat ?? 0;
+  if (carats.g === 0) return { label: 'Total carats', value: formatGrouped(carats.ct, decimal, 2) };
+
+  const brief = (weight: number, unit: string): string =>
+    `${formatGrouped(weight, decimal, 0, weight < 100 ? 2 : 0)} ${unit}`;
+  const grams = carats.g / CARATS_PER_GRAM;
+  const rough = grams < 1000 ? brief(grams, 'g') : brief(grams / 1000, 'kg');
+  return {
+    label: 'Total weight',
+    value: carats.ct > 0 ? `${brief(carats.ct, 'ct')} + ${rough}` : rough,
+  };
 }

@@ -1,5 +1,5 @@
 import type { Decimal, Notation, WeightUnit } from '@/types/settings';
-import type { DimensionDraft, DimensionKey, SpecimenForm } from '@/types/specimen';
+import type { DimensionDraft, DimensionKey, SpecimenDraft, SpecimenForm } from '@/types/specimen';
 import { swapSeparators } from '@/utils/numbers/formatNumber';
 import { mayMarkThousands, parseDecimal } from '@/utils/numbers/parseDecimal';
 
@@ -9,6 +9,7 @@ import {
   dimensionDraft,
   lengthFigure,
   toMillimetres,
+  weightFigure,
   UNIT_SYMBOLS,
   WEIGHT_DECIMALS,
 } from './measures';
@@ -46,7 +47,7 @@ export function leftOver(rest: string): string {
   return `Leave out “${rest}”, or put it in the notes`;
 }
 
-export function isBareNumber(text: string): boolean {
+function isBareNumber(text: string): boolean {
   return /^[\d\s.,]*$/.test(text);
 }
 
@@ -109,4 +110,28 @@ export function spreadSize(
   return Object.fromEntries(
     read.mm.map((mm, index) => [keys[index], dimensionDraft(mm, notation)]),
   );
+}
+
+type TypedWeight = Pick<SpecimenForm, 'carat' | 'weightUnit'>;
+
+/** The figure and the unit that a written weight such as `1.2 kg` puts in the form. */
+export function splitWeight(text: string, decimal: Decimal): TypedWeight | null {
+  const read = readWeight(text, { unit: null, decimal });
+  if (read.kind !== 'read' || read.rest) return null;
+  return { carat: weightFigure(read.carat, read.weightUnit, decimal), weightUnit: read.weightUnit };
+}
+
+/** A figure just typed is meant in the new unit. The weight that the form opened with is converted. */
+export function switchWeightUnit(
+  { form, initial, notation }: SpecimenDraft,
+  weightUnit: WeightUnit,
+): TypedWeight {
+  const [now, before] = [form, initial].map(
+    (each) => checkWeight(each.carat, each.weightUnit, notation.decimal).value,
+  );
+  const isStored = now !== null && now === before;
+  return {
+    carat: isStored ? weightFigure(now, weightUnit, notation.decimal) : form.carat,
+    weightUnit,
+  };
 }

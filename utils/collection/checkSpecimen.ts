@@ -2,7 +2,7 @@ import type { Notation } from '@/types/settings';
 import type { Specimen, SpecimenForm } from '@/types/specimen';
 
 import { catalogKey } from './catalogNumbers';
-import { checkDimension, checkWeight, leftOver } from './checkMeasures';
+import { checkDimension, checkWeight, leftOver, splitWeight, spreadSize } from './checkMeasures';
 import type { Checked, FormProblem } from './checkMeasures';
 import { specimenTitle } from './identity';
 import { DIMENSION_KEYS } from './measures';
@@ -44,10 +44,15 @@ export function findNumberHolder(
 
 /** Reads the form. The specimen is fit to save only when there are no problems. */
 export function checkSpecimen(
-  form: SpecimenForm,
+  typed: SpecimenForm,
   notation: Notation,
   numberHolder: Specimen | undefined,
 ): { specimen: SpecimenSeed; problems: FormProblems } {
+  // Save can be tapped while a field still holds `22 g` or `7x5mm` as it was typed.
+  const form = DIMENSION_KEYS.reduce(
+    (fields, key) => ({ ...fields, ...spreadSize(typed[key].text, key, notation) }),
+    { ...typed, ...splitWeight(typed.carat, notation.decimal) },
+  );
   const problems: FormProblems = {};
   const take = <Value>(key: CheckedKey, { value, problem }: Checked<Value>): Value | null => {
     if (problem) problems[key] = problem;

@@ -2,28 +2,17 @@ import { MINERALS_BY_ID } from '@/constants/library';
 import type { GemColor, Mineral } from '@/types/mineral';
 import type { SpecimenFacts, StoneIdentity } from '@/types/specimen';
 import { candidateTitle } from '@/utils/library/titles';
+import { colorsOfVariety } from '@/utils/library/varieties';
 
-export function varietiesOf(mineral: Mineral): string[] {
-  return mineral.variety?.split(', ') ?? [];
-}
+export { varietiesOf } from '@/utils/library/varieties';
 
-/** The colors that a variety's name stands for, the likeliest first. Most names stand for none. */
-export function colorsOfVariety(mineral: Mineral, variety: string): GemColor[] {
-  const { typicalColors, colors, colorVarieties, possibleVarieties } = mineral;
-  const choices = [...new Set([...typicalColors, ...colors])];
-  const words = variety.toLowerCase().split(' ');
-  // Ruby is red, and Blue amber says its color itself.
-  const named = choices.filter(
-    (color) =>
-      colorVarieties[color] === variety ||
-      possibleVarieties?.[color] === variety ||
-      words.includes(color),
-  );
-  if (named.length > 0) return named;
-  // A star ruby is a ruby.
-  return choices.filter(
-    (color) => colorVarieties[color]?.toLowerCase() === words[words.length - 1],
-  );
+/** The color that a stone's variety stands for, if it stands for one. */
+export function impliedColor({
+  mineralId,
+  variety,
+}: Pick<StoneIdentity, 'mineralId' | 'variety'>): GemColor | null {
+  const mineral = MINERALS_BY_ID.get(mineralId);
+  return mineral && variety ? (colorsOfVariety(mineral, variety)[0] ?? null) : null;
 }
 
 /** The identity that a row of the mineral picker gives a stone. A color that it has stays. */
@@ -32,8 +21,8 @@ export function pickedIdentity(
   variety: string | null,
   color: GemColor | null,
 ): StoneIdentity {
-  const [implied = null] = variety ? colorsOfVariety(mineral, variety) : [];
-  return { mineralId: mineral.id, mineralName: mineral.name, variety, color: color ?? implied };
+  const named = { mineralId: mineral.id, mineralName: mineral.name, variety };
+  return { ...named, color: color ?? impliedColor(named) };
 }
 
 /** A stone with no variety takes the one that its color defines. A variety is never replaced. */
@@ -41,6 +30,25 @@ export function recolor(stone: StoneIdentity, color: GemColor | null): StoneIden
   const { mineralId, mineralName } = stone;
   const defined = color && MINERALS_BY_ID.get(mineralId)?.colorVarieties[color];
   return { mineralId, mineralName, variety: stone.variety ?? defined ?? null, color };
+}
+
+export interface VarietyOffer {
+  reason: string;
+  /** Null leaves the mineral with no variety. */
+  variety: string | null;
+}
+
+/** The change of variety that a stone's color suggests. Only the user makes it. */
+export function offerVariety({ mineralId, variety, color }: StoneIdentity): VarietyOffer | null {
+  const mineral = MINERALS_BY_ID.get(mineralId);
+  if (!mineral || !color) return null;
+  const offered = mineral.colorVarieties[color] ?? mineral.possibleVarieties?.[color] ?? null;
+  if (!variety) {
+    return offered ? { reason: `In ${color}, it may be ${offered}.`, variety: offered } : null;
+  }
+  const usual = colorsOfVariety(mineral, variety);
+  if (usual.length === 0 || usual.includes(color)) return null;
+  return { reason: `${variety} is usually ${usual.join(' or ')}.`, variety: offered };
 }
 
 /** The identity that an identification gives a stone. Its variety stays while its mineral does. */
@@ -75,7 +83,14 @@ export function identityTitle({ mineralName, variety }: StoneIdentity): string |
   return mineralName && candidateTitle({ name: mineralName, variety });
 }
 
-/** The color that a stone is drawn in: its own, or else its mineral's typical one. */
-export function drawingColor(color: GemColor | null, mineralId: string | null): GemColor | null {
-  return color ?? MINERALS_BY_ID.get(mineralId)?.typicalColors[0] ?? null;
+/** "with quartz, pyrite" */
+export function associatesLine({ associates }: Pick<SpecimenFacts, 'associates'>): string | null {
+  return associates.length > 0 ? `with ${associates.join(', ').toLowerCase()}` : null;
+}
+
+/** What the user is told before a confirmed specimen becomes something else. */
+export function confirmationWarning(before: StoneIdentity, after: StoneIdentity): string {
+  const next = identityTitle(after);
+  const change = next ? `Changing it to “${next}”` : 'Clearing its mineral';
+  return `You confirmed this specimen as “${identityTitle(before)}”. ${change} withdraws that confirmation.`;
 }

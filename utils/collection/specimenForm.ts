@@ -1,4 +1,4 @@
-import type { Notation } from '@/types/settings';
+import type { Notation, WeightUnit } from '@/types/settings';
 import { specimenSchema } from '@/types/specimen';
 import type { Specimen, SpecimenDraft, SpecimenForm } from '@/types/specimen';
 
@@ -41,4 +41,13 @@ export function formOf(specimen: SpecimenSeed, notation: Notation): SpecimenForm
 
 export function hasChanges(draft: SpecimenDraft | null): boolean {
   return draft !== null && JSON.stringify(draft.form) !== JSON.stringify(draft.initial);
+}
+
+/** The unit of the specimen that was saved last, which the next one starts with. */
+export function lastWeightUnit(specimens: readonly Specimen[]): WeightUnit {
+  const last = specimens.reduce<Specimen | undefined>(
+    (latest, each) => (latest && latest.updatedAt >= each.updatedAt ? latest : each),
+    undefined,
+  );
+  return (last ?? BLANK_SPECIMEN).weightUnit;
 }

@@ -6,7 +6,6 @@ import {
   TEXT_LIMITS,
 } from '@/constants/limits';
 import type { Notation } from '@/types/settings';
-import type { DimensionKey } from '@/types/specimen';
 
 import { CARATS_PER_GRAM, DIMENSION_KEYS, DIMENSION_LABELS, formatLength } from './measures';
 import { isStoredDate } from './readDate';
@@ -14,10 +13,21 @@ import type { SpecimenSeed } from './specimenForm';
 
 export type TextKey = keyof typeof TEXT_LIMITS;
 
-export type CheckedKey =
-  TextKey | DimensionKey | 'carat' | 'status' | 'mineralName' | 'associates' | 'acquiredOn';
-
 export const TEXT_KEYS = Object.keys(TEXT_LIMITS) as TextKey[];
+
+/** Every field that can be at fault, in the order in which a blocked Save looks for the first. */
+export const CHECKED_KEYS = [
+  'name',
+  'mineralName',
+  'status',
+  'carat',
+  ...DIMENSION_KEYS,
+  ...TEXT_KEYS,
+  'associates',
+  'acquiredOn',
+] as const;
+
+export type CheckedKey = (typeof CHECKED_KEYS)[number];
 
 export const NOT_A_DATE = 'Use a year or a date, such as 2019 or 3 Feb 2019';
 

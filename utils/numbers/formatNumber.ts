@@ -23,3 +23,16 @@ export function formatNumber(
 export function swapSeparators(text: string): string {
   return text.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'));
 }
+
+/** A total for reading, not for typing back: "12,345.50", or under the comma setting "12.345,50". */
+export function formatGrouped(
+  value: number,
+  decimal: Decimal,
+  fewest = 0,
+  most: number = fewest,
+): string {
+  const mark = swapSeparators(SEPARATORS[decimal]);
+  return formatNumber(value, decimal, fewest, most).replace(/^\d+/, (whole) =>
+    whole.replace(/\B(?=(?:\d{3})+$)/g, mark),
+  );
+}
