@@ -1,5 +1,4 @@
 import type { Specimen } from '@/types/specimen';
-import { formatCatalogNumber } from '@/utils/collection/catalogNumbers';
 import { identifiedAs } from '@/utils/collection/identity';
 import { photoPath } from '@/utils/collection/photoPaths';
 import { BLANK_SPECIMEN } from '@/utils/collection/specimenForm';
@@ -32,23 +31,28 @@ export function demoSample(): Sample {
     const atStep = (step: number): string => benchTime(daysAgo, ((index * 137) % 420) + step * 13);
 
     const pictures =
-      look?.grounds.map((ground, shot) => ({
-        picture: {
-          cut: body.cut,
-          tone: look.tone,
-          ground,
-          turn: TURNS[shot] * (index % 2 ? 1 : -1),
-        },
-        paths: [photoPath(`${id}-${shot + 1}.jpg`)],
-      })) ?? [];
+      (body &&
+        look?.grounds.map((ground, shot) => ({
+          picture: {
+            cut: body.cut,
+            tone: look.tone,
+            ground,
+            turn: TURNS[shot] * (index % 2 ? 1 : -1),
+          },
+          paths: [photoPath(`${id}-${shot + 1}.jpg`)],
+        }))) ??
+      [];
     const specimen: Specimen = {
       ...BLANK_SPECIMEN,
       id,
-      catalogNumber: formatCatalogNumber(index + 1),
+      catalogNumber: String(index + 1).padStart(4, '0'),
       status: 'identified',
-      ...facts,
       ...(mineralId && identifiedAs({ mineralId, name: mineralNameOf(mineralId) }, color)),
-      ...measured(body.cut, body.dimensions, body.sg),
+      ...facts,
+      ...(body && {
+        ...measured(body.cut, body.dimensions, body.sg),
+        stoneForm: body.cut === 'cabochon' ? 'cabochon' : 'faceted',
+      }),
       photos: pictures.flatMap(({ paths }) => paths),
       createdAt: atStep(0),
       updatedAt: atStep(tests.length),

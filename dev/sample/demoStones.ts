@@ -1,14 +1,15 @@
 import type { Readings } from '@/types/reading';
-import type { SpecimenFacts } from '@/types/specimen';
+import type { Specimen } from '@/types/specimen';
 import type { CutName } from '@/utils/drawing/gemCuts';
 
+import { DEMO_PIECES } from './demoPieces';
 import { range, single } from './records';
 import type { Dimensions } from './records';
 import type { GroundName, Tone } from './types';
 
 /** A stone is identified unless it says otherwise, and gets one picture for each ground. */
-interface DemoStone extends Partial<SpecimenFacts> {
-  body: { cut: CutName; dimensions: Dimensions; sg: number };
+interface DemoStone extends Partial<Specimen> {
+  body?: { cut: CutName; dimensions: Dimensions; sg: number };
   look?: { tone: Tone; grounds: GroundName[] };
   tests?: Partial<Readings>[];
 }
@@ -17,6 +18,8 @@ interface DemoStone extends Partial<SpecimenFacts> {
 export const DEMO_STONES: DemoStone[] = [
   {
     name: 'First amethyst',
+    acquiredOn: '2009',
+    source: 'A gift',
     mineralId: 'quartz',
     color: 'purple',
     storagePlace: 'Display case, top shelf',
@@ -55,6 +58,7 @@ export const DEMO_STONES: DemoStone[] = [
   {
     name: 'Blue-sheen moonstone',
     mineralId: 'orthoclase',
+    variety: 'Moonstone',
     color: 'white',
     storagePlace: 'Cabinet B, tray 1',
     originNotes: 'Meetiyagoda, Sri Lanka.',
@@ -94,6 +98,7 @@ export const DEMO_STONES: DemoStone[] = [
     body: { cut: 'oval', dimensions: [9.9, 8.02, 5.14], sg: 3.72 },
     look: { tone: [42, 92, 50, 12], grounds: ['velvet'] },
   },
+  ...DEMO_PIECES,
   {
     name: 'Mandarin garnet',
     mineralId: 'spessartine',
@@ -107,6 +112,7 @@ export const DEMO_STONES: DemoStone[] = [
   },
   {
     name: 'Emerald, sold as Muzo',
+    variety: 'Emerald',
     status: 'needs_testing',
     mineralId: 'beryl',
     color: 'green',
@@ -134,7 +140,10 @@ export const DEMO_STONES: DemoStone[] = [
     mineralId: 'corundum',
     color: 'blue',
     storagePlace: 'Safe, box 1',
-    originNotes: 'Ratnapura, Sri Lanka. Bought from the cutter.',
+    originNotes: 'Ratnapura, Sri Lanka.',
+    acquiredOn: '2024-03-25',
+    source: 'The cutter, in Beruwala',
+    price: '$2,400',
     notes: 'Intact silk and a zircon halo, so probably unheated.',
     authenticityConfirmed: true,
     body: { cut: 'oval', dimensions: [9.84, 7.92, 5.31], sg: 4 },

@@ -6,7 +6,6 @@ import { REFRACTOMETER_LIMIT } from '@/constants/readings';
 import type { Commonness, GemColor, Mineral } from '@/types/mineral';
 import type { Readings } from '@/types/reading';
 import type { Specimen } from '@/types/specimen';
-import { formatCatalogNumber } from '@/utils/collection/catalogNumbers';
 import { identifiedAs } from '@/utils/collection/identity';
 import { photoPath } from '@/utils/collection/photoPaths';
 import { BLANK_SPECIMEN } from '@/utils/collection/specimenForm';
@@ -54,11 +53,13 @@ function specimenOf({ mineral, color, daysAgo }: Stone, place: number, random: R
     ...(status === 'unknown' ? { color } : identity),
     ...measured(cut, [length, width, depth], (mineral.sgMin + mineral.sgMax) / 2),
     id: `sample-specimen-${place}`,
-    catalogNumber: formatCatalogNumber(place),
+    catalogNumber: String(place).padStart(4, '0'),
     name: `${capitalize(kind)} from ${locality.split(',')[0]}`,
     status,
     storagePlace: `${random.pick(PLACES)} ${Math.ceil(random.between(0, 24))}`,
-    originNotes: `${locality}. ${random.pick(SOURCES)}`,
+    originNotes: `${locality}.`,
+    acquiredOn: createdAt.slice(0, 10),
+    source: random.pick(SOURCES),
     authenticityConfirmed: status === 'identified' && chance(random, 0.25),
     notes: random.pick(OBSERVATIONS),
     photos: chance(random, 0.4) ? [photo] : [],

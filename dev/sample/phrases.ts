@@ -18,11 +18,11 @@ export const LOCALITIES = [
 ];
 
 export const SOURCES = [
-  'Bought at a mineral show.',
-  'From a mixed parcel.',
-  'Traded at the club.',
-  'From an old collection, with its label.',
-  'Cut from rough bought at the source.',
+  'A mineral show',
+  'A mixed parcel',
+  'Traded at the club',
+  'An old collection, with its label',
+  'Cut from rough bought at the source',
 ];
 
 export const OBSERVATIONS = [

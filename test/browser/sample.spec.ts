@@ -10,7 +10,7 @@ test('the demo sample fills an empty preview', async ({ app, page }) => {
   await expect(app.sessions.first()).toBeVisible();
   await app.tab('Collection').click();
   await expectPhotoIn(app.specimens.filter({ has: page.locator('img') }).first());
-  expect(await storedRecords(page, 'specimens')).toHaveLength(12);
+  expect(await storedRecords(page, 'specimens')).toHaveLength(16);
 });
 
 test('no sample touches a store that has data', async ({ app, page }) => {
