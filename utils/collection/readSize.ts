@@ -3,7 +3,7 @@ import type { NumberStyle } from '@/utils/numbers/writtenNumber';
 
 import { toMillimetres } from './measures';
 import type { LengthUnit } from './measures';
-import { isRemark, readTidied, restOf, splitRoughly, takeUnit, UNREADABLE } from './writtenText';
+import { isRemark, readTidied, restOf, splitLeadIn, takeUnit, UNREADABLE } from './writtenText';
 import type { Read } from './writtenText';
 
 /** An x may follow a unit at once, as in `7mmx5mm`. "In matrix" names no inches. */
@@ -77,7 +77,7 @@ function takeTerms(text: string): Term[] {
  */
 export function readSize(text: string, style: SizeStyle): Read<Size> {
   return readTidied<Size>(text, (line) => {
-    const [roughly, measurement] = splitRoughly(line);
+    const [leadIn, measurement] = splitLeadIn(line);
     const terms = takeTerms(measurement.replace(DIAMETER, ''));
     if (terms.length === 0) return UNREADABLE;
     const tail = terms[terms.length - 1].after;
@@ -101,6 +101,6 @@ export function readSize(text: string, style: SizeStyle): Read<Size> {
 
     if (mm.some(Number.isNaN)) return UNREADABLE;
     if (named.length === 0 && !style.unit) return { kind: 'ambiguous', about: 'unit' };
-    return { kind: 'read', mm, rest: restOf(roughly, after) };
+    return { kind: 'read', mm, rest: restOf(leadIn, after) };
   });
 }

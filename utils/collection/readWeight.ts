@@ -3,7 +3,7 @@ import { WRITTEN_NUMBER, writtenValue } from '@/utils/numbers/writtenNumber';
 import type { NumberStyle } from '@/utils/numbers/writtenNumber';
 
 import { CARATS_PER_GRAM, WEIGHT_DECIMALS } from './measures';
-import { isRemark, readTidied, restOf, splitRoughly, takeUnit, UNREADABLE } from './writtenText';
+import { isRemark, readTidied, restOf, splitLeadIn, takeUnit, UNREADABLE } from './writtenText';
 import type { Read } from './writtenText';
 
 const GRAMS_PER_UNIT = { ct: 0.2, g: 1, kg: 1000, mg: 0.001, oz: 28.349523125, lb: 453.59237 };
@@ -15,7 +15,7 @@ const SPELLINGS: Record<WrittenWeightUnit, RegExp> = {
   g: /^ ?(?:gram(?:me?)?s?|gr?m?s?)\b/i,
   kg: /^ ?(?:kilo(?:gram(?:me?)?)?s?|kgs?)\b/i,
   mg: /^ ?(?:milligrams?|mg)\b/i,
-  oz: /^ ?(?:ounces?|ozs?)\b/i,
+  oz: /^ ?(?:ounces?|ozs?)\b(?!\.? ?\(?t(?:roy)?\b)/i,
   lb: /^ ?(?:pounds?|lbs?)(?![a-z])/i,
 };
 
@@ -47,7 +47,7 @@ function toCarats(weight: number, unit: WrittenWeightUnit): number {
 /** Reads `9.74ct`, `1,2 kg`, `1 lb 4 oz` or `64 (with stand)`. `>40 g` and `10-12 g` are no weights. */
 export function readWeight(text: string, style: WeightStyle): Read<Weight> {
   return readTidied<Weight>(text, (line) => {
-    const [roughly, measurement] = splitRoughly(line);
+    const [leadIn, measurement] = splitLeadIn(line);
     const figure = NUMBER.exec(measurement)?.[0];
     if (!figure) return UNREADABLE;
     const [named, after] = takeUnit(measurement.slice(figure.length), SPELLINGS);
@@ -65,7 +65,7 @@ export function readWeight(text: string, style: WeightStyle): Read<Weight> {
       kind: 'read',
       carat: Number((toCarats(value, unit) + (ounces?.carat ?? 0)).toFixed(WEIGHT_DECIMALS.ct)),
       weightUnit: unit === 'ct' ? 'ct' : 'g',
-      rest: restOf(roughly, ounces?.rest ?? after),
+      rest: restOf(leadIn, ounces?.rest ?? after),
     };
   });
 }

@@ -31,12 +31,16 @@ export function restOf(before: string, after: string): string {
     .trim();
 }
 
-const ROUGHLY = /^(?:[~≈]|(?:approximately|approx|appr|about|around|circa|ca|c)(?![a-z])\.?) ?/i;
+/** Words that may lead a measurement of the whole piece. "Crystals to" and "FOV" measure a part. */
+const LEAD_IN =
+  /^(?:(?:[~≈]|(?:approximately|approx|appr|about|around|circa|ca|c|size|weight|wt|total|overall|micromount|thumbnail|miniature|small|large|cabinet|oval|pear|cushion|marquise)(?![a-z]))(?:[.,](?!\d)|[ :(]|[–—-] )*)+/i;
 
-/** Parts "approx. 22 g" into its first word and its measurement. */
-export function splitRoughly(line: string): [roughly: string, measurement: string] {
-  const roughly = ROUGHLY.exec(line)?.[0] ?? '';
-  return [roughly, line.slice(roughly.length)];
+/** Parts "approx. 22 g" or "Miniature, 4 x 3 cm" into its first words and its measurement. */
+export function splitLeadIn(line: string): [leadIn: string, measurement: string] {
+  const leadIn = LEAD_IN.exec(line)?.[0] ?? '';
+  // The dot of "ca.5 g" ends the word. It does not begin the number.
+  const end = leadIn.length + Number(/[a-z][.,]$/i.test(line.slice(0, leadIn.length + 1)));
+  return [line.slice(0, end), line.slice(end)];
 }
 
 /** A bound ("40 g +"), a range ("10 g - 12 g") or a list ("1 ct, 2 ct"). */
