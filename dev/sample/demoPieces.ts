@@ -28,6 +28,7 @@ export const DEMO_PIECES: Partial<Specimen>[] = [
   },
   {
     mineralId: 'galena',
+    formerNumbers: ['BG-17'],
     associates: ['Sphalerite'],
     color: 'gray',
     stoneForm: 'crystal',

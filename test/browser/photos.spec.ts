@@ -109,3 +109,23 @@ test.describe('looking at photos', () => {
     await expect(viewed(page, 2)).toBeInViewport({ ratio: 0.99 });
   });
 });
+
+test('a specimen’s page shows its photos whole, and opens on a new cover', async ({
+  app,
+  page,
+}) => {
+  await page.goto('/');
+  await app.startSpecimen();
+  await app.addPhotos(await smallPhotos('red', 'green'));
+  await app.saveSpecimen();
+  const [first, second] = [1, 2].map((place) => app.button(`Open photo ${place} of 2`));
+  await expect(first.locator('img')).toHaveCSS('object-fit', 'contain');
+  await second.scrollIntoViewIfNeeded();
+  await expect(app.text('2 / 2')).toBeVisible();
+
+  await app.button('Edit').click();
+  await app.button('Make photo 2 the cover').click();
+  await app.saveSpecimen();
+  await expect(app.text('1 / 2')).toBeVisible();
+  await expect(first).toBeInViewport({ ratio: 0.9 });
+});
