@@ -1,10 +1,10 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { useAppSelector } from '@/hooks/storeHooks';
 import type { CollectionView, Specimen } from '@/types/specimen';
 import { filterByTab, sortSpecimens } from '@/utils/collection/browseCollection';
 import { keptIn, placeKey } from '@/utils/collection/places';
-import { searchSpecimens } from '@/utils/collection/searchSpecimens';
+import { prepareSearch, searchSpecimens } from '@/utils/collection/searchSpecimens';
 
 export interface CollectionBrowser {
   view: CollectionView;
@@ -39,8 +39,24 @@ function showing(view: CollectionView, specimen: Specimen | undefined): Collecti
   };
 }
 
+/** Few enough to leave a frame its time. */
+const SLICE = { specimens: 100, pauseMs: 16 };
+
+/** Spares the first key of a search the folding of the whole collection's text. */
+function usePreparedSearch(specimens: readonly Specimen[]): void {
+  useEffect(() => {
+    let done = 0;
+    const timer = setInterval(() => {
+      prepareSearch(specimens.slice(done, (done += SLICE.specimens)));
+      if (done >= specimens.length) clearInterval(timer);
+    }, SLICE.pauseMs);
+    return () => clearInterval(timer);
+  }, [specimens]);
+}
+
 export function useCollectionView(): CollectionBrowser {
   const specimens = useAppSelector((state) => state.specimens.list);
+  usePreparedSearch(specimens);
   const count = useAppSelector((state) =>
     state.specimens.isLoaded ? state.specimens.list.length : null,
   );

@@ -1,28 +1,25 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { AddSpecimenButton } from '@/components/collection/AddSpecimenButton';
 import { CollectionControls } from '@/components/collection/CollectionControls';
 import { CollectionEmpty } from '@/components/collection/CollectionEmpty';
 import { CollectionMenu } from '@/components/collection/CollectionMenu';
 import { SelectionBar } from '@/components/collection/SelectionBar';
 import { SpecimenCard } from '@/components/collection/SpecimenCard';
 import { useCollectionActions } from '@/components/collection/useCollectionActions';
-import { FloatingButton } from '@/components/ui/FloatingButton';
 import { ListPage } from '@/components/ui/ListPage';
 import { Spinner } from '@/components/ui/Spinner';
 import { METRICS } from '@/constants/tokens';
-import { openSpecimenForm } from '@/hooks/navigation';
-import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useAppSelector } from '@/hooks/storeHooks';
 import { useBulkEdit } from '@/hooks/useBulkEdit';
 import { useCollectionView } from '@/hooks/useCollectionView';
 import { useSelection } from '@/hooks/useSelection';
-import { startSpecimen } from '@/store/actions/specimenActions';
 
 /** The window width that each column needs, at the normal text size. */
 const COLUMN_WIDTH = 160;
 
 export default function CollectionRoute(): ReactElement {
-  const dispatch = useAppDispatch();
   const browser = useCollectionView();
   const { view, shown } = browser;
   const selection = useSelection(shown);
@@ -73,14 +70,7 @@ export default function CollectionRoute(): ReactElement {
           action={actions.imports[0]}
         />
       }
-      floating={
-        !footer && (
-          <FloatingButton
-            label="Add specimen"
-            onPress={() => dispatch(startSpecimen()).then(openSpecimenForm)}
-          />
-        )
-      }
+      floating={!footer && <AddSpecimenButton />}
       footer={footer}
     >
       <CollectionControls browser={browser} />

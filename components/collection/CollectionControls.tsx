@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,10 +11,38 @@ import { Segmented } from '@/components/ui/Segmented';
 import { STATUS_LABELS } from '@/constants/vocabulary';
 import { useAppSelector } from '@/hooks/storeHooks';
 import type { CollectionBrowser } from '@/hooks/useCollectionView';
-import type { CollectionTab } from '@/types/specimen';
+import type { CollectionTab, CollectionView } from '@/types/specimen';
 import { filterByTab } from '@/utils/collection/browseCollection';
 
 const TABS: CollectionTab[] = ['all', 'unknown', 'needs_testing'];
+
+type SearchAndSortProps = Pick<CollectionView, 'place' | 'order' | 'isReversed'> &
+  Pick<CollectionBrowser, 'searchKey' | 'change'>;
+
+/** Apart from the counts, so that a search does not draw these again. */
+const SearchAndSort = memo(function SearchAndSort({
+  place,
+  order,
+  isReversed,
+  searchKey,
+  change,
+}: SearchAndSortProps): ReactElement {
+  return (
+    <View className="gap-1">
+      <View className="flex-row flex-wrap gap-2">
+        <View className="grow basis-40">
+          <SearchBox
+            key={searchKey}
+            label="Search specimens"
+            onSearch={(query) => change({ query })}
+          />
+        </View>
+        <PlaceFilter place={place} onChange={change} />
+      </View>
+      <SortChips order={order} isReversed={isReversed} onChange={change} />
+    </View>
+  );
+});
 
 export function CollectionControls({ browser }: { browser: CollectionBrowser }): ReactElement {
   const { view, found, shown, change, searchKey } = browser;
@@ -37,19 +66,13 @@ export function CollectionControls({ browser }: { browser: CollectionBrowser }):
         onReselect={() => change({})}
       />
       {list.length > 0 && (
-        <View className="gap-1">
-          <View className="flex-row flex-wrap gap-2">
-            <View className="grow basis-40">
-              <SearchBox
-                key={searchKey}
-                label="Search specimens"
-                onSearch={(query) => change({ query })}
-              />
-            </View>
-            <PlaceFilter place={view.place} onChange={change} />
-          </View>
-          <SortChips order={view.order} isReversed={view.isReversed} onChange={change} />
-        </View>
+        <SearchAndSort
+          place={view.place}
+          order={view.order}
+          isReversed={view.isReversed}
+          searchKey={searchKey}
+          change={change}
+        />
       )}
     </View>
   );

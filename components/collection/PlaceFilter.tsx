@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Archive from 'lucide-react-native/icons/archive';
@@ -12,7 +12,7 @@ import type { CollectionView } from '@/types/specimen';
 type Filter = Pick<CollectionView, 'place'>;
 
 /** A button beside the search box, which takes a row of its own once it names a place. */
-export const PlaceFilter = memo(function PlaceFilter({
+export function PlaceFilter({
   place,
   onChange,
 }: Filter & { onChange: (filter: Filter) => void }): ReactElement {
@@ -55,4 +55,4 @@ export const PlaceFilter = memo(function PlaceFilter({
       )}
     </>
   );
-});
+}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
@@ -19,7 +18,7 @@ const DIRECTIONS: Record<CollectionOrder, [string, string]> = {
 };
 
 /** A second tap on a chip reverses its order. */
-export const SortChips = memo(function SortChips({
+export function SortChips({
   order,
   isReversed,
   onChange,
@@ -44,4 +43,4 @@ export const SortChips = memo(function SortChips({
       })}
     </View>
   );
-});
+}

@@ -8,20 +8,26 @@ import { specimenTitle } from './identity';
 import { perSpecimen } from './perSpecimen';
 import { placesOf } from './places';
 
-/** What a stone is called, one name to a line. */
+/** What a stone is called and numbered. */
 function namesOf(specimen: Specimen): string {
   const { color, mineralName, variety, catalogNumber, formerNumbers } = specimen;
   const mineral = MINERALS_BY_ID.get(specimen.mineralId);
   const kind = variety ?? (color && mineral?.colorVarieties[color]) ?? '';
   const hue = color === 'gray' ? 'grey gray' : (color ?? '');
-  return `${specimenTitle(specimen)}\n${hue} ${mineralName ?? ''}\n${hue} ${kind}\n${catalogNumber}\n${formerNumbers.join('\n')}`;
+  return [
+    specimenTitle(specimen),
+    `${hue} ${mineralName ?? ''}`,
+    `${hue} ${kind}`,
+    mineral?.otherNames,
+    catalogNumber,
+    formerNumbers,
+  ].join('\n');
 }
 
 const searchText = perSpecimen((each) =>
   foldText(
     [
       namesOf(each),
-      MINERALS_BY_ID.get(each.mineralId)?.otherNames,
       each.associates,
       each.stoneForm && STONE_FORM_LABELS[each.stoneForm],
       each.storagePlace,
@@ -33,10 +39,15 @@ const searchText = perSpecimen((each) =>
   ),
 );
 
+/** Folds the text of these specimens ahead of a search, which then has only to compare. */
+export function prepareSearch(specimens: readonly Specimen[]): void {
+  for (const specimen of specimens) searchText(specimen);
+}
+
 const LETTER = 'a-z\\u00c0-\\u052f';
 const ONE_LETTER = new RegExp(`^[${LETTER}]$`);
 
-/** No place has a longer name that its first words would not tell apart. */
+/** Keeps a long paste from being tried against the places in every way. */
 const MAX_PLACE_WORDS = 12;
 
 /** A number or a single letter stands whole, and "red" is not in "colored". */
