@@ -174,8 +174,8 @@ describe('a synthetic with a natural twin', () => {
     expect(breaking(hasTwin, synthetics)).toEqual([]);
   });
 
-  test('has its exact ranges, unless readings can separate the two', () => {
-    const profile = (row) => JSON.stringify(spansOf(row));
+  test('has its exact ranges and commonness, unless readings can separate the two', () => {
+    const profile = (row) => JSON.stringify([spansOf(row), row.commonness, row.isStaple]);
     const differing = breaking(
       (row) => profile(row) === profile(libraryRow(row.syntheticOf)),
       synthetics,
