@@ -1,26 +1,32 @@
+import { useRef } from 'react';
 import type { ReactElement } from 'react';
+import type { View } from 'react-native';
 import { useLocalSearchParams } from 'expo-router';
 
 import { CandidateList } from '@/components/results/CandidateList';
 import { InputSummary } from '@/components/results/InputSummary';
+import { LikeliestLine } from '@/components/results/LikeliestLine';
+import { NextStep } from '@/components/results/NextStep';
 import { RunActions } from '@/components/results/RunActions';
-import { RunAdvice } from '@/components/results/RunAdvice';
+import { VerdictView } from '@/components/results/VerdictView';
 import { MissingPage } from '@/components/ui/MissingPage';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { goBack, openIdentify } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector, useSpecimen } from '@/hooks/storeHooks';
 import { useSaveOffer } from '@/hooks/useSaveOffer';
-import { resumeRun } from '@/store/actions/runActions';
+import { resumeRun } from '@/store/actions/identifyActions';
 import { selectRun } from '@/store/selectors';
+import type { InputKey } from '@/types/reading';
 import { specimenTitle } from '@/utils/collection/identity';
-import type { TestKey } from '@/utils/matching/nextTest';
-import { chosenCandidate } from '@/utils/sessions/sessionOfRun';
+import { identifiedId, planOutcome } from '@/utils/collection/outcome';
+import { verdictOf } from '@/utils/sessions/verdict';
 
 export default function ResultsRoute(): ReactElement {
   const dispatch = useAppDispatch();
   const runId = useLocalSearchParams<{ run: string }>().run;
   const run = useAppSelector((state) => selectRun(state, runId));
   const specimen = useSpecimen(run?.specimenId ?? null);
+  const likeliestRow = useRef<View>(null);
   useSaveOffer(runId);
   if (!run) {
     return (
@@ -31,8 +37,8 @@ export default function ResultsRoute(): ReactElement {
     );
   }
 
-  const lead = chosenCandidate(run);
-  const handleResume = (test: TestKey | null = null): void => {
+  const outcome = planOutcome(run, specimen);
+  const handleResume = (test: InputKey | null = null): void => {
     dispatch(resumeRun(run, test));
     openIdentify();
   };
@@ -42,18 +48,21 @@ export default function ResultsRoute(): ReactElement {
       title="Results"
       subtitle={specimen && `For ${specimenTitle(specimen)} · #${specimen.catalogNumber}`}
       onBack={goBack}
-      footer={<RunActions run={run} />}
+      footer={<RunActions run={run} outcome={outcome} />}
     >
       <InputSummary
         readings={run.readings}
         widenings={run.widenings}
         unused={run.unused}
-        lead={lead}
-        leadLabel={lead === run.candidates[0] ? 'Leading candidate' : 'Your choice'}
         onPress={handleResume}
-      />
-      <RunAdvice run={run} onTest={handleResume} />
-      {lead && <CandidateList run={run} />}
+      >
+        <VerdictView verdict={verdictOf(run)} />
+        <LikeliestLine run={run} row={likeliestRow} />
+      </InputSummary>
+      <NextStep run={run} onTest={handleResume} />
+      {run.candidates.length > 0 && (
+        <CandidateList run={run} checkedId={identifiedId(outcome)} likeliestRow={likeliestRow} />
+      )}
     </ScrollPage>
   );
 }

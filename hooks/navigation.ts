@@ -9,6 +9,14 @@ export function openSpecimen(id: string): void {
   router.navigate(specimenHref(id));
 }
 
+/** Ends an identification on its specimen's page, over the list that the stone was taken from. */
+export function returnToSpecimen(id: string, isFromCollection: boolean): void {
+  if (!isFromCollection) return router.dismissTo(specimenHref(id));
+  router.dismissAll();
+  router.navigate('/collection');
+  router.push(specimenHref(id));
+}
+
 export function openSession(id: string): void {
   router.navigate({ pathname: '/session/[id]', params: { id } });
 }

@@ -2,13 +2,13 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { identifyEdited } from '@/store/slices/identifySlice';
-import type { Readings } from '@/types/reading';
+import type { InputKey } from '@/types/reading';
 
 /** An input cannot take focus while its screen is still sliding in. */
 const SETTLE_MS = 350;
 
 /** Calls `show` once Identify is in view, when "Next test" has asked for this input. */
-export function useWantedInput(key: keyof Readings, show: () => void): void {
+export function useWantedInput(key: InputKey, show: () => void): void {
   const dispatch = useAppDispatch();
   const isWanted = useAppSelector((state) => state.identify.wanted === key);
   const handleWanted = useEffectEvent(() => {

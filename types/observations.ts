@@ -11,6 +11,8 @@ interface Observation {
   isList?: true;
   /** The values run in order, and each is easily taken for its neighbour. */
   isScale?: true;
+  /** It can show that a stone is lab-grown. */
+  showsOrigin?: true;
   needs?: readonly TestNeed[];
   /** The chance of each value in a material that has no data for the test. */
   usualChances?: readonly number[];
@@ -19,6 +21,7 @@ interface Observation {
 const GLOW = {
   values: { inert: 'Inert', weak: 'Weak', strong: 'Strong' },
   isScale: true,
+  showsOrigin: true,
   usualChances: [0.55, 0.3, 0.15],
 } as const;
 
@@ -27,6 +30,13 @@ const GLOW = {
  * test all read this table. Where two tests would settle as much, the earlier one is suggested.
  */
 const TABLE = {
+  opticCharacter: {
+    name: 'Optic character',
+    howTo:
+      'Turn the stone on the refractometer. One edge is isotropic; of two, one moves if uniaxial and both if biaxial.',
+    values: { isotropic: 'Isotropic', uniaxial: 'Uniaxial', biaxial: 'Biaxial' },
+    needs: ['edges'],
+  },
   color: {
     name: 'Color',
     howTo: 'The body color in daylight.',
@@ -72,13 +82,6 @@ const TABLE = {
     isScale: true,
     needs: ['light'],
   },
-  opticCharacter: {
-    name: 'Optic character',
-    howTo:
-      'Turn the stone on the refractometer. One edge is isotropic; of two, one moves if uniaxial and both if biaxial.',
-    values: { isotropic: 'Isotropic', uniaxial: 'Uniaxial', biaxial: 'Biaxial' },
-    needs: ['edges'],
-  },
   opticSign: {
     name: 'Optic sign',
     howTo: 'Turn the stone on the refractometer. It is positive when the higher edge moves more.',
@@ -102,6 +105,7 @@ const TABLE = {
       join: 'Join',
     },
     isList: true,
+    showsOrigin: true,
   },
   longWave: {
     name: 'Long-wave UV',
@@ -136,8 +140,12 @@ export const EXTRA_TEST_KEYS = OBSERVATION_KEYS.filter(
   (key): key is ExtraTestKey => key !== 'color' && key !== 'opticCharacter',
 );
 
+const VALUE_LISTS = Object.fromEntries(
+  OBSERVATION_KEYS.map((key) => [key, Object.keys(TABLE[key].values)]),
+);
+
 export function valuesOf<K extends ObservationKey>(
   key: K,
 ): [ObservedValue<K>, ...ObservedValue<K>[]] {
-  return Object.keys(TABLE[key].values) as [ObservedValue<K>];
+  return VALUE_LISTS[key] as [ObservedValue<K>];
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod/v3';
 
 import { record } from './fields';
-import type { GemColor, OpticCharacter } from './mineral';
 import { EXTRA_TEST_KEYS, OBSERVATIONS, valuesOf } from './observations';
 import type { ObservationKey, Observations } from './observations';
 import { weightUnitSchema } from './settings';
@@ -71,15 +70,28 @@ export interface Span {
 export type EntryField = 'value' | 'min' | 'max';
 
 /** The text in one module of the Identify form. */
-export interface ParamEntry extends Record<EntryField, string> {
-  mode: ParamMode;
-  source?: RangeSource;
-  /** A birefringence that was worked out from the RI readings, and goes when they change. */
+export interface ParamEntry
+  extends Record<EntryField, string>, Pick<ParamInput, 'mode' | 'source' | 'weights'> {
+  /** A birefringence that was worked out from the RI readings, and follows them. */
   isFromRi?: boolean;
+  /** What was typed before a helper filled the module. */
+  replaced?: ParamEntry;
 }
 
-export interface IdentifyForm extends Record<ParamKey, ParamEntry> {
-  color: GemColor | null;
-  opticCharacter: OpticCharacter | null;
+/** The text in the dialog that works out SG from two weighings. */
+export interface WeighingEntry extends Pick<Weights, 'precision' | 'unit'> {
+  air: string;
+  water: string;
+}
+
+/** All that the form holds about a stone. */
+export type FormKey = InputKey | 'isMounted' | 'label' | 'note';
+
+export interface IdentifyForm extends Record<ParamKey, ParamEntry>, Omit<Readings, ParamKey> {
+  weighing: WeighingEntry;
+  label: string;
+  note: string;
   specimenId: string | null;
+  /** What came from the linked specimen's earlier sessions, and has not been changed since. */
+  earlier: FormKey[];
 }

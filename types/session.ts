@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { moment, record, shortName } from './fields';
 import type { ManMadeKind, Mineral } from './mineral';
 import { readingsSchema } from './reading';
-import type { ParamKey, Readings } from './reading';
+import type { InputKey, ParamKey, Readings } from './reading';
 
 export interface ResultItem {
   mineralId: string;
@@ -30,7 +30,7 @@ const verdictSchema = record({
   shortlist: z.array(shortName).max(3),
   /** What the verdict names: one material, its rivals too when it is open, or nothing. */
   titles: z.array(z.string().max(200)).max(3),
-  detail: z.string().max(400),
+  detail: z.string().max(600),
 });
 
 export const sessionSchema = readingsSchema.extend({
@@ -60,17 +60,34 @@ export type Confidence = Verdict['confidence'];
 
 export type Session = z.infer<typeof sessionSchema>;
 
+/** What the evidence says of a stone. Materials are given by id, likeliest first. */
+export interface Assessment {
+  confidence: Confidence;
+  /** Up to three materials, one for each species. */
+  shortlist: string[];
+  /** Those that the verdict names: the likeliest, its rivals too when open, or none. */
+  named: string[];
+  /** An input that is worth taking again. It comes before the next test. */
+  retake: InputKey | null;
+  nextTest: InputKey | null;
+  /** The materials that the next test should tell apart. */
+  compared: string[];
+  cautions: string[];
+}
+
 /** One tap of Identify or Re-run. Saving it makes the session with the same id. */
-export interface Run {
-  id: string;
-  createdAt: string;
+export interface Run extends Pick<
+  Session,
+  'id' | 'createdAt' | 'specimenId' | 'label' | 'note' | 'widenings'
+> {
   readings: Readings;
   /** Readings that were typed but invalid, and so left out. */
   unused: ParamKey[];
-  specimenId: string | null;
-  widenings: number;
+  /** The suggested tests that the user has declined. */
+  skipped: InputKey[];
+  assessment: Assessment;
   candidates: Candidate[];
-  /** Null until the user chooses a candidate; rank 1 stands in until then. */
+  /** Null until the user chooses a candidate; the likeliest stands in until then. */
   chosenId: string | null;
   isRerun: boolean;
 }

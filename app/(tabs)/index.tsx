@@ -5,6 +5,7 @@ import Link from 'lucide-react-native/icons/link';
 
 import { SpecimenPicker } from '@/components/collection/SpecimenPicker';
 import { SpecimenRow } from '@/components/collection/SpecimenRow';
+import { CarriedOver } from '@/components/identify/CarriedOver';
 import { IdentifyActions } from '@/components/identify/IdentifyActions';
 import { OptionalInputs } from '@/components/identify/OptionalInputs';
 import { ReadingModule } from '@/components/identify/ReadingModule';
@@ -12,7 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { PARAM_KEYS } from '@/constants/readings';
 import { useAppDispatch, useAppSelector, useSpecimen } from '@/hooks/storeHooks';
-import { linkIdentify } from '@/store/actions/runActions';
+import { linkIdentify } from '@/store/actions/identifyActions';
 
 export default function IdentifyRoute(): ReactElement {
   const dispatch = useAppDispatch();
@@ -39,10 +40,11 @@ export default function IdentifyRoute(): ReactElement {
       }
       footer={<IdentifyActions />}
     >
-      <View className="-mt-1 gap-2">
+      <View className="-mt-2 gap-1.5">
         {specimen && (
           <SpecimenRow specimen={specimen} onPress={handlePick} onUnlink={() => handleLink(null)} />
         )}
+        <CarriedOver />
         {PARAM_KEYS.map((param) => (
           <ReadingModule key={param} param={param} />
         ))}

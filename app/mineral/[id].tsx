@@ -9,25 +9,21 @@ import { ScrollPage } from '@/components/ui/ScrollPage';
 import { MINERALS_BY_ID } from '@/constants/library';
 import { goBack } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
-import { useOncePerVisit } from '@/hooks/useOncePerVisit';
 import { chooseCandidate } from '@/store/actions/runActions';
 import { selectRun } from '@/store/selectors';
-import { widenReadings } from '@/utils/readings/spans';
 
 export default function MineralRoute(): ReactElement {
   const dispatch = useAppDispatch();
-  const once = useOncePerVisit();
   const { id, run: runId = '' } = useLocalSearchParams<{ id: string; run?: string }>();
   const run = useAppSelector((state) => selectRun(state, runId));
   const mineral = MINERALS_BY_ID.get(id);
   if (!mineral)
     return <MissingPage noun="Mineral" text="This mineral is not in the current library." />;
 
-  const handleChoose = (): void =>
-    once(() => {
-      dispatch(chooseCandidate(runId, id));
-      goBack();
-    });
+  const handleChoose = (): void => {
+    dispatch(chooseCandidate(runId, id));
+    goBack();
+  };
 
   return (
     <ScrollPage
@@ -37,9 +33,7 @@ export default function MineralRoute(): ReactElement {
         run && <Button label="Choose this candidate" onPress={handleChoose} className="grow" />
       }
     >
-      {run && (
-        <ReadingScales readings={widenReadings(run.readings, run.widenings)} mineral={mineral} />
-      )}
+      {run && <ReadingScales readings={run.readings} mineral={mineral} />}
       <MineralProfile mineral={mineral} />
     </ScrollPage>
   );

@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { SpecimenPicker } from '@/components/collection/SpecimenPicker';
 import { SpecimenRow } from '@/components/collection/SpecimenRow';
+import { SessionNotes } from '@/components/history/SessionNotes';
 import { SessionSnapshot } from '@/components/history/SessionSnapshot';
 import { Button } from '@/components/ui/Button';
 import { DeleteButton } from '@/components/ui/DeleteButton';
@@ -13,7 +14,6 @@ import { goBack, openResults, openSpecimen } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector, useSpecimen } from '@/hooks/storeHooks';
 import { useDeleteSession } from '@/hooks/useDeleteSession';
 import { useLastDefined } from '@/hooks/useLastDefined';
-import { useOncePerVisit } from '@/hooks/useOncePerVisit';
 import { rerun } from '@/store/actions/runActions';
 import { linkSession } from '@/store/actions/sessionActions';
 import { selectSession } from '@/store/selectors';
@@ -21,7 +21,6 @@ import { formatMoment } from '@/utils/text/dates';
 
 export default function SessionRoute(): ReactElement {
   const dispatch = useAppDispatch();
-  const once = useOncePerVisit();
   const remove = useDeleteSession();
   const { id } = useLocalSearchParams<{ id: string }>();
   const session = useLastDefined(useAppSelector((state) => selectSession(state, id)));
@@ -47,7 +46,7 @@ export default function SessionRoute(): ReactElement {
 
   return (
     <ScrollPage
-      title="Session"
+      title={session.label || 'Session'}
       subtitle={`${formatMoment(session.createdAt)} · Library ${session.libraryVersion}`}
       onBack={goBack}
       actions={
@@ -61,13 +60,13 @@ export default function SessionRoute(): ReactElement {
         <>
           <Button
             kind="plain"
-            label="Link to specimen"
+            label={specimen ? 'Change specimen' : 'Link to specimen'}
             onPress={() => setIsPicking(true)}
             className="grow"
           />
           <Button
             label="Re-run"
-            onPress={() => once(() => openResults(dispatch(rerun(session))))}
+            onPress={() => openResults(dispatch(rerun(session)))}
             className="grow"
           />
         </>
@@ -81,6 +80,7 @@ export default function SessionRoute(): ReactElement {
             onUnlink={() => handleLink(null)}
           />
         )}
+        <SessionNotes session={session} />
       </SessionSnapshot>
       {isPicking && <SpecimenPicker onPick={handleLink} onClose={() => setIsPicking(false)} />}
     </ScrollPage>

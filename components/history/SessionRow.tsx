@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { PressableProps } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { CARD_FRAME } from '@/components/ui/Card';
 import { GemDrawing } from '@/components/ui/GemDrawing';
 import { ScoreLine } from '@/components/ui/ScoreLine';
@@ -11,6 +12,7 @@ import { useDecimal, useSpecimen } from '@/hooks/storeHooks';
 import type { Session } from '@/types/session';
 import { specimenTitle } from '@/utils/collection/identity';
 import { summarizeReadings } from '@/utils/readings/formatReading';
+import { sessionConclusion } from '@/utils/sessions/verdict';
 import { formatMoment } from '@/utils/text/dates';
 import { dotted } from '@/utils/text/wording';
 
@@ -24,6 +26,8 @@ interface SessionRowProps extends Pick<
 export function SessionRow({ session, ...press }: SessionRowProps): ReactElement {
   const specimen = useSpecimen(session.specimenId);
   const readings = summarizeReadings(session, useDecimal());
+  const { headline, standing } = sessionConclusion(session);
+  const isSettled = session.isChosen || session.verdict?.confidence === 'firm';
   return (
     <Tappable
       role="button"
@@ -33,21 +37,19 @@ export function SessionRow({ session, ...press }: SessionRowProps): ReactElement
       <GemDrawing mineralId={session.topMineralId} color={session.color} size={40} />
       <View className="flex-1 gap-0.5">
         <ScoreLine
-          score={
-            session.topMatchPct !== null && (
-              <AppText size="subhead" tone="bronze">
-                {session.topMatchPct}%
-              </AppText>
-            )
-          }
+          score={standing && <Badge look={isSettled ? 'good' : 'neutral'} label={standing} />}
         >
-          <AppText size="subhead">{session.topTitle ?? 'No close matches'}</AppText>
+          <AppText size="subhead">{headline}</AppText>
         </ScoreLine>
         <AppText size="meta" weight="semi">
           {dotted([readings, session.widenings > 0 && 'Widened'])}
         </AppText>
         <AppText size="meta" tone="quiet" numberOfLines={2}>
-          {dotted([formatMoment(session.createdAt), specimen && specimenTitle(specimen)])}
+          {dotted([
+            formatMoment(session.createdAt),
+            session.label,
+            specimen && specimenTitle(specimen),
+          ])}
         </AppText>
       </View>
     </Tappable>

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 
 import { CandidateRow } from '@/components/results/CandidateRow';
 import { InputSummary } from '@/components/results/InputSummary';
+import { VerdictView } from '@/components/results/VerdictView';
 import { AppText } from '@/components/ui/AppText';
+import { HeroFigure } from '@/components/ui/HeroCard';
 import { openMineral } from '@/hooks/navigation';
 import { useFirstRowsFirst } from '@/hooks/useFirstRowsFirst';
 import type { Session } from '@/types/session';
@@ -19,15 +21,23 @@ interface SessionSnapshotProps {
 /** A session as it was saved, whatever the library says today. */
 export function SessionSnapshot({ session, children }: SessionSnapshotProps): ReactElement {
   const candidates = useMemo(() => unpackCandidates(session.snapshot), [session.snapshot]);
-  const top = candidates.find(({ mineralId }) => mineralId === session.topMineralId);
+  const { verdict, isChosen, topTitle } = session;
   return (
     <>
-      <InputSummary
-        readings={session}
-        widenings={session.widenings}
-        lead={top}
-        leadLabel="Recorded match"
-      />
+      <InputSummary readings={session} widenings={session.widenings}>
+        {(verdict ?? topTitle) && (
+          <>
+            {verdict && <VerdictView verdict={verdict} />}
+            {topTitle && (isChosen || !verdict) && (
+              <HeroFigure
+                size="heading"
+                label={isChosen ? 'Your choice' : 'Recorded match'}
+                value={topTitle}
+              />
+            )}
+          </>
+        )}
+      </InputSummary>
       {children}
       <View className="gap-2 pt-1">
         <AppText role="heading" aria-level={2} size="subhead">
@@ -37,6 +47,7 @@ export function SessionSnapshot({ session, children }: SessionSnapshotProps): Re
           <CandidateRow
             key={rank}
             candidate={candidate}
+            mark={candidate.mineralId === verdict?.shortlist[0] ? 'Likeliest' : null}
             color={session.color}
             onPress={() => openMineral(candidate.mineralId)}
           />

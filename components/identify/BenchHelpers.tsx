@@ -8,7 +8,13 @@ import { Button } from '@/components/ui/Button';
 import { useAppSelector, useDecimal } from '@/hooks/storeHooks';
 import { useToast } from '@/hooks/useToast';
 import type { ParamEntry, ParamKey } from '@/types/reading';
-import { birefringenceEntry, overLimitEntry, spotEntry } from '@/utils/readings/benchHelpers';
+import {
+  birefringenceEntry,
+  fillOver,
+  overLimitEntry,
+  spotEntry,
+} from '@/utils/readings/benchHelpers';
+import { entryText } from '@/utils/readings/entries';
 
 interface HelperProps {
   entry: ParamEntry;
@@ -63,7 +69,30 @@ function SgHelper({ onChange }: HelperProps): ReactElement {
 const HELPERS = { ri: RiHelpers, birefringence: BirefringenceHelper, sg: SgHelper };
 
 /** A module's shortcuts. Each fills an ordinary value or range, and only when it is tapped. */
-export function BenchHelpers({ param, ...props }: HelperProps & { param: ParamKey }): ReactElement {
+export function BenchHelpers({
+  param,
+  entry,
+  onChange,
+  onNeedValue,
+}: HelperProps & { param: ParamKey }): ReactElement {
   const Helper = HELPERS[param];
-  return <Helper {...props} />;
+  const { replaced } = entry;
+  // A spot range shows the value behind it, and Single returns to that.
+  const hidesTyped = replaced && entry.source !== 'spot';
+  return (
+    <>
+      {hidesTyped && (
+        <Button
+          kind="helper"
+          label={`Back to ${entryText(replaced)}`}
+          onPress={() => onChange(replaced)}
+        />
+      )}
+      <Helper
+        entry={entry}
+        onChange={(filled) => onChange(fillOver(entry, filled))}
+        onNeedValue={onNeedValue}
+      />
+    </>
+  );
 }

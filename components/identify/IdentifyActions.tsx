@@ -1,36 +1,40 @@
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { openResults } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector, useSpecimen } from '@/hooks/storeHooks';
-import { useOncePerVisit } from '@/hooks/useOncePerVisit';
 import { identify } from '@/store/actions/runActions';
 import { selectCheckedForm } from '@/store/selectors';
 import { identifyCleared } from '@/store/slices/identifySlice';
 import { specimenTitle } from '@/utils/collection/identity';
-import { describeUnused } from '@/utils/readings/formatReading';
-import { dotted, listOf } from '@/utils/text/wording';
+import { describeUnused, observationFacts } from '@/utils/readings/formatReading';
+import { countOf, dotted, listOf } from '@/utils/text/wording';
 
 /** The buttons, under a line that names whatever counts but may be scrolled out of sight. */
 export function IdentifyActions(): ReactElement {
   const dispatch = useAppDispatch();
-  const once = useOncePerVisit();
   const { readings, unused, canIdentify } = useAppSelector(selectCheckedForm);
   const specimen = useSpecimen(useAppSelector((state) => state.identify.specimenId));
 
-  const options = listOf([readings.opticCharacter, readings.color].filter((each) => each !== null));
+  const label = useAppSelector((state) => state.identify.label.trim());
+  const tests = observationFacts(readings).length;
+  const options = listOf(
+    [readings.opticCharacter, readings.color, tests ? countOf(tests, 'observation') : null].filter(
+      (each) => each !== null,
+    ),
+  );
   const included = dotted([
     options && `With ${options}`,
+    label,
     specimen && `For ${specimenTitle(specimen)}`,
   ]);
   const leftOut = canIdentify ? describeUnused(unused) : '';
-  const handleIdentify = (): void =>
-    once(() => {
-      Keyboard.dismiss();
-      openResults(dispatch(identify()));
-    });
+  const handleIdentify = (): void => {
+    void KeyboardController.dismiss();
+    openResults(dispatch(identify()));
+  };
 
   return (
     <>

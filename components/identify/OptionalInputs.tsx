@@ -1,41 +1,59 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
-import type { View } from 'react-native';
+import { View } from 'react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 
-import { ChipGroup } from '@/components/ui/ChipGroup';
-import { ColorChips } from '@/components/ui/ColorChips';
-import { OPTIC_CHARACTERS } from '@/constants/vocabulary';
-import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
-import { useReveal } from '@/hooks/useReveal';
-import { useWantedInput } from '@/hooks/useWantedInput';
-import { identifyEdited } from '@/store/slices/identifySlice';
+import { AppText } from '@/components/ui/AppText';
+import { Tappable } from '@/components/ui/Tappable';
+import { PALETTE } from '@/constants/tokens';
+import { useAppSelector } from '@/hooks/storeHooks';
+import { observationFacts, summarizeFacts } from '@/utils/readings/formatReading';
+import { isMatched } from '@/utils/readings/inputs';
+import { dotted } from '@/utils/text/wording';
+
+import { MoreTests } from './MoreTests';
+import { ObservationChips } from './ObservationChips';
 
 export function OptionalInputs(): ReactElement {
-  const dispatch = useAppDispatch();
-  const optic = useAppSelector((state) => state.identify.opticCharacter);
-  const color = useAppSelector((state) => state.identify.color);
-  const { reveal } = useReveal();
-  const opticChips = useRef<View>(null);
-  const colorChips = useRef<View>(null);
-  useWantedInput('opticCharacter', () => reveal(opticChips.current));
-  useWantedInput('color', () => reveal(colorChips.current));
+  const [openedBy, setOpenedBy] = useState<'user' | 'nextTest' | null>(null);
+  const isWanted = useAppSelector(
+    ({ identify: { wanted } }) => wanted !== null && !isMatched(wanted),
+  );
+  const summary = useAppSelector(({ identify }) =>
+    dotted([
+      summarizeFacts(observationFacts(identify)),
+      identify.label.trim(),
+      identify.note.trim() && 'With a note',
+    ]),
+  );
+  if (isWanted && !openedBy) setOpenedBy('nextTest');
+  const Chevron = openedBy ? ChevronUp : ChevronDown;
 
   return (
-    <>
-      <ChipGroup
-        ref={opticChips}
-        title="Optic character"
-        options={OPTIC_CHARACTERS}
-        selected={[optic]}
-        onPress={(next) =>
-          dispatch(identifyEdited({ opticCharacter: next === optic ? null : next }))
-        }
-      />
-      <ColorChips
-        ref={colorChips}
-        selected={[color]}
-        onPress={(next) => dispatch(identifyEdited({ color: next === color ? null : next }))}
-      />
-    </>
+    <View className="-mt-1.5">
+      <ObservationChips test="color" />
+      <View className="flex-row flex-wrap items-center justify-between">
+        <ObservationChips test="opticCharacter" />
+        <Tappable
+          role="button"
+          aria-label="More tests"
+          aria-expanded={openedBy !== null}
+          onPress={() => setOpenedBy(openedBy ? null : 'user')}
+          className="min-h-11 flex-row items-center gap-0.5 active:opacity-70"
+        >
+          <AppText weight="strong" tone="bronze">
+            More tests
+          </AppText>
+          <Chevron size={18} color={PALETTE.bronze} />
+        </Tappable>
+      </View>
+      {openedBy && <MoreTests revealsItself={openedBy === 'user'} />}
+      {!openedBy && summary !== '' && (
+        <AppText size="meta" weight="semi">
+          {summary}
+        </AppText>
+      )}
+    </View>
   );
 }

@@ -7,6 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import { BenchHelpers } from '@/components/identify/BenchHelpers';
 import { ParamError } from '@/components/identify/ParamError';
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { CARD_FRAME } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
@@ -16,11 +17,12 @@ import { PARAM_RULES } from '@/constants/readings';
 import { useAppDispatch, useAppSelector, useDecimal } from '@/hooks/storeHooks';
 import { useNumberKeyboard } from '@/hooks/useNumberKeyboard';
 import { useWantedInput } from '@/hooks/useWantedInput';
-import { identifyEdited } from '@/store/slices/identifySlice';
+import { editReading } from '@/store/actions/identifyActions';
 import type { EntryField, ParamEntry, ParamKey, ParamMode } from '@/types/reading';
 import { localize } from '@/utils/numbers/formatNumber';
+import { switchMode } from '@/utils/readings/benchHelpers';
 import { checkParam, shownProblem } from '@/utils/readings/checkParam';
-import { clearEntry, toggleMode, typeInto } from '@/utils/readings/entries';
+import { clearEntry, typeInto } from '@/utils/readings/entries';
 
 const MODES: Segment<ParamMode>[] = [
   { value: 'single', label: 'Single' },
@@ -35,10 +37,10 @@ export function ReadingModule({ param }: { param: ParamKey }): ReactElement {
   const dispatch = useAppDispatch();
   const decimal = useDecimal();
   const entry = useAppSelector((state) => state.identify[param]);
+  const isEarlier = useAppSelector((state) => state.identify.earlier.includes(param));
   const showHints = useAppSelector((state) => state.settings.showHints);
   const keyboard = useNumberKeyboard();
   const [focusedIndex, setFocusedIndex] = useState(-1);
-  const frame = useRef<View>(null);
   const firstInput = useRef<TextInput>(null);
   const focusInput = (): void => firstInput.current?.focus();
   useWantedInput(param, focusInput);
@@ -46,19 +48,24 @@ export function ReadingModule({ param }: { param: ParamKey }): ReactElement {
   const { name, typicalText } = PARAM_RULES[param];
   const check = checkParam(param, entry, decimal);
   const problem = shownProblem(check, FIELDS[entry.mode][focusedIndex]);
-  const handleChange = (next: ParamEntry): void => void dispatch(identifyEdited({ [param]: next }));
+  const handleChange = (next: ParamEntry): void => dispatch(editReading(param, next));
 
   return (
-    <View ref={frame} className={`${CARD_FRAME} px-3 pt-2`}>
-      <View className="flex-row flex-wrap items-center justify-between pb-2">
+    <View className={`${CARD_FRAME} px-3 pt-1.5`}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 pb-1.5">
         <AppText role="heading" aria-level={2} size="subhead">
           {name}
         </AppText>
+        {isEarlier && (
+          <View className="grow">
+            <Badge look="accent" label="Earlier" />
+          </View>
+        )}
         <Segmented
           label={`${PARAM_RULES[param].shortName} mode`}
           segments={MODES}
           value={entry.mode}
-          onChange={() => handleChange(toggleMode(entry))}
+          onChange={() => handleChange(switchMode(param, entry, decimal))}
         />
       </View>
 

@@ -7,9 +7,13 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
 import { HeroCard, HeroFigure } from '@/components/ui/HeroCard';
 import { InlineError } from '@/components/ui/InlineError';
-import { useDecimal } from '@/hooks/storeHooks';
+import { Segmented } from '@/components/ui/Segmented';
+import type { Segment } from '@/components/ui/Segmented';
+import { useAppDispatch, useAppSelector, useDecimal } from '@/hooks/storeHooks';
 import { useNumberKeyboard } from '@/hooks/useNumberKeyboard';
-import type { ParamEntry } from '@/types/reading';
+import { identifyEdited } from '@/store/slices/identifySlice';
+import type { ParamEntry, WeighingEntry } from '@/types/reading';
+import type { WeightUnit } from '@/types/settings';
 import { localize } from '@/utils/numbers/formatNumber';
 import { rangeEntry } from '@/utils/readings/entries';
 import { formatSpan, formatThousandths } from '@/utils/readings/formatReading';
@@ -17,6 +21,10 @@ import { sgFromWeights } from '@/utils/readings/hydrostatic';
 import type { Weighing } from '@/utils/readings/hydrostatic';
 
 const WEIGHINGS: Weighing[] = ['air', 'water'];
+const UNITS: Segment<WeightUnit>[] = [
+  { value: 'ct', label: 'Carats' },
+  { value: 'g', label: 'Grams' },
+];
 const PRECISIONS = ['0.001', '0.005', '0.01', '0.1'];
 
 interface WeightsDialogProps {
@@ -27,24 +35,28 @@ interface WeightsDialogProps {
 export function WeightsDialog({ onUse, onClose }: WeightsDialogProps): ReactElement {
   const decimal = useDecimal();
   const keyboard = useNumberKeyboard();
-  const [weights, setWeights] = useState({ air: '', water: '' });
-  const [precision, setPrecision] = useState('0.01');
+  const dispatch = useAppDispatch();
+  const typed = useAppSelector((state) => state.identify.weighing);
   const [focused, setFocused] = useState<Weighing | null>(null);
 
-  const result = sgFromWeights(weights, Number(precision), decimal);
+  const edit = (changes: Partial<WeighingEntry>): void =>
+    void dispatch(identifyEdited({ weighing: { ...typed, ...changes } }));
+  const result = sgFromWeights(typed, decimal);
   const problem =
     result.status === 'invalid' && !(result.isUnfinished && focused === result.field)
       ? result
       : null;
   const handleUse = (): void => {
-    if (result.status === 'valid') onUse(rangeEntry('sg', result.span, decimal, 'weights'));
+    if (result.status === 'valid') {
+      onUse({ ...rangeEntry('sg', result.span, decimal, 'weights'), weights: result.weights });
+    }
     onClose();
   };
 
   return (
     <Dialog
       title="SG from weights"
-      text="Weigh the loose stone in air, then hanging in water. Use one unit throughout: carats or grams."
+      text="Weigh the loose stone in air, then hanging in water."
       confirm={{
         label: 'Use this range',
         onPress: handleUse,
@@ -59,21 +71,27 @@ export function WeightsDialog({ onUse, onClose }: WeightsDialogProps): ReactElem
             {...keyboard}
             label={`Weight in ${weighing}`}
             autoFocus={weighing === 'air'}
-            value={weights[weighing]}
+            value={typed[weighing]}
             isInvalid={problem?.field === weighing}
-            onChangeText={(text) => setWeights({ ...weights, [weighing]: text })}
+            onChangeText={(text) => edit({ [weighing]: text })}
             onFocusChange={(isFocused) => setFocused(isFocused ? weighing : null)}
             className="flex-1"
           />
         ))}
       </View>
       {problem && <InlineError message={problem.message} />}
+      <Segmented
+        label="Weighed in"
+        segments={UNITS}
+        value={typed.unit}
+        onChange={(unit) => edit({ unit })}
+      />
       <ChipGroup
         title="Scale precision"
         options={PRECISIONS}
         labelOf={(option) => localize(`±${option}`, decimal)}
-        selected={[precision]}
-        onPress={setPrecision}
+        selected={[String(typed.precision)]}
+        onPress={(option) => edit({ precision: Number(option) })}
       />
       {result.status === 'valid' && (
         <HeroCard>

@@ -11,6 +11,7 @@ import { useDecimal } from '@/hooks/storeHooks';
 import type { Mineral } from '@/types/mineral';
 import { manMadeKind } from '@/utils/library/titles';
 import { formatNumber } from '@/utils/numbers/formatNumber';
+import { benchFacts } from '@/utils/readings/benchFacts';
 import { formatSpan } from '@/utils/readings/formatReading';
 import { mineralSpan } from '@/utils/readings/spans';
 import { capitalize } from '@/utils/text/wording';
@@ -23,7 +24,10 @@ export function MineralProfile({ mineral }: { mineral: Mineral }): ReactElement 
   const facts = [
     ...PARAM_KEYS.map((key) => ({
       label: PARAM_RULES[key].name,
-      value: formatSpan(key, mineralSpan(mineral, key), decimal),
+      value:
+        mineral.isRiUnmeasurable && key !== 'sg'
+          ? 'Not measurable'
+          : formatSpan(key, mineralSpan(mineral, key), decimal),
     })),
     {
       label: 'Optic character',
@@ -41,6 +45,16 @@ export function MineralProfile({ mineral }: { mineral: Mineral }): ReactElement 
     <>
       <FactGrid title="Properties" pill={mineral.isAggregate ? 'Aggregate' : null} facts={facts} />
       <TextCard title="Notes" text={mineral.notes} />
+      <Card title="More tests">
+        {benchFacts(mineral).map(({ label, value }) => (
+          <View key={label} accessible>
+            <AppText size="meta" tone="quiet">
+              {label}
+            </AppText>
+            <AppText weight="semi">{value}</AppText>
+          </View>
+        ))}
+      </Card>
       <Card title="Colors">
         <View className="flex-row flex-wrap gap-y-3">
           {mineral.colors.map((color) => (

@@ -1,5 +1,5 @@
-import { memo, useMemo, useState } from 'react';
-import type { ReactElement } from 'react';
+import { memo, useState } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
 import { CandidateRow } from '@/components/results/CandidateRow';
@@ -15,8 +15,7 @@ import type { Readings } from '@/types/reading';
 import type { Candidate, ResultOrder, Run } from '@/types/session';
 import { sortCandidates } from '@/utils/matching/candidates';
 import { explainMatch } from '@/utils/matching/reasons';
-import { isOpenEnded, widenReadings } from '@/utils/readings/spans';
-import { chosenCandidate } from '@/utils/sessions/sessionOfRun';
+import { isOpenEnded } from '@/utils/readings/spans';
 
 const ORDER_LABELS: Record<ResultOrder, string> = { match: 'Match %', name: 'A–Z', ri: 'Best RI' };
 const ORDERS = Object.keys(ORDER_LABELS) as ResultOrder[];
@@ -26,6 +25,8 @@ interface ChoosableRowProps {
   readings: Readings;
   candidate: Candidate;
   isChosen: boolean;
+  /** Given to the row of the likeliest material alone. */
+  likeliestRow?: Ref<View>;
 }
 
 const ChoosableRow = memo(function ChoosableRow({
@@ -33,13 +34,16 @@ const ChoosableRow = memo(function ChoosableRow({
   readings,
   candidate,
   isChosen,
+  likeliestRow,
 }: ChoosableRowProps): ReactElement {
   const dispatch = useAppDispatch();
   const decimal = useDecimal();
   const mineral = MINERALS_BY_ID.get(candidate.mineralId);
   return (
     <CandidateRow
+      ref={likeliestRow}
       candidate={candidate}
+      mark={likeliestRow ? 'Likeliest' : null}
       color={readings.color}
       reasons={mineral && explainMatch(readings, mineral, decimal)}
       onPress={() => openMineral(candidate.mineralId, runId)}
@@ -59,14 +63,16 @@ const ChoosableRow = memo(function ChoosableRow({
   );
 });
 
-export function CandidateList({ run }: { run: Run }): ReactElement {
+interface CandidateListProps {
+  run: Run;
+  checkedId: string | null;
+  likeliestRow: Ref<View>;
+}
+
+export function CandidateList({ run, checkedId, likeliestRow }: CandidateListProps): ReactElement {
   const [order, setOrder] = useState<ResultOrder>('match');
   const rows = useFirstRowsFirst(sortCandidates(run.candidates, order));
-  const readings = useMemo(
-    () => widenReadings(run.readings, run.widenings),
-    [run.readings, run.widenings],
-  );
-  const chosen = chosenCandidate(run);
+  const [likeliestId] = run.assessment.shortlist;
 
   return (
     <View className="gap-2">
@@ -81,9 +87,10 @@ export function CandidateList({ run }: { run: Run }): ReactElement {
         <ChoosableRow
           key={candidate.mineralId}
           runId={run.id}
-          readings={readings}
+          readings={run.readings}
           candidate={candidate}
-          isChosen={candidate === chosen}
+          isChosen={candidate.mineralId === checkedId}
+          likeliestRow={candidate.mineralId === likeliestId ? likeliestRow : undefined}
         />
       ))}
       <AppText size="meta" tone="quiet" className="pt-2 text-center">

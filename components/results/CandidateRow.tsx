@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { MatchBar } from '@/components/results/MatchBar';
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { CARD_FRAME } from '@/components/ui/Card';
 import { GemDrawing } from '@/components/ui/GemDrawing';
 import { KindBadge } from '@/components/ui/KindBadge';
@@ -19,6 +20,9 @@ interface CandidateRowProps {
   candidate: Candidate;
   color: GemColor | null;
   reasons?: Reasons;
+  /** A word that sets this row apart. */
+  mark?: string | null;
+  ref?: Ref<View>;
   onPress: () => void;
   /** The control that chooses this candidate. */
   children?: ReactNode;
@@ -28,6 +32,8 @@ export function CandidateRow({
   candidate,
   color,
   reasons,
+  mark,
+  ref,
   onPress,
   children,
 }: CandidateRowProps): ReactElement {
@@ -35,10 +41,10 @@ export function CandidateRow({
   const { mineralId, matchPct, kind } = candidate;
   const title = candidateTitle(candidate);
   const figures = candidate.figures ? formatFigures(candidate.figures, decimal) : [];
-  const spoken = [title, kind, `${matchPct}%`, ...figures, reasons?.fits, reasons?.misses];
+  const spoken = [title, kind, `${matchPct}%`, ...figures, reasons?.fits, reasons?.misses, mark];
 
   return (
-    <View className={`${CARD_FRAME} flex-row`}>
+    <View ref={ref} className={`${CARD_FRAME} flex-row`}>
       <Tappable
         role="button"
         aria-label={spoken.filter(Boolean).join(', ')}
@@ -53,6 +59,7 @@ export function CandidateRow({
                 {title}
               </AppText>
               <KindBadge kind={kind} />
+              {mark && <Badge look="solid" label={mark} />}
             </View>
           </ScoreLine>
           <MatchBar matchPct={matchPct} />

@@ -1,18 +1,22 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Pencil from 'lucide-react-native/icons/pencil';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { HeroCard, HeroFigure } from '@/components/ui/HeroCard';
-import { ScoreLine } from '@/components/ui/ScoreLine';
 import { Tappable } from '@/components/ui/Tappable';
 import { PALETTE } from '@/constants/tokens';
 import { useDecimal } from '@/hooks/storeHooks';
 import type { ParamKey, Readings } from '@/types/reading';
-import type { Candidate } from '@/types/session';
-import { candidateTitle } from '@/utils/library/titles';
-import { describeUnused, readingFacts, summarizeReadings } from '@/utils/readings/formatReading';
+import {
+  describeUnused,
+  matchedFacts,
+  observationFacts,
+  summarizeFacts,
+  summarizeReadings,
+  weightFacts,
+} from '@/utils/readings/formatReading';
 import { widenReadings } from '@/utils/readings/spans';
 import { countOf } from '@/utils/text/wording';
 
@@ -20,36 +24,43 @@ interface InputSummaryProps {
   readings: Readings;
   widenings: number;
   unused?: readonly ParamKey[];
-  lead: Candidate | undefined;
-  leadLabel: string;
   onPress?: () => void;
+  /** The verdict, under the inputs. */
+  children: ReactNode;
 }
 
 export function InputSummary({
   readings,
   widenings,
   unused = [],
-  lead,
-  leadLabel,
   onPress,
+  children,
 }: InputSummaryProps): ReactElement {
   const decimal = useDecimal();
-  const active = widenReadings(readings, widenings);
+  const further = summarizeFacts([
+    ...weightFacts(readings, decimal),
+    ...observationFacts(readings),
+  ]);
   const leftOut = describeUnused(unused);
 
   const inputs = (
-    <View className="gap-2">
+    <View className="gap-1.5">
       <View className="flex-row items-center justify-between">
         <AppText weight="strong" tone="card">
           Input Summary
         </AppText>
         {onPress && <Pencil size={16} color={PALETTE.champagne} />}
       </View>
-      <View className="flex-row flex-wrap gap-x-6 gap-y-2">
-        {readingFacts(active, decimal).map((fact) => (
+      <View className="flex-row flex-wrap gap-x-5 gap-y-1">
+        {matchedFacts(widenReadings(readings, widenings), decimal).map((fact) => (
           <HeroFigure key={fact.label} size="subhead" {...fact} />
         ))}
       </View>
+      {further !== '' && (
+        <AppText size="meta" tone="mist">
+          {further}
+        </AppText>
+      )}
       {leftOut !== '' && <Badge look="bad" label={leftOut} />}
       {widenings > 0 && (
         <AppText size="meta" tone="mist">
@@ -73,25 +84,7 @@ export function InputSummary({
       ) : (
         inputs
       )}
-      {lead && (
-        // The whole card answers a tap. A screen reader is offered the action once, above.
-        <Tappable
-          tabIndex={-1}
-          accessible={false}
-          onPress={() => onPress?.()}
-          className="border-t border-moss pt-3"
-        >
-          <ScoreLine
-            score={
-              <AppText size="hero" tone="champagne">
-                {lead.matchPct}%
-              </AppText>
-            }
-          >
-            <HeroFigure size="heading" label={leadLabel} value={candidateTitle(lead)} />
-          </ScoreLine>
-        </Tappable>
-      )}
+      {children && <View className="gap-1 border-t border-moss pt-2.5">{children}</View>}
     </HeroCard>
   );
 }

@@ -10,9 +10,11 @@ import { useDecimal } from '@/hooks/storeHooks';
 import type { Mineral } from '@/types/mineral';
 import type { Readings, Span } from '@/types/reading';
 import { describeMiss } from '@/utils/matching/reasons';
-import { formatInput, formatSpan } from '@/utils/readings/formatReading';
+import { formatInput, formatRange } from '@/utils/readings/formatReading';
 import { isOpenEnded, measurementsOf, mineralSpan } from '@/utils/readings/spans';
 import type { Measurement } from '@/utils/readings/spans';
+
+import { ObservationChecks } from './ObservationChecks';
 
 interface ReadingScaleProps {
   measurement: Measurement;
@@ -51,7 +53,7 @@ function ReadingScale({ measurement, mineral }: ReadingScaleProps): ReactElement
           swatch="rounded-full bg-forest"
           text={`Yours ${formatInput(key, input, decimal)}`}
         />
-        <Legend swatch="bg-champagne" text={`Range ${formatSpan(key, range, decimal)}`} />
+        <Legend swatch="bg-champagne" text={`Range ${formatRange(key, range, decimal)}`} />
       </View>
     </View>
   );
@@ -80,6 +82,7 @@ export function ReadingScales({ readings, mineral }: ReadingScalesProps): ReactE
       {measurementsOf(readings).map((measurement) => (
         <ReadingScale key={measurement.key} measurement={measurement} mineral={mineral} />
       ))}
+      <ObservationChecks readings={readings} mineral={mineral} />
     </Card>
   );
 }

@@ -5,28 +5,30 @@ import { UseIdentificationButton } from '@/components/results/UseIdentificationB
 import { Button } from '@/components/ui/Button';
 import { openSpecimenForm } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector, useSpecimen } from '@/hooks/storeHooks';
-import { useOncePerVisit } from '@/hooks/useOncePerVisit';
 import { startSpecimenFromRun } from '@/store/actions/outcomeActions';
 import { saveRun } from '@/store/actions/runActions';
 import { selectSession } from '@/store/selectors';
 import type { Run } from '@/types/session';
+import type { Outcome } from '@/utils/collection/outcome';
 
-export function RunActions({ run }: { run: Run }): ReactElement {
+import { OutcomeLine } from './OutcomeLine';
+interface RunActionsProps {
+  run: Run;
+  outcome: Outcome;
+}
+
+export function RunActions({ run, outcome }: RunActionsProps): ReactElement {
   const dispatch = useAppDispatch();
-  const once = useOncePerVisit();
   const specimen = useSpecimen(run.specimenId);
   const isSaved = useAppSelector(
     (state) => selectSession(state, run.id) !== undefined && !state.storage.hasWriteFailed,
   );
 
-  const handleAdd = (): void =>
-    once(async () => {
-      await dispatch(startSpecimenFromRun(run));
-      openSpecimenForm();
-    });
+  const handleAdd = (): Promise<void> => dispatch(startSpecimenFromRun(run)).then(openSpecimenForm);
 
   return (
     <>
+      <OutcomeLine run={run} outcome={outcome} />
       {isSaved ? (
         <Button kind="done" icon={Check} label="Saved" className="min-w-[120px] grow" />
       ) : (
@@ -38,7 +40,7 @@ export function RunActions({ run }: { run: Run }): ReactElement {
         />
       )}
       {specimen ? (
-        <UseIdentificationButton run={run} specimen={specimen} />
+        <UseIdentificationButton run={run} specimen={specimen} outcome={outcome} />
       ) : (
         <Button label="Add to collection" onPress={handleAdd} className="grow" />
       )}

@@ -1,52 +1,55 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { specimenHref } from '@/hooks/navigation';
-import { useAppDispatch } from '@/hooks/storeHooks';
-import { useOncePerVisit } from '@/hooks/useOncePerVisit';
-import { applyIdentification } from '@/store/actions/runActions';
+import { returnToSpecimen } from '@/hooks/navigation';
+import { useAppStore } from '@/hooks/storeHooks';
+import { applyIdentification } from '@/store/actions/outcomeActions';
 import type { Run } from '@/types/session';
 import type { Specimen } from '@/types/specimen';
-import { overturnsConfirmation } from '@/utils/collection/identity';
-import { chosenCandidate } from '@/utils/sessions/sessionOfRun';
+import { changesIdentity, identityTitle } from '@/utils/collection/identity';
+import type { Outcome } from '@/utils/collection/outcome';
 
 interface UseIdentificationButtonProps {
   run: Run;
   specimen: Specimen;
+  outcome: Outcome;
 }
 
 export function UseIdentificationButton({
   run,
   specimen,
-}: UseIdentificationButtonProps): ReactElement | null {
-  const dispatch = useAppDispatch();
-  const once = useOncePerVisit();
+  outcome: { stone },
+}: UseIdentificationButtonProps): ReactElement {
+  const store = useAppStore();
   const [isAsking, setIsAsking] = useState(false);
-  const candidate = chosenCandidate(run);
-  if (!candidate) return null;
+  const [before, after] = [specimen, stone].map(identityTitle);
 
-  const handleUse = (): void =>
-    once(async () => {
-      setIsAsking(false);
-      await dispatch(applyIdentification(run));
-      router.dismissTo(specimenHref(specimen.id));
-    });
-  const mustAsk = overturnsConfirmation(specimen, candidate.mineralId);
+  const handleUse = async (): Promise<void> => {
+    const isFromCollection = !run.isRerun && store.getState().identify.isFromCollection;
+    setIsAsking(false);
+    await store.dispatch(applyIdentification(run));
+    returnToSpecimen(specimen.id, isFromCollection);
+  };
 
   return (
     <>
       <Button
         label="Use this identification"
-        onPress={mustAsk ? () => setIsAsking(true) : handleUse}
+        onPress={changesIdentity(specimen, stone) ? () => setIsAsking(true) : handleUse}
         className="grow"
       />
       {isAsking && (
         <Dialog
-          title="Change a confirmed specimen?"
-          text={`You confirmed this specimen as ${specimen.mineralName}. Changing it to ${candidate.name} withdraws that confirmation.`}
+          title={
+            specimen.authenticityConfirmed ? 'Change a confirmed specimen?' : 'Change its mineral?'
+          }
+          text={
+            specimen.authenticityConfirmed
+              ? `You confirmed this specimen as “${before}”. Changing it to “${after}” withdraws that confirmation.`
+              : `This specimen is recorded as “${before}”. It would become “${after}”.`
+          }
           confirm={{ label: 'Change it', onPress: handleUse }}
           onCancel={() => setIsAsking(false)}
         />

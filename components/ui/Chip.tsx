@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { LucideIcon } from 'lucide-react-native';
+
+import { PALETTE } from '@/constants/tokens';
 
 import { AppText } from '@/components/ui/AppText';
 
@@ -9,7 +12,9 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  swatch?: string;
+  /** Drawn after the label, with what it means in `spokenLabel`. */
+  icon?: LucideIcon;
+  spokenLabel?: string;
   isDisabled?: boolean;
 }
 
@@ -18,36 +23,28 @@ export function Chip({
   label,
   isSelected,
   onPress,
-  swatch,
+  icon: Icon,
+  spokenLabel = label,
   isDisabled = false,
 }: ChipProps): ReactElement {
   const resting = isDisabled ? 'border-track bg-track' : 'border-line bg-card';
   return (
     <Tappable
       role="button"
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
       onPress={onPress}
-      className={`min-h-11 justify-center py-1 active:opacity-70 ${swatch ? 'min-w-[21%] grow sm:min-w-[15%]' : ''}`}
+      className="min-h-11 justify-center py-1 active:opacity-70"
     >
       <View
-        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1 rounded-full border ${swatch ? 'px-1.5' : 'px-2.5'} ${isSelected ? 'border-bronze bg-champagne' : resting}`}
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1 rounded-full border px-2.5 ${isSelected ? 'border-bronze bg-champagne' : resting}`}
       >
-        {swatch && (
-          <View
-            className="h-3.5 w-3.5 rounded-full border border-ink/20"
-            style={{ backgroundColor: swatch }}
-          />
-        )}
-        <AppText
-          size={swatch ? 'meta' : 'body'}
-          weight="semi"
-          tone={isSelected ? 'forest' : 'quiet'}
-        >
+        <AppText weight="semi" tone={isSelected ? 'forest' : 'quiet'}>
           {label}
         </AppText>
+        {Icon && <Icon size={14} color={PALETTE.forest} />}
       </View>
     </Tappable>
   );

@@ -1,17 +1,64 @@
 import type { ReactElement, Ref } from 'react';
-import type { View } from 'react-native';
+import { View } from 'react-native';
 
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { GEM_TINTS } from '@/constants/tokens';
 import { GEM_COLORS } from '@/constants/vocabulary';
 import type { GemColor } from '@/types/mineral';
+import { capitalize } from '@/utils/text/wording';
+
+import { AppText } from './AppText';
+import { Tappable } from './Tappable';
 
 interface ColorChipsProps {
-  selected: readonly (GemColor | null)[];
+  selected: readonly (string | null)[];
   onPress: (color: GemColor) => void;
+  isTitled?: boolean;
   ref?: Ref<View>;
 }
 
-export function ColorChips(props: ColorChipsProps): ReactElement {
-  return <ChipGroup title="Color" options={GEM_COLORS} swatches={GEM_TINTS} {...props} />;
+/** The twelve colors as named swatches, in two rows on a phone. */
+export function ColorChips({
+  selected,
+  onPress,
+  isTitled = true,
+  ref,
+}: ColorChipsProps): ReactElement {
+  return (
+    <View ref={ref} role="group" aria-label="Color" className="gap-1">
+      {isTitled && (
+        <AppText size="caps" tone="quiet">
+          Color
+        </AppText>
+      )}
+      <View className="flex-row flex-wrap">
+        {GEM_COLORS.map((color) => {
+          const isSelected = selected.includes(color);
+          return (
+            <Tappable
+              key={color}
+              role="button"
+              aria-label={capitalize(color)}
+              aria-pressed={isSelected}
+              accessibilityState={{ selected: isSelected }}
+              onPress={() => onPress(color)}
+              className={`min-h-11 min-w-[15%] grow items-center justify-center rounded-control border pt-1 active:opacity-70 ${isSelected ? 'border-bronze bg-champagne' : 'border-transparent'}`}
+            >
+              <View
+                className="mx-[11px] h-5 w-5 rounded-full border border-ink/20"
+                style={{ backgroundColor: GEM_TINTS[color] }}
+              />
+              <AppText
+                size="tab"
+                weight="semi"
+                tone={isSelected ? 'forest' : 'quiet'}
+                className="px-px"
+              >
+                {capitalize(color)}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
 }

@@ -2,7 +2,8 @@ import type { ParamInput, Readings } from '@/types/reading';
 import type { Session } from '@/types/session';
 import type { Specimen } from '@/types/specimen';
 import type { CutName } from '@/utils/drawing/gemCuts';
-import { findCandidates } from '@/utils/matching/candidates';
+import { NO_READINGS } from '@/utils/readings/inputs';
+import { judgeRun } from '@/utils/sessions/judgeRun';
 import { sessionOfRun } from '@/utils/sessions/sessionOfRun';
 
 export type Dimensions = [length: number, width: number, depth: number];
@@ -14,14 +15,6 @@ const WEIGHT_FACTORS: Record<CutName, number> = {
   cushion: 0.0022,
   step: 0.0025,
   cabochon: 0.0026,
-};
-
-const NO_READINGS: Readings = {
-  ri: null,
-  birefringence: null,
-  sg: null,
-  color: null,
-  opticCharacter: null,
 };
 
 export function rounded(value: number, places: number): number {
@@ -53,7 +46,7 @@ export function benchTime(daysAgo: number, minutes: number): string {
   return date.toISOString();
 }
 
-/** What Identify saves for these readings, with the specimen's own mineral as the choice. */
+/** What Identify saves for these readings, with the specimen's mineral as the choice short of firm. */
 export function sampleSession(
   id: string,
   createdAt: string,
@@ -61,18 +54,7 @@ export function sampleSession(
   specimen?: Specimen,
 ): Session {
   const readings = { ...NO_READINGS, ...taken };
-  return sessionOfRun(
-    {
-      id,
-      createdAt,
-      readings,
-      unused: [],
-      specimenId: specimen?.id ?? null,
-      widenings: 0,
-      candidates: findCandidates(readings, 0),
-      chosenId: specimen?.status === 'identified' ? specimen.mineralId : null,
-      isRerun: false,
-    },
-    createdAt,
-  );
+  const run = judgeRun({ id, createdAt, readings, specimenId: specimen?.id ?? null });
+  const isOwnCall = specimen?.status === 'identified' && run.assessment.confidence !== 'firm';
+  return sessionOfRun({ ...run, chosenId: isOwnCall ? specimen.mineralId : null }, createdAt);
 }

@@ -1,18 +1,18 @@
 import type { AppThunk } from '@/store/createAppStore';
-import { specimensSaved } from '@/store/events';
-import { selectCheckedForm, selectRun, selectSession, selectSpecimen } from '@/store/selectors';
-import { identifyCleared, identifyEdited } from '@/store/slices/identifySlice';
+import { selectCheckedForm, selectRun, selectSession } from '@/store/selectors';
+import { identifyEdited } from '@/store/slices/identifySlice';
 import { runChanged, runStarted } from '@/store/slices/runsSlice';
-import type { Readings } from '@/types/reading';
+import type { InputKey } from '@/types/reading';
 import type { Run, Session } from '@/types/session';
-import { identifiedAs, overturnsConfirmation } from '@/utils/collection/identity';
-import { findCandidates, leadersOf } from '@/utils/matching/candidates';
-import { formFromReadings } from '@/utils/readings/entries';
-import { chosenCandidate, readingsOf, sessionOfRun } from '@/utils/sessions/sessionOfRun';
+import { judgeRun } from '@/utils/sessions/judgeRun';
+import type { RunInput } from '@/utils/sessions/judgeRun';
+import { readingsOf, recordedChoice, sessionOfRun } from '@/utils/sessions/sessionOfRun';
 import { timestamp } from '@/utils/text/dates';
 
 import { saveSession } from './sessionActions';
 import type { SavingThunk } from './storageActions';
+
+export { finishRun, identifySpecimen } from './identifyActions';
 
 export function saveRun(id: string): SavingThunk {
   return async (dispatch, getState) => {
@@ -21,116 +21,61 @@ export function saveRun(id: string): SavingThunk {
   };
 }
 
-function startRun(
-  input: Omit<Run, 'id' | 'createdAt' | 'candidates' | 'chosenId'>,
-): AppThunk<string> {
+function startRun(input: Omit<RunInput, 'id' | 'createdAt'>): AppThunk<string> {
   return (dispatch, getState, { device }) => {
     const id = device.newId();
-    const candidates = findCandidates(input.readings, input.widenings);
-    // A stone known to be synthetic stays so: these readings cannot show that it is natural.
-    const knownId = selectSpecimen(getState(), input.specimenId)?.mineralId;
-    const [first, ...tied] = leadersOf(candidates);
-    const twin = tied.find((mineral) => mineral.id === knownId && mineral.syntheticOf === first.id);
-    const chosenId = twin?.id ?? null;
-    dispatch(runStarted({ ...input, id, createdAt: timestamp(), candidates, chosenId }));
+    dispatch(runStarted(judgeRun({ ...input, id, createdAt: timestamp() })));
     if (getState().settings.autoSave) void dispatch(saveRun(id));
     return id;
   };
 }
 
-/** Ranks the library against the form, and gives the id of the run. */
+/** Judges the stone in the form, and gives the id of the run. */
 export function identify(): AppThunk<string> {
   return (dispatch, getState) => {
     const { readings, unused } = selectCheckedForm(getState());
-    const { specimenId } = getState().identify;
-    return dispatch(startRun({ readings, unused, specimenId, widenings: 0, isRerun: false }));
+    const { specimenId, label, note, skipped } = getState().identify;
+    // The next readings typed over these may be another stone's.
+    if (skipped.length > 0) dispatch(identifyEdited({ skipped: [] }));
+    return dispatch(
+      startRun({ readings, unused, skipped, specimenId, label: label.trim(), note: note.trim() }),
+    );
   };
 }
 
 /** A re-run is a run of its own, so saving it never touches the stored session. */
 export function rerun(session: Session): AppThunk<string> {
-  const { specimenId, widenings } = session;
+  const { specimenId, widenings, label, note } = session;
+  const readings = readingsOf(session);
   return startRun({
-    readings: readingsOf(session),
-    unused: [],
+    readings,
     specimenId,
     widenings,
+    label,
+    note,
+    chosenId: recordedChoice(session),
     isRerun: true,
   });
 }
 
-function changeRun(change: Pick<Run, 'id'> & Partial<Run>): AppThunk {
+function changeRun(id: string, change: (run: Run) => Partial<Run>): AppThunk {
   return (dispatch, getState) => {
-    dispatch(runChanged(change));
-    if (selectSession(getState(), change.id)) void dispatch(saveRun(change.id));
+    const run = selectRun(getState(), id);
+    if (!run) return;
+    dispatch(runChanged({ ...change(run), id }));
+    if (selectSession(getState(), id)) void dispatch(saveRun(id));
   };
 }
 
-export function chooseCandidate(runId: string, mineralId: string): AppThunk {
-  return changeRun({ id: runId, chosenId: mineralId });
+/** Null hands the choice back to the verdict. */
+export function chooseCandidate(runId: string, chosenId: string | null): AppThunk {
+  return changeRun(runId, () => ({ chosenId }));
 }
 
-export function widenRun({ id, readings, widenings }: Run): AppThunk {
-  return changeRun({
-    id,
-    widenings: widenings + 1,
-    candidates: findCandidates(readings, widenings + 1),
-  });
+export function widenRun({ id }: Run): AppThunk {
+  return changeRun(id, (run) => judgeRun({ ...run, widenings: run.widenings + 1 }));
 }
 
-/** Readies Identify for more work on a run's stone. The form still holds any run but a re-run. */
-export function resumeRun(run: Run, wanted: keyof Readings | null): AppThunk {
-  return (dispatch, getState) => {
-    const { decimal } = getState().settings;
-    const entry = run.isRerun && formFromReadings(run.readings, run.specimenId, decimal);
-    dispatch(identifyEdited({ ...entry, wanted }));
-  };
-}
-
-/** Empties the form once its stone is in the collection, so that nothing carries over. */
-export function finishRun(id: string): AppThunk {
-  return (dispatch, getState) => {
-    if (selectRun(getState(), id)?.isRerun === false) dispatch(identifyCleared());
-  };
-}
-
-export function identifySpecimen(specimenId: string): AppThunk {
-  return (dispatch) => {
-    dispatch(identifyCleared());
-    dispatch(identifyEdited({ specimenId }));
-  };
-}
-
-/** Readings typed for no specimen can be linked to one. Another specimen's are not carried over. */
-export function linkIdentify(specimenId: string | null): AppThunk {
-  return (dispatch, getState) => {
-    const linked = getState().identify.specimenId;
-    if (linked && specimenId && linked !== specimenId) dispatch(identifyCleared());
-    dispatch(identifyEdited({ specimenId }));
-  };
-}
-
-/** Saves the session and gives its specimen the chosen mineral. It never confirms authenticity. */
-export function applyIdentification(run: Run): SavingThunk {
-  return async (dispatch, getState) => {
-    const specimen = selectSpecimen(getState(), run.specimenId);
-    const candidate = chosenCandidate(run);
-    if (!specimen || !candidate) return false;
-    const authenticityConfirmed =
-      specimen.authenticityConfirmed && !overturnsConfirmation(specimen, candidate.mineralId);
-    const identity = identifiedAs(candidate, run.readings.color, specimen);
-    dispatch(
-      specimensSaved([
-        {
-          ...specimen,
-          ...identity,
-          authenticityConfirmed,
-          status: 'identified',
-          updatedAt: timestamp(),
-        },
-      ]),
-    );
-    dispatch(finishRun(run.id));
-    return dispatch(saveRun(run.id));
-  };
+export function skipTest(runId: string, key: InputKey): AppThunk {
+  return changeRun(runId, (run) => judgeRun({ ...run, skipped: [...run.skipped, key] }));
 }

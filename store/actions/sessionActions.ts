@@ -20,11 +20,18 @@ export function deleteSession(id: string): SavingThunk {
   };
 }
 
-/** Links the session as it now stands, and saves it if it was not saved. */
-export function linkSession(session: Session, specimenId: string | null): SavingThunk {
+/** Changes the session as it now stands, and its run. It is saved if it was not saved. */
+export function changeSession(
+  session: Session,
+  changes: Partial<Pick<Session, 'specimenId' | 'label' | 'note'>>,
+): SavingThunk {
   return (dispatch, getState) => {
     const current = selectSession(getState(), session.id) ?? session;
-    dispatch(runChanged({ id: session.id, specimenId }));
-    return dispatch(saveSession({ ...current, specimenId, updatedAt: timestamp() }));
+    dispatch(runChanged({ id: session.id, ...changes }));
+    return dispatch(saveSession({ ...current, ...changes, updatedAt: timestamp() }));
   };
+}
+
+export function linkSession(session: Session, specimenId: string | null): SavingThunk {
+  return changeSession(session, { specimenId });
 }

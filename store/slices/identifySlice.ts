@@ -1,49 +1,68 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, current } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
-import { PARAM_KEYS } from '@/constants/readings';
 import { allDataCleared, settingsChanged, specimensDeleted } from '@/store/events';
-import type { IdentifyForm, Readings } from '@/types/reading';
-import { swapSeparators } from '@/utils/numbers/formatNumber';
-import { BLANK_IDENTIFY, BLANK_PARAM, clearEntry } from '@/utils/readings/entries';
+import type { IdentifyForm, InputKey } from '@/types/reading';
+import { clearEntry } from '@/utils/readings/entries';
+import {
+  BLANK_IDENTIFY,
+  editForm,
+  swapFormSeparators,
+  withEarlier,
+} from '@/utils/readings/identifyForm';
 
 interface IdentifyState extends IdentifyForm {
-  /** The input that "Next test" sent the user to, until the screen has shown it. */
-  wanted: keyof Readings | null;
-  /** Counts the times that the form was cleared for the next stone. */
+  /** The input that the next step sent the user to, until the screen has shown it. */
+  wanted: InputKey | null;
+  /** The tests declined on the Results that the user came back from. */
+  skipped: InputKey[];
+  /** What was typed when another stone took the form, until it is put back or dismissed. */
+  setAside: IdentifyForm | null;
+  /** The stone came from the collection, which is where Back leads once it is identified. */
+  isFromCollection: boolean;
+  /** Counts the times that the form was started for another stone. */
   round: number;
 }
 
-const initialState: IdentifyState = { ...BLANK_IDENTIFY, wanted: null, round: 0 };
+const initialState: IdentifyState = {
+  ...BLANK_IDENTIFY,
+  wanted: null,
+  skipped: [],
+  setAside: null,
+  isFromCollection: false,
+  round: 0,
+};
 
 export const identifySlice = createSlice({
   name: 'identify',
   initialState,
   reducers: {
-    identifyEdited(state, { payload }: PayloadAction<Partial<IdentifyState>>) {
-      if (payload.ri && state.birefringence.isFromRi) state.birefringence = BLANK_PARAM;
-      Object.assign(state, payload);
-    },
-    identifyCleared: ({ ri, birefringence, sg, round }) => ({
+    identifyEdited: (state, { payload }: PayloadAction<Partial<IdentifyState>>) => ({
+      ...state,
+      ...editForm(current(state), payload),
+    }),
+    /** The next stone is read the same way, so the modes and the scale stay. */
+    identifyCleared: ({ ri, birefringence, sg, weighing, setAside, round }) => ({
       ...initialState,
       ri: clearEntry(ri),
       birefringence: clearEntry(birefringence),
       sg: clearEntry(sg),
+      weighing: { ...weighing, air: '', water: '' },
+      setAside,
       round: round + 1,
     }),
   },
   extraReducers: (builder) => {
     builder
       .addCase(settingsChanged, (state, { payload: { before, changes } }) => {
-        if (!changes.decimal || changes.decimal === before.decimal) return;
-        for (const key of PARAM_KEYS) {
-          for (const field of ['value', 'min', 'max'] as const) {
-            state[key][field] = swapSeparators(state[key][field]);
-          }
-        }
+        if (!changes.decimal || changes.decimal === before.decimal) return state;
+        const setAside = state.setAside && swapFormSeparators(state.setAside);
+        return { ...state, ...swapFormSeparators(state), setAside };
       })
       .addCase(specimensDeleted, (state, { payload }) =>
-        payload.has(state.specimenId) ? initialState : state,
+        payload.has(state.specimenId)
+          ? { ...state, ...withEarlier(state, BLANK_IDENTIFY), specimenId: null }
+          : state,
       )
       .addCase(allDataCleared, () => initialState);
   },

@@ -10,17 +10,26 @@ export const IMPERIAL = { units: 'imperial', decimal: 'dot' };
 
 export const single = (value) => ({ mode: 'single', value, min: null, max: null });
 export const range = (min, max, source) => ({ mode: 'range', value: null, min, max, source });
+export const spot = (value) => range(value - 0.01, value + 0.01, 'spot');
 export const OVER_THE_LIMIT = range(1.81, 3, 'overLimit');
 
 const asInput = (given = null) => (typeof given === 'number' ? single(given) : given);
 
-/** A plain number stands for a single value. */
-export const readings = ({ ri, birefringence, sg, color = null, opticCharacter = null }) => ({
+/** A plain number stands for a single value. Any further key is an observation. */
+export const readings = ({
+  ri,
+  birefringence,
+  sg,
+  color = null,
+  opticCharacter = null,
+  ...observations
+}) => ({
   ri: asInput(ri),
   birefringence: asInput(birefringence),
   sg: asInput(sg),
   color,
   opticCharacter,
+  ...(Object.keys(observations).length > 0 && { observations }),
 });
 
 export const typed = (value) => ({ ...BLANK_PARAM, value });

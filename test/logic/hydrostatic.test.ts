@@ -4,11 +4,13 @@ import { sgFromWeights } from '@/utils/readings/hydrostatic';
 
 import { SEEDED, written } from './builders';
 
-const weigh = (air, water, precision = 0.01) => sgFromWeights({ air, water }, precision, 'dot');
+const weigh = (air, water, precision = 0.01) =>
+  sgFromWeights({ air, water, precision, unit: 'ct' }, 'dot');
 
 test('0.50 in air and 0.375 in water at ±0.01 is 3.51–4.67 around 4.00', () => {
   expect(weigh('0.50', '0.375')).toEqual({
     status: 'valid',
+    weights: { air: 0.5, water: 0.375, precision: 0.01, unit: 'ct' },
     centre: 4000,
     span: { low: 3510, high: 4670 },
   });

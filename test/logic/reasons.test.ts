@@ -1,6 +1,7 @@
-import { explainMatch, scoresOnMeasurement } from '@/utils/matching/reasons';
+import { scoresOnMeasurement } from '@/utils/matching/matchScore';
+import { describeExpected, explainMatch } from '@/utils/matching/reasons';
 
-import { fixtureMineral, range, readings } from './builders';
+import { fixtureMineral, libraryRow, range, readings } from './builders';
 
 const QUARTZ = fixtureMineral('quartz');
 
@@ -24,4 +25,43 @@ test('a miss follows the decimal setting', () => {
 test('a row that scores on color alone is told from a near miss', () => {
   expect(scoresOnMeasurement(readings({ ri: 1.524, color: 'purple' }), QUARTZ)).toBe(false);
   expect(scoresOnMeasurement(readings({ ri: 1.525, color: 'purple' }), QUARTZ)).toBe(true);
+});
+
+test.each([
+  [{ polariscope: 'double' }, 'RI and polariscope fit', ''],
+  [
+    { polariscope: 'double', opticSign: 'positive', longWave: 'inert' },
+    'RI and 3 more tests fit',
+    '',
+  ],
+  [{ opticSign: 'negative' }, 'RI fits', 'Optic sign: negative not expected'],
+  [{ loupe: ['doubling', 'bubbles'] }, 'RI fits', 'Loupe: bubbles not expected'],
+])('the observations %j are among the reasons', (seen, fits, misses) => {
+  expect(explainMatch(readings({ ri: 1.55, ...seen }), libraryRow('quartz'), 'dot')).toEqual({
+    fits,
+    misses,
+  });
+});
+
+test('a test that a material has no data for neither fits nor misses', () => {
+  expect(explainMatch(readings({ ri: 1.55, longWave: 'strong' }), QUARTZ, 'dot')).toEqual({
+    fits: 'RI fits',
+    misses: '',
+  });
+});
+
+test.each([
+  ['diamond', 'ri', null, 'Over the limit'],
+  ['pyrite', 'ri', null, 'Not measurable'],
+  ['quartz', 'ri', null, '1,544–1,553'],
+  ['corundum', 'opticCharacter', null, 'Uniaxial'],
+  ['corundum', 'longWave', 'green', 'Inert'],
+  ['corundum', 'pleochroism', 'colorless', 'None'],
+  ['almandine', 'polariscope', null, 'Single or anomalous'],
+  ['almandine', 'phenomenon', null, 'Sometimes star'],
+  ['jadeite', 'polariscope', null, 'Aggregate'],
+  ['zircon', 'loupe', null, 'Doubling'],
+  ['peridot', 'color', null, 'Green'],
+])('%s would show, for %s in %s, "%s"', (id, key, color, outcome) => {
+  expect(describeExpected(key, libraryRow(id), { color }, 'comma')).toBe(outcome);
 });

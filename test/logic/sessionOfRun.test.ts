@@ -1,25 +1,18 @@
 import { LIBRARY_VERSION } from '@/constants/library';
 import { findCandidates } from '@/utils/matching/candidates';
-import { readingsOf, sessionOfRun } from '@/utils/sessions/sessionOfRun';
+import { judgeRun } from '@/utils/sessions/judgeRun';
+import { readingsOf, recordedChoice, sessionOfRun } from '@/utils/sessions/sessionOfRun';
 import { packCandidates, unpackCandidates } from '@/utils/sessions/snapshot';
 
 import { readings } from './builders';
 
 const NOW = '2026-03-01T10:00:00.000Z';
 const RUBY = readings({ ri: 1.762, sg: 4, color: 'red' });
-const RUN = {
-  id: 'run',
-  createdAt: NOW,
-  readings: RUBY,
-  specimenId: null,
-  widenings: 0,
-  candidates: findCandidates(RUBY, 0),
-  chosenId: null,
-};
+const RUN = judgeRun({ id: 'run', createdAt: NOW, readings: RUBY });
 
 const save = (fields) => sessionOfRun({ ...RUN, ...fields }, NOW);
 
-test('a run is saved under its own id, with rank 1 as the top match', () => {
+test('a run is saved under its own id, with the likeliest as the top match', () => {
   expect(save()).toMatchObject({
     id: 'run',
     topMineralId: 'corundum',
@@ -29,7 +22,7 @@ test('a run is saved under its own id, with rank 1 as the top match', () => {
   });
 });
 
-test('a chosen candidate replaces rank 1, as long as it is listed', () => {
+test('a chosen candidate replaces the likeliest, as long as it is listed', () => {
   expect(save({ chosenId: 'almandine' }).topMineralId).toBe('almandine');
   expect(save({ chosenId: 'opal' }).topMineralId).toBe('corundum');
 });
@@ -56,4 +49,13 @@ test('a snapshot keeps all that its rows show, without the library', () => {
 
 test.each(['', '[["corundum"', '{}', '[1]'])('the damaged snapshot %j gives no rows', (text) => {
   expect(unpackCandidates(text)).toEqual([]);
+});
+
+test.each([
+  ['the verdict’s own pick', {}, null],
+  ['a choice that agrees with the verdict', { isChosen: true }, 'corundum'],
+  ['a version 1.0 session at rank 1', { verdict: null }, null],
+  ['a version 1.0 session below rank 1', { verdict: null, topMineralId: 'almandine' }, 'almandine'],
+])('the recorded choice of %s', (_, fields, choice) => {
+  expect(recordedChoice({ ...save(), ...fields })).toBe(choice);
 });

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { checkIdentifyForm, checkParam } from '@/utils/readings/checkParam';
-import { BLANK_IDENTIFY, formFromReadings } from '@/utils/readings/entries';
+import { BLANK_IDENTIFY, formFromReadings } from '@/utils/readings/identifyForm';
 
 import { range, readings, SEEDED, single, typed, typedRange, written } from './builders';
 
@@ -131,7 +131,7 @@ describe('the whole form', () => {
 
   test('stored readings come back through the form unchanged', () => {
     const stored = readings({ ri: range(1.65, 1.67, 'spot'), birefringence: 0, color: 'green' });
-    const entry = formFromReadings(stored, null, 'comma');
+    const entry = formFromReadings(stored, 'comma');
     expect(checkIdentifyForm(entry, 'comma').readings).toEqual(stored);
   });
 });

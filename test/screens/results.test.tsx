@@ -9,6 +9,7 @@ import {
   fill,
   goBackBySystem,
   heading,
+  openTab,
   tap,
   text,
   type,
@@ -87,6 +88,7 @@ describe('widening', () => {
 
     expect(button(/^Input Summary/)).toHaveTextContent(/RI\s*1\.300–1\.320/);
     expect(candidates()[0]).toMatch(/^Villiaumite/);
+    expect(button(/^Villiaumite.*RI 0\.025 low/)).toBeVisible();
     expect(stored(phone, 'sessions')).toMatchObject([{ ri: { value: 1.3 }, widenings: 1 }]);
     await tap(/^Input Summary/);
     expect(field(RI)).toHaveDisplayValue('1.300');
@@ -116,29 +118,34 @@ describe('advice', () => {
   test('says when only natural against synthetic is left', async () => {
     await openApp();
     await identify({ ...DIAMOND, [SG]: '3.52' });
-    expect(text(/cannot tell natural from synthetic/)).toBeVisible();
+    expect(text('Natural or synthetic.')).toBeVisible();
     expect(text(/^Glass is not ruled out/)).toBeNull();
   });
 
-  test('says when glass is not ruled out', async () => {
+  test('an open verdict names its rivals, and shows no Match % of its own', async () => {
     await openApp();
-    await tap('Blue');
-    await identify({ [RI]: '1.52' });
-    expect(text(/^Glass is not ruled out/)).toBeVisible();
+    for (const name of ['Over the limit', 'Isotropic', 'Colorless', 'Identify']) await tap(name);
+    expect(field('Verdict')).toHaveTextContent(/^Open.*Diamond, Cubic zirconia or /);
+    expect(field('Verdict')).not.toHaveTextContent(/%/);
+    expect(control('radio', 'Choose Diamond')).not.toBeChecked();
   });
 
-  test('names a likelier stone that misses by a hair', async () => {
+  test('says why the likeliest is not the first row, and marks its row', async () => {
     await openApp();
     await tap('Purple');
     await identify({ [RI]: '1.548', Birefringence: '0.009', [SG]: '2.69' });
-    expect(text(/^Quartz misses narrowly/)).toBeVisible();
+    expect(button(/^Quartz is row \d+ \(SG 0\.01 high\)/)).toBeVisible();
+    expect(button(/^Quartz, amethyst, .*Likeliest$/)).toBeVisible();
   });
 
-  test('names an aggregate that misses only by a birefringence of 0', async () => {
+  test('a reading that nothing fits is asked for again, or can be left as it is', async () => {
     await openApp();
-    await tap('Green');
-    await identify({ [RI]: '1.66', Birefringence: '0', [SG]: '3.33' });
-    expect(text(/^Jadeite.* would fit, but for the birefringence of 0/)).toBeVisible();
+    await tap('Purple');
+    await identify({ [RI]: '1.544', Birefringence: '0.009', [SG]: '3.65' });
+    expect(field('Verdict')).toHaveTextContent(/Nothing fits all the readings/);
+    expect(button(/^Take the SG again/)).toBeVisible();
+    await tap('Skip');
+    expect(text('The stone may not be in the library.')).toBeVisible();
   });
 });
 
@@ -184,10 +191,12 @@ describe('into the collection', () => {
     expect(stored(phone, 'sessions')).toMatchObject([{ specimenId: specimen.id }]);
 
     await tap('Back');
+    expect(heading('My Collection')).toBeVisible();
+    await openTab('Identify');
     expectBlankIdentify();
   });
 
-  test('one specimen’s readings do not carry over to another', async () => {
+  test('correcting the linked specimen keeps what was typed', async () => {
     await openApp('/', await phoneWith({ specimens: [{ name: 'Brooch' }, { name: 'Pebble' }] }));
     await fill(DIAMOND);
     await tap('Link specimen');
@@ -198,7 +207,7 @@ describe('into the collection', () => {
 
     await tap(/Brooch/);
     await tap(/Pebble/);
-    expect(field(RI)).toHaveDisplayValue('');
+    expect(field(RI)).toHaveDisplayValue('2.417');
     expect(text('For Pebble')).toBeVisible();
   });
 });

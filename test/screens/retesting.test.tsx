@@ -1,8 +1,8 @@
-import { button, choose, field, fill, heading, tap, text } from './support/controls';
-import { openApp, stored } from './support/launch';
+import { button, choose, field, fill, heading, openTab, tap, text } from './support/controls';
+import { openApp, phoneWith, stored } from './support/launch';
 import { DIAMOND, identify, openSpecimen, RI, SG } from './support/steps';
 
-const CORUNDUM = { [RI]: '1.762', [SG]: '4.00' };
+const CORUNDUM = { [RI]: '1.762', Birefringence: '0.008', [SG]: '4.00' };
 const CONFIRMED = {
   name: 'Brooch',
   mineralId: 'corundum',
@@ -42,21 +42,120 @@ test('another mineral asks first, and withdraws the confirmation', async () => {
   expect(specimen()).toMatchObject({ mineralId: 'diamond', authenticityConfirmed: false });
 });
 
-test('a tie that the user settles enters the collection as identified', async () => {
-  const phone = await openApp();
-  await identify(CORUNDUM);
-  await choose('Choose Corundum');
-  await tap('Add to collection');
-  await tap('Save');
-  expect(stored(phone, 'specimens')).toMatchObject([{ status: 'identified' }]);
+test('a known quartz, re-tested on thin evidence, keeps its mineral, variety and status', async () => {
+  const known = {
+    mineralId: 'quartz',
+    mineralName: 'Quartz',
+    variety: 'Ametrine',
+    status: 'identified',
+  };
+  const specimen = await retest({ name: 'Brooch', ...known }, { [RI]: '1.544' });
+  expect(specimen()).toMatchObject(known);
 });
 
-test('correcting RI takes back the birefringence that came from it', async () => {
+test('replacing a mineral asks first, confirmed or not', async () => {
+  const specimen = await retest({ ...CONFIRMED, authenticityConfirmed: false }, DIAMOND);
+  expect(heading('Change its mineral?')).toBeVisible();
+  await tap('Cancel');
+  expect(specimen()).toMatchObject({ mineralId: 'corundum' });
+});
+
+test.each([
+  ['as it stands', null, { mineralId: null, status: 'needs_testing' }],
+  ['once accepted', 'Accept Corundum', { mineralId: 'corundum', status: 'identified' }],
+])('an open verdict enters the collection %s', async (_, accept, expected) => {
+  const phone = await openApp();
+  await identify({ [RI]: '1.762' });
+  expect(text('Saves with no mineral · Needs Testing')).toBeVisible();
+  if (accept) await tap(accept);
+  await tap('Add to collection');
+  await tap('Save');
+  expect(stored(phone, 'specimens')).toMatchObject([expected]);
+});
+
+test('evidence adds up: a garnet that is weighed later is still a garnet', async () => {
+  const phone = await openSpecimen({ name: 'Brooch' });
+  await tap('Identify this specimen');
+  for (const chip of ['Isotropic', 'Red']) await tap(chip);
+  await identify({ [RI]: '1.760' });
+  await tap('Use this identification');
+
+  await tap('Identify this specimen');
+  expect(text('From earlier: RI, color and optic character.')).toBeVisible();
+  expect(field(RI)).toHaveDisplayValue('1.760');
+  await identify({ [SG]: '3.95' });
+  await tap('Use this identification');
+  expect(stored(phone, 'specimens')).toMatchObject([
+    { mineralName: expect.stringMatching(/garnet/) },
+  ]);
+});
+
+test('earlier values go with their specimen or with Clear, and typed ones stay', async () => {
+  await openApp(
+    '/',
+    await phoneWith({
+      specimens: [
+        { name: 'Brooch', color: 'red' },
+        { name: 'Pebble', color: 'blue' },
+      ],
+    }),
+  );
+  await fill(DIAMOND);
+  await tap('Link specimen');
+  await tap(/Brooch/);
+  expect(button('Red')).toBeSelected();
+  await tap(/Brooch/);
+  await tap(/Pebble/);
+  expect(button('Blue')).toBeSelected();
+  await tap('Clear');
+  expect(button('Blue')).not.toBeSelected();
+  expect(field(RI)).toHaveDisplayValue('2.417');
+});
+
+test('Identify this specimen keeps its own typed readings, and sets another stone’s aside', async () => {
+  await openApp('/', await phoneWith({ specimens: [{ name: 'Brooch' }] }));
+  await fill({ [RI]: '1.544' });
+  const identifyBrooch = async () => {
+    await openTab('Collection');
+    await tap(/#0001/);
+    await tap('Identify this specimen');
+  };
+  await identifyBrooch();
+  expect(field(RI)).toHaveDisplayValue('');
+  await fill(DIAMOND);
+  await identifyBrooch();
+  expect(field(RI)).toHaveDisplayValue('2.417');
+
+  await tap('Put back');
+  expect(field(RI)).toHaveDisplayValue('1.544');
+  await tap('Put back');
+  expect(field(RI)).toHaveDisplayValue('2.417');
+});
+
+test('a re-run keeps the choice, and resuming it sets typed readings aside', async () => {
+  await openApp();
+  await identify();
+  await choose('Choose Synthetic diamond');
+  await tap('Save session');
+  await tap('Back');
+  await fill({ [RI]: '1.544' });
+  await openTab('History');
+  await tap(/Synthetic diamond.*Your choice/);
+  await tap('Re-run');
+  expect(text('Saves as Synthetic diamond · Identified')).toBeVisible();
+
+  await tap(/^Input Summary/);
+  expect(field(RI)).toHaveDisplayValue('2.417');
+  await tap('Put back');
+  expect(field(RI)).toHaveDisplayValue('1.544');
+});
+
+test('an accepted birefringence follows a corrected RI edge', async () => {
   await openApp();
   await fill({ [RI]: '1.762-1.780' });
   await tap('Use 1.762–1.780');
   await tap('Use 0.018 from RI');
+  await fill({ [`${RI} max`]: '1.7' });
   await fill({ [`${RI} max`]: '1.770' });
-  expect(field('Birefringence')).toHaveDisplayValue('');
-  expect(button('Use 0.008 from RI')).toBeVisible();
+  expect(field('Birefringence')).toHaveDisplayValue('0.008');
 });

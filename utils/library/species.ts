@@ -4,3 +4,7 @@ import type { Mineral } from '@/types/mineral';
 export function speciesOf(mineral: Mineral): string {
   return mineral.syntheticOf ?? mineral.id;
 }
+
+export function isRare({ commonness }: Mineral): boolean {
+  return commonness === 'rare' || commonness === 'exotic';
+}

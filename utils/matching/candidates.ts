@@ -1,5 +1,5 @@
 import { MINERALS, MINERALS_BY_ID } from '@/constants/library';
-import type { GemColor, Mineral } from '@/types/mineral';
+import type { GemColor } from '@/types/mineral';
 import type { Readings } from '@/types/reading';
 import type { Candidate, ResultItem, ResultOrder } from '@/types/session';
 import { manMadeKind, mineralNameOf } from '@/utils/library/titles';
@@ -19,17 +19,24 @@ export function describeResult(result: ResultItem, color: GemColor | null): Cand
   return { ...result, name, variety, kind: manMadeKind(mineral), figures };
 }
 
-export function findCandidates(readings: Readings, widenings: number): Candidate[] {
-  return rankMinerals(widenReadings(readings, widenings), MINERALS).map((result) =>
+/** The ranked list. Materials in `keptIds` that the cap would cut take its last places. */
+export function findCandidates(
+  readings: Readings,
+  widenings: number,
+  keptIds: readonly string[] = [],
+): Candidate[] {
+  const active = widenReadings(readings, widenings);
+  const ranked = rankMinerals(active, MINERALS);
+  const cutIds = keptIds.filter((id) => !ranked.some(({ mineralId }) => mineralId === id));
+  const added = rankMinerals(
+    active,
+    [...new Set(cutIds)].flatMap((id) => MINERALS_BY_ID.get(id) ?? []),
+  );
+  const spare = ranked.filter(({ mineralId }) => !keptIds.includes(mineralId));
+  const dropped = spare.slice(spare.length - added.length);
+  return [...ranked.filter((result) => !dropped.includes(result)), ...added].map((result) =>
     describeResult(result, readings.color),
   );
-}
-
-/** The minerals that share the highest Match %, likeliest first. */
-export function leadersOf(candidates: readonly Candidate[]): Mineral[] {
-  return candidates
-    .filter(({ matchPct }) => matchPct === candidates[0].matchPct)
-    .flatMap(({ mineralId }) => MINERALS_BY_ID.get(mineralId) ?? []);
 }
 
 /** Rearranges a ranked list. The sort is stable, so ties stay in Match % order. */

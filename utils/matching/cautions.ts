@@ -1,59 +1,49 @@
-import type { Mineral } from '@/types/mineral';
-import type { ParamInput, Readings } from '@/types/reading';
-import { inputSpan, isOpenEnded } from '@/utils/readings/spans';
+import { inputWords } from '@/utils/readings/inputs';
+import { listOf } from '@/utils/text/wording';
 
-import { likelihoodScorer } from './likelihood';
-import { matchScorer } from './matchScore';
-import { rankMinerals } from './rankMinerals';
-import { speciesOf } from '@/utils/library/species';
+import type { Contender } from './contenders';
+import { sumOf } from './density';
 
-const MAX_AGGREGATES = 3;
+/** The share of the odds at which a twin, or glass, must be mentioned. */
+const WORTH_A_WORD = 0.02;
 
-/** How many times likelier than rank 1 a near miss must be before it is pointed out. */
-const CLEARLY_LIKELIER = 3;
-/** How many points of Match % it may trail by. */
-const NEAR_MISS_PCT = 15;
-
-/** The least distance, in thousandths, at which two shadow edges are surely two. */
-const DISTINCT_EDGES = 4;
-
-/** A typed range that ends on hundredths, such as 1.50–1.52, may be only a margin of doubt. */
-function showsTwoEdges(ri: ParamInput | null): boolean {
-  if (!ri || ri.source || isOpenEnded(ri)) return false;
-  const { low, high } = inputSpan(ri);
-  return high - low >= DISTINCT_EDGES && (low % 10 !== 0 || high % 10 !== 0);
+/** Whether a twin of the other origin has at least this much of the named material's odds. */
+export function hasRivalTwin({ members: [own, ...twins] }: Contender, share: number): boolean {
+  return twins.some(
+    ({ mineral, odds }) =>
+      mineral.isSynthetic !== own.mineral.isSynthetic && odds >= share * own.odds,
+  );
 }
 
-/** Glass is made to many recipes, so it ranks low among ties even when every reading allows it. */
-export function isGlassPossible(readings: Readings, minerals: readonly Mineral[]): boolean {
-  if (!readings.birefringence && !readings.opticCharacter && showsTwoEdges(readings.ri))
-    return false;
-  const score = matchScorer(readings);
-  return minerals.some((mineral) => mineral.isGlass && score(mineral) === 100);
+/** Owns up to what the likeliest material misses. */
+export function missCautions(lead: Contender | undefined): string[] {
+  if (!lead?.misses.length) return [];
+  return [`${lead.mineral.name} fits all but the ${listOf(lead.misses.map(inputWords))}.`];
 }
 
-/** Aggregates show one shadow edge, which is easily entered as a birefringence of 0. */
-export function overlookedAggregates(readings: Readings, minerals: readonly Mineral[]): Mineral[] {
-  if (!readings.birefringence || inputSpan(readings.birefringence).high > 0) return [];
-  const aggregates = minerals.filter((each) => each.isAggregate && each.birefringenceMin > 0);
-  return rankMinerals({ ...readings, birefringence: null }, aggregates)
-    .filter(({ matchPct }) => matchPct === 100 && (readings.ri || readings.sg))
-    .slice(0, MAX_AGGREGATES)
-    .flatMap(({ mineralId }) => aggregates.filter(({ id }) => id === mineralId));
+/** What must be said of the named materials' origin. Nothing ever calls a stone natural. */
+export function originCautions(named: readonly Contender[]): string[] {
+  const inDoubt = named
+    .filter((each) => hasRivalTwin(each, WORTH_A_WORD))
+    .map(({ mineral }) => mineral);
+  const naturals = inDoubt.filter(({ isSynthetic }) => !isSynthetic).map(({ name }) => name);
+  if (naturals.length === 0)
+    return inDoubt.length > 0 ? ['Its natural twin is not ruled out.'] : [];
+  return [
+    named.length === 1 ? 'Natural or synthetic.' : `${listOf(naturals)}: natural or synthetic.`,
+  ];
 }
 
-/**
- * A reading that is a hair off costs a narrow material Match % and a wide one nothing: quartz
- * weighed at 2.69 falls behind scapolite. Takes the listed minerals in Match % order.
- */
-export function likelierNearMiss(readings: Readings, ranked: readonly Mineral[]): Mineral | null {
-  const odds = ranked.map(likelihoodScorer(readings));
-  const likeliest = odds.indexOf(Math.max(...odds));
-  if (likeliest < 1 || odds[likeliest] < CLEARLY_LIKELIER * odds[0]) return null;
-
-  const species = speciesOf(ranked[likeliest]);
-  const [nearMiss] = ranked.filter((mineral) => speciesOf(mineral) === species);
-  const score = matchScorer(readings);
-  const behind = score(ranked[0]) - score(nearMiss);
-  return behind > 0 && behind <= NEAR_MISS_PCT ? nearMiss : null;
+/** Glass is made to many recipes, so it seldom leads even when every reading allows it. */
+export function glassCautions(
+  named: readonly Contender[],
+  contenders: readonly Contender[],
+): string[] {
+  const glasses = contenders.filter(
+    ({ mineral, misses }) => mineral.isGlass && misses.length === 0,
+  );
+  const isWorthIt = sumOf(glasses.map(({ earnedShare }) => earnedShare)) >= WORTH_A_WORD;
+  return isWorthIt && !named.some(({ mineral }) => mineral.isGlass)
+    ? ['Glass is not ruled out.']
+    : [];
 }

@@ -14,8 +14,9 @@ function measuredScorer(measurement: Measurement): (mineral: Mineral) => number 
   return (mineral) => Math.max(0, MEASURED_POINTS - gapTo(mineral) * pointsPerThousandth);
 }
 
-export function measuredPoints(measurement: Measurement, mineral: Mineral): number {
-  return measuredScorer(measurement)(mineral);
+/** False for a mineral that scores on color or optic character alone. */
+export function scoresOnMeasurement(readings: Readings, mineral: Mineral): boolean {
+  return measurementsOf(readings).some((measurement) => measuredScorer(measurement)(mineral) > 0);
 }
 
 /** Makes the function that gives a mineral's Match % for these readings, rounded half up. */

@@ -1,126 +1,105 @@
 import { REFRACTOMETER_LIMIT } from '@/constants/readings';
 import type { Mineral } from '@/types/mineral';
-import type { ParamKey, Readings } from '@/types/reading';
-import type { Decimal } from '@/types/settings';
-import { formatSpan } from '@/utils/readings/formatReading';
-import { gapBetween, inputSpan, mineralSpan } from '@/utils/readings/spans';
-import { capitalize } from '@/utils/text/wording';
+import { OBSERVATIONS, valuesOf } from '@/types/observations';
+import type { ObservationKey, TestNeed } from '@/types/observations';
+import type { InputKey, ParamKey, Readings, Span } from '@/types/reading';
+import { NOTHING, testResults } from '@/utils/library/testResults';
+import { isEntered, isMeasured } from '@/utils/readings/inputs';
+import { inputSpan, isOverLimit, mineralSpan } from '@/utils/readings/spans';
 
-import { likelihoodScorer } from './likelihood';
-import { speciesOf } from '@/utils/library/species';
+import { pointAt, readingDensity, sumOf, widthOf } from './density';
+import type { Weighed } from './likelihood';
+import { observationChance } from './observationChance';
 
-export type TestKey = Exclude<keyof Readings, 'observations'>;
+/** SG takes a while and a stone of some size. Color can be dyed, and few benches have short wave. */
+const PRACTICALITY: Partial<Record<InputKey, number>> = { sg: 0.8, color: 0.7, shortWave: 0.8 };
 
-type NextStep =
-  | { kind: 'test'; test: TestKey }
-  /** Only natural against synthetic is left. */
-  | { kind: 'origin' }
-  /** Nothing that the form takes tells the leaders apart. */
-  | { kind: 'none' };
+/** A test that settles less than this share of the doubt is not worth suggesting. */
+const USEFUL_SHARE = 0.05;
 
-/** In the order that wins a draw: instruments first, the quickest of them first. */
-const TESTS: readonly TestKey[] = ['ri', 'opticCharacter', 'birefringence', 'sg', 'color'];
+/** The places in a material's range at which a reading is tried. */
+const SAMPLE_POINTS = [0.2, 0.5, 0.8];
 
-/** Two ranges must be this many thousandths apart for a bench instrument to part them surely. */
-const RESOLUTION: Record<ParamKey, number> = { ri: 3, birefringence: 2, sg: 30 };
-
-/** SG needs a loose stone of some size. Color can be dyed and is judged by eye. */
-const PRACTICALITY: Record<TestKey, number> = {
-  ri: 1,
-  opticCharacter: 1,
-  birefringence: 1,
-  sg: 0.8,
-  color: 0.5,
-};
-
-/** An aggregate shows one blurred edge and stays bright in the polariscope, but not always. */
-const AGGREGATE_SPLIT = 0.5;
-/** A test that parts no pair at least this often is not worth suggesting. */
-const USEFUL_CHANCE = 0.3;
-
-const isOverLimit = (mineral: Mineral): boolean =>
-  mineralSpan(mineral, 'ri').low >= REFRACTOMETER_LIMIT;
-
-const losesAnEdge = (mineral: Mineral): boolean =>
-  mineralSpan(mineral, 'ri').low + mineralSpan(mineral, 'birefringence').low >= REFRACTOMETER_LIMIT;
-
-function rangeSplit(key: ParamKey, a: Mineral, b: Mineral): number {
-  const [first, second] = [mineralSpan(a, key), mineralSpan(b, key)];
-  const blur = RESOLUTION[key];
-  if (gapBetween(first, second) >= blur) return 1;
-  const shared = Math.min(first.high, second.high) - Math.max(first.low, second.low) + blur;
-  const inShared =
-    shared / (first.high - first.low + blur) + shared / (second.high - second.low + blur);
-  return 1 - inShared / 2;
+/** What this stone allows, going by what was entered and otherwise by its likeliest material. */
+function allowances(readings: Readings, likeliest: Mineral): Record<TestNeed, boolean> {
+  const { ri, color, observations } = readings;
+  const transparency =
+    observations?.transparency ?? testResults('transparency', likeliest, color)?.[0];
+  const isReadable =
+    ri !== null && ri.source !== 'spot' && inputSpan(ri).high <= REFRACTOMETER_LIMIT;
+  return {
+    light: transparency !== 'opaque',
+    hue: color !== 'colorless' && color !== 'white',
+    edges: isReadable && !likeliest.isAggregate && observations?.polariscope !== 'aggregate',
+  };
 }
 
-/** The chance, from 0 to 1, that a test tells two materials apart. */
-function splitChance(test: TestKey, a: Mineral, b: Mineral): number {
-  if (test === 'color') {
-    const telling = (own: Mineral, other: Mineral): number =>
-      own.typicalColors.filter((color) => !other.colors.includes(color)).length /
-      own.typicalColors.length;
-    return speciesOf(a) === speciesOf(b) ? 0 : (telling(a, b) + telling(b, a)) / 2;
-  }
-  if (test === 'sg') return rangeSplit(test, a, b);
-  if (test === 'ri') {
-    if (isOverLimit(a) && isOverLimit(b)) return 0;
-    // The refractometer shows birefringence and optic character in the same sitting.
-    const optics = [splitChance('birefringence', a, b), splitChance('opticCharacter', a, b)];
-    return Math.max(rangeSplit(test, a, b), ...optics);
-  }
-  if (test === 'birefringence' && (losesAnEdge(a) || losesAnEdge(b))) return 0;
-  if (a.isAggregate || b.isAggregate) return a.isAggregate === b.isAggregate ? 0 : AGGREGATE_SPLIT;
-  if (test === 'birefringence') return rangeSplit(test, a, b);
-  return a.opticCharacter === b.opticCharacter ? 0 : 1;
+function canBeMade(key: InputKey, readings: Readings, likeliest: Mineral): boolean {
+  const has = allowances(readings, likeliest);
+  if (key === 'ri') return !likeliest.isRiUnmeasurable;
+  if (key === 'sg') return !readings.observations?.isMounted;
+  if (key === 'birefringence') return has.edges && readings.opticCharacter !== 'isotropic';
+  const hasNoSign = key === 'opticSign' && likeliest.opticCharacter === 'isotropic';
+  return !hasNoSign && (OBSERVATIONS[key].needs ?? []).every((need) => has[need]);
 }
 
-/** How much a test settles. Parting two likely candidates counts for more than two unlikely ones. */
-function worthOf(test: TestKey, leaders: readonly Mineral[], odds: readonly number[]): number {
-  let worth = 0;
-  leaders.forEach((later, place) => {
-    leaders.slice(0, place).forEach((earlier, earlierPlace) => {
-      const chance = splitChance(test, earlier, later);
-      if (chance >= USEFUL_CHANCE) worth += chance * odds[place] * odds[earlierPlace];
-    });
+/** For each material, the relative chance of each outcome that a reading could have. */
+function readingOutcomes(key: ParamKey, minerals: readonly Mineral[]): number[][] {
+  const spans = minerals.map((mineral): Span =>
+    key === 'ri' && isOverLimit(mineral) ? pointAt(REFRACTOMETER_LIMIT) : mineralSpan(mineral, key),
+  );
+  const points = spans.flatMap((span) =>
+    SAMPLE_POINTS.map((at) => pointAt(span.low + at * widthOf(span))),
+  );
+  return spans.map((span) => points.map((point) => readingDensity(key, point, span)));
+}
+
+/** The chance of each answer that can be entered. They fall short of 1 where nothing may be seen. */
+function answerChances(key: ObservationKey, mineral: Mineral, { color }: Readings): number[] {
+  const { isList, values } = OBSERVATIONS[key];
+  const answers: string[][] = valuesOf(key).map((value) => [value]);
+  if (isList) answers.push([]);
+  const chances = answers.map((seen) => observationChance(key, seen, mineral, color));
+  const mayShowNothing = !isList && !(NOTHING in values);
+  return scaled(chances, Math.max(sumOf(chances), mayShowNothing ? 1 : 0));
+}
+
+const scaled = (values: readonly number[], total: number = sumOf(values)): number[] =>
+  values.map((value) => value / total);
+
+const entropyOf = (odds: readonly number[]): number =>
+  -sumOf(scaled(odds).map((share) => (share > 0 ? share * Math.log2(share) : 0)));
+
+/** The share of the doubt between the groups that a test is expected to remove. */
+function doubtRemoved(key: InputKey, groups: readonly Weighed[][], readings: Readings): number {
+  const minerals = groups.flat().map(({ mineral }) => mineral);
+  const chances = isMeasured(key)
+    ? readingOutcomes(key, minerals).map((each) => scaled(each))
+    : minerals.map((mineral) => answerChances(key, mineral, readings));
+  const groupOdds = (chanceOf: (row: number) => number): number[] => {
+    let row = 0;
+    return groups.map((group) => group.reduce((sum, { odds }) => sum + odds * chanceOf(row++), 0));
+  };
+
+  const before = groupOdds(() => 1);
+  const doubt = entropyOf(before);
+  const gains = chances[0].map((_, outcome) => {
+    const after = groupOdds((row) => chances[row][outcome]);
+    return sumOf(after) * (doubt - entropyOf(after));
   });
-  return worth * PRACTICALITY[test];
+  return sumOf(gains) / sumOf(before) / doubt;
 }
 
-/** What to do about the candidates that share the lead, given likeliest first. */
-export function chooseNextStep(readings: Readings, leaders: readonly Mineral[]): NextStep {
-  const species = distinctSpecies(leaders);
-  if (species.length === 1 && leaders.length > 1) return { kind: 'origin' };
-
-  const { ri, opticCharacter } = readings;
-  // Birefringence is read from two shadow edges, which these stones do not show.
-  const hasNoEdges =
-    opticCharacter === 'isotropic' ||
-    (ri && (ri.source === 'spot' || inputSpan(ri).high > REFRACTOMETER_LIMIT));
-  const odds = species.map(likelihoodScorer(readings));
-  const [best] = TESTS.filter(
-    (test) => !readings[test] && !(test === 'birefringence' && hasNoEdges),
-  )
-    .filter((test) =>
-      species.some((rival) => splitChance(test, species[0], rival) >= USEFUL_CHANCE),
-    )
-    .map((test) => ({ test, worth: worthOf(test, species, odds) }))
+/** The one among `tests` that best tells these groups of materials apart, given likeliest first. */
+export function chooseNextTest(
+  readings: Readings,
+  groups: readonly Weighed[][],
+  tests: readonly InputKey[],
+): InputKey | null {
+  if (groups.length < 2) return null;
+  const [best] = tests
+    .filter((key) => !isEntered(readings, key) && canBeMade(key, readings, groups[0][0].mineral))
+    .map((key) => ({ key, worth: doubtRemoved(key, groups, readings) * (PRACTICALITY[key] ?? 1) }))
     .sort((a, b) => b.worth - a.worth);
-
-  return best?.worth ? { kind: 'test', test: best.test } : { kind: 'none' };
-}
-
-/** The likeliest leader of each species, since a twin would only repeat its line. */
-export function distinctSpecies(leaders: readonly Mineral[]): Mineral[] {
-  const species = leaders.map(speciesOf);
-  return leaders.filter((_, index) => species.indexOf(species[index]) === index);
-}
-
-/** What a material would show in a test. */
-export function expectedOutcome(test: TestKey, mineral: Mineral, decimal: Decimal): string {
-  if (test === 'color') return capitalize(mineral.typicalColors.slice(0, 3).join(', '));
-  if (test === 'ri' && isOverLimit(mineral)) return 'Over the limit';
-  if (test !== 'ri' && test !== 'sg' && mineral.isAggregate) return 'Aggregate: leave blank';
-  if (test === 'opticCharacter') return capitalize(mineral.opticCharacter);
-  return formatSpan(test, mineralSpan(mineral, test), decimal);
+  return best?.worth >= USEFUL_SHARE ? best.key : null;
 }

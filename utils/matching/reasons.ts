@@ -1,13 +1,16 @@
 import { PARAM_RULES } from '@/constants/readings';
 import type { Mineral } from '@/types/mineral';
-import type { Readings } from '@/types/reading';
+import type { ObservationKey } from '@/types/observations';
+import type { InputKey, Readings } from '@/types/reading';
 import type { Decimal } from '@/types/settings';
-import { formatThousandths } from '@/utils/readings/formatReading';
-import { gapBetween, measurementsOf, mineralSpan } from '@/utils/readings/spans';
+import { formatSpan, formatThousandths } from '@/utils/readings/formatReading';
+import { inputName, inputWords, isMatched, isMeasured, needsEdges } from '@/utils/readings/inputs';
+import { describeResults, describeSeen, observationsOf } from '@/utils/readings/observations';
+import { gapBetween, isOverLimit, measurementsOf, mineralSpan } from '@/utils/readings/spans';
 import type { Measurement } from '@/utils/readings/spans';
 import { capitalize, dotted, listOf } from '@/utils/text/wording';
 
-import { measuredPoints } from './matchScore';
+import { expectedResults } from './observationChance';
 
 export interface Reasons {
   /** "RI and color fit", or empty. */
@@ -15,6 +18,16 @@ export interface Reasons {
   /** "SG 0.04 high · Not uniaxial", or empty. */
   misses: string;
 }
+
+export interface CheckedObservation {
+  key: ObservationKey;
+  seen: readonly string[];
+  /** What was seen and is not expected of the material. Null when it has no data for the test. */
+  unexpected: readonly string[] | null;
+}
+
+/** More tests than this that fit are counted, not named. */
+const NAMED_TESTS = 2;
 
 /** How far the reading lies from the mineral's range ("0.04 high"), or null when it fits. */
 export function describeMiss(
@@ -28,27 +41,57 @@ export function describeMiss(
   return `${formatThousandths(key, gap, decimal)} ${span.low > range.high ? 'high' : 'low'}`;
 }
 
-export function explainMatch(readings: Readings, mineral: Mineral, decimal: Decimal): Reasons {
-  const fits: string[] = [];
-  const misses: string[] = [];
-  for (const measurement of measurementsOf(readings)) {
-    const { key } = measurement;
-    const miss = describeMiss(measurement, mineral, decimal);
-    if (miss) misses.push(`${PARAM_RULES[key].shortName} ${miss}`);
-    else fits.push(key === 'birefringence' ? key : PARAM_RULES[key].shortName);
-  }
-
-  const { opticCharacter, color } = readings;
-  if (opticCharacter === mineral.opticCharacter) fits.push('optic character');
-  else if (opticCharacter) misses.push(`Not ${opticCharacter}`);
-  if (color && mineral.colors.includes(color)) fits.push('color');
-  else if (color) misses.push(`Not listed in ${color}`);
-
-  const verb = fits.length === 1 ? 'fits' : 'fit';
-  return { fits: fits.length ? capitalize(`${listOf(fits)} ${verb}`) : '', misses: dotted(misses) };
+export function checkObservations(readings: Readings, mineral: Mineral): CheckedObservation[] {
+  return observationsOf(readings).map(({ key, seen }) => {
+    const results = expectedResults(key, mineral, readings.color);
+    return { key, seen, unexpected: results && seen.filter((value) => !results.includes(value)) };
+  });
 }
 
-/** False for a mineral that scores on color or optic character alone. */
-export function scoresOnMeasurement(readings: Readings, mineral: Mineral): boolean {
-  return measurementsOf(readings).some((measurement) => measuredPoints(measurement, mineral) > 0);
+function describeUnexpected(key: ObservationKey, values: readonly string[]): string {
+  const words = describeSeen(key, values).toLowerCase();
+  if (key === 'color') return `Not listed in ${words}`;
+  return key === 'opticCharacter' ? `Not ${words}` : `${inputName(key)}: ${words} not expected`;
+}
+
+/** Takes the readings as measured. A widened range would seem to fit where no reading does. */
+export function explainMatch(readings: Readings, mineral: Mineral, decimal: Decimal): Reasons {
+  const fitting: InputKey[] = [];
+  const misses: string[] = [];
+  for (const measurement of measurementsOf(readings)) {
+    const miss = describeMiss(measurement, mineral, decimal);
+    if (miss) misses.push(`${PARAM_RULES[measurement.key].shortName} ${miss}`);
+    else fitting.push(measurement.key);
+  }
+  for (const { key, unexpected } of checkObservations(readings, mineral)) {
+    if (unexpected?.length) misses.push(describeUnexpected(key, unexpected));
+    else if (unexpected) fitting.push(key);
+  }
+
+  const tests = fitting.filter((key) => !isMatched(key));
+  const words = [
+    ...fitting.filter(isMatched).map(inputWords),
+    ...(tests.length > NAMED_TESTS ? [`${tests.length} more tests`] : tests.map(inputWords)),
+  ];
+  const verb = fitting.length === 1 ? 'fits' : 'fit';
+  return {
+    fits: words.length ? capitalize(`${listOf(words)} ${verb}`) : '',
+    misses: dotted(misses),
+  };
+}
+
+/** What a material would show in a test: "1.544–1.553", "Single or anomalous", "Sometimes star". */
+export function describeExpected(
+  key: InputKey,
+  mineral: Mineral,
+  { color }: Pick<Readings, 'color'>,
+  decimal: Decimal,
+): string {
+  if (key === 'ri' && mineral.isRiUnmeasurable) return 'Not measurable';
+  if (key === 'ri' && isOverLimit(mineral)) return 'Over the limit';
+  if (key === 'color') return capitalize(mineral.typicalColors.slice(0, 3).join(', '));
+  if (needsEdges(key) && mineral.isAggregate) return 'One blurred edge';
+  if (isMeasured(key)) return formatSpan(key, mineralSpan(mineral, key), decimal);
+  const results = expectedResults(key, mineral, color);
+  return results ? describeResults(key, results) : 'No data';
 }

@@ -12,6 +12,7 @@ import { localize, SEPARATORS } from '@/utils/numbers/formatNumber';
 import { parseDecimal } from '@/utils/numbers/parseDecimal';
 import type { TypedNumber } from '@/utils/numbers/parseDecimal';
 
+import { NO_READINGS } from './inputs';
 import { toThousandths } from './spans';
 import { suggestRange, suggestValue } from './suggestFix';
 import type { EntryFix } from './suggestFix';
@@ -69,6 +70,16 @@ function checkField(
   return { status: 'valid', value: parsed.value, decimals: parsed.decimals };
 }
 
+function accept(
+  { mode, source, weights }: ParamEntry,
+  figures: Pick<ParamInput, EntryField>,
+): ParamCheck {
+  return {
+    status: 'valid',
+    input: { mode, ...figures, ...(source && { source }), ...(weights && { weights }) },
+  };
+}
+
 function checkRange(key: ParamKey, entry: ParamEntry, decimal: Decimal): ParamCheck {
   const min = checkField(key, entry, 'min', decimal);
   const max = checkField(key, entry, 'max', decimal);
@@ -92,15 +103,14 @@ function checkRange(key: ParamKey, entry: ParamEntry, decimal: Decimal): ParamCh
       quietWhile: canReach(max, toThousandths(min.value)) ? ['max'] : [],
     };
   }
-  const input: ParamInput = { mode: 'range', value: null, min: min.value, max: max.value };
-  return { status: 'valid', input: entry.source ? { ...input, source: entry.source } : input };
+  return accept(entry, { value: null, min: min.value, max: max.value });
 }
 
 export function checkParam(key: ParamKey, entry: ParamEntry, decimal: Decimal): ParamCheck {
   if (entry.mode === 'range') return checkRange(key, entry, decimal);
   const check = checkField(key, entry, 'value', decimal);
   if (check.status !== 'valid') return check;
-  return { status: 'valid', input: { mode: 'single', value: check.value, min: null, max: null } };
+  return accept(entry, { value: check.value, min: null, max: null });
 }
 
 /** The problem to show now. Text that is on its way to a valid value has none until it is left. */
@@ -120,12 +130,17 @@ interface CheckedForm {
   canIdentify: boolean;
 }
 
-export function checkIdentifyForm(entry: IdentifyForm, decimal: Decimal): CheckedForm {
-  const { color, opticCharacter } = entry;
-  const readings: Readings = { ri: null, birefringence: null, sg: null, color, opticCharacter };
+export function checkIdentifyForm(form: IdentifyForm, decimal: Decimal): CheckedForm {
+  const { color, opticCharacter, observations } = form;
+  const readings: Readings = {
+    ...NO_READINGS,
+    color,
+    opticCharacter,
+    ...(observations && { observations }),
+  };
   const unused: ParamKey[] = [];
   for (const key of PARAM_KEYS) {
-    const check = checkParam(key, entry[key], decimal);
+    const check = checkParam(key, form[key], decimal);
     if (check.status === 'valid') readings[key] = check.input;
     if (check.status === 'invalid') unused.push(key);
   }

@@ -1,4 +1,4 @@
-import { PARAM_RULES } from '@/constants/readings';
+import { PARAM_RULES, REFRACTOMETER_LIMIT } from '@/constants/readings';
 import { EXTRA_TEST_KEYS, OBSERVATIONS } from '@/types/observations';
 import type { ParamInput, ParamKey, Readings, Span } from '@/types/reading';
 import type { ResultFigures } from '@/types/session';
@@ -22,6 +22,13 @@ export function formatThousandths(key: ParamKey, thousandths: number, decimal: D
 export function formatSpan(key: ParamKey, { low, high }: Span, decimal: Decimal): string {
   const from = formatThousandths(key, low, decimal);
   return low === high ? from : `${from}–${formatThousandths(key, high, decimal)}`;
+}
+
+/** A material's range. One with no RI to measure has the whole over-the-limit span in its place. */
+export function formatRange(key: ParamKey, range: Span, decimal: Decimal): string {
+  const isStandIn =
+    key === 'ri' && range.low === REFRACTOMETER_LIMIT && range.high === PARAM_RULES.ri.high;
+  return isStandIn ? 'not measurable' : formatSpan(key, range, decimal);
 }
 
 export function formatInput(key: ParamKey, input: ParamInput, decimal: Decimal): string {
@@ -97,6 +104,6 @@ export function formatFigures(
   { riMin, riMax, sgMin, sgMax }: ResultFigures,
   decimal: Decimal,
 ): string[] {
-  const ri = formatSpan('ri', spanBetween(riMin, riMax), decimal);
+  const ri = formatRange('ri', spanBetween(riMin, riMax), decimal);
   return [`RI ${ri}`, `SG ${formatSpan('sg', spanBetween(sgMin, sgMax), decimal)}`];
 }

@@ -1,5 +1,5 @@
 import { PARAM_RULES } from '@/constants/readings';
-import type { Span } from '@/types/reading';
+import type { Span, WeighingEntry, Weights } from '@/types/reading';
 import type { Decimal } from '@/types/settings';
 import { localize, SEPARATORS } from '@/utils/numbers/formatNumber';
 import { parseDecimal } from '@/utils/numbers/parseDecimal';
@@ -11,10 +11,11 @@ export type Weighing = 'air' | 'water';
 type HydrostaticResult =
   | { status: 'incomplete' }
   | { status: 'invalid'; field: Weighing; message: string; isUnfinished: boolean }
-  | { status: 'valid'; centre: number; span: Span };
+  | { status: 'valid'; centre: number; span: Span; weights: Weights };
 
 /** Weights are compared in millionths, so that rounding outward never slips on a float. */
-const toUnits = (weight: number): number => Math.round(weight * 1e6);
+const UNITS = 1e6;
+const toUnits = (weight: number): number => Math.round(weight * UNITS);
 
 function refuse(field: Weighing, message: string, isUnfinished = false): HydrostaticResult {
   return { status: 'invalid', field, message, isUnfinished };
@@ -24,11 +25,7 @@ function refuse(field: Weighing, message: string, isUnfinished = false): Hydrost
  * SG = air / (air − water), in thousandths, with the range that a scale good to ±`precision` on
  * both weighings allows, rounded outward to hundredths.
  */
-export function sgFromWeights(
-  typed: Record<Weighing, string>,
-  precision: number,
-  decimal: Decimal,
-): HydrostaticResult {
+export function sgFromWeights(typed: WeighingEntry, decimal: Decimal): HydrostaticResult {
   const weights: Partial<Record<Weighing, number>> = {};
   for (const field of ['air', 'water'] as const) {
     const parsed = parseDecimal(typed[field], decimal);
@@ -48,10 +45,16 @@ export function sgFromWeights(
   if (air * 1000 > loss * PARAM_RULES.sg.high) {
     return refuse('water', localize('These weights give an SG above 8.0. Weigh again', decimal));
   }
+  const { precision, unit } = typed;
   const error = toUnits(precision);
   const low = Math.floor((100 * (air + error)) / (loss + 2 * error)) * 10;
   const high =
     loss > 2 * error ? Math.ceil((100 * (air - error)) / (loss - 2 * error)) * 10 : Infinity;
   const centre = Math.round((100 * air) / loss) * 10;
-  return { status: 'valid', centre, span: growSpan('sg', { low, high }, 0) };
+  return {
+    status: 'valid',
+    centre,
+    span: growSpan('sg', { low, high }, 0),
+    weights: { air: air / UNITS, water: water / UNITS, precision, unit },
+  };
 }

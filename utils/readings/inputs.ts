@@ -1,5 +1,5 @@
 import { PARAM_KEYS, PARAM_RULES } from '@/constants/readings';
-import { OBSERVATION_KEYS, OBSERVATIONS } from '@/types/observations';
+import { EXTRA_TEST_KEYS, OBSERVATION_KEYS, OBSERVATIONS } from '@/types/observations';
 import type { InputKey, ParamKey, Readings } from '@/types/reading';
 
 import { seenIn, withSeen } from './observations';
@@ -17,6 +17,18 @@ export const NO_READINGS: Readings = {
 
 export function isMeasured(key: string): key is ParamKey {
   return key in PARAM_RULES;
+}
+
+/** Whether the input counts toward Match %. */
+export function isMatched(key: InputKey): boolean {
+  return !(EXTRA_TEST_KEYS as readonly InputKey[]).includes(key);
+}
+
+/** Whether the input is read from the two shadow edges on a facet. */
+export function needsEdges(key: InputKey): boolean {
+  return isMeasured(key)
+    ? key === 'birefringence'
+    : OBSERVATIONS[key].needs?.includes('edges') === true;
 }
 
 export function isEntered(readings: Readings, key: InputKey): boolean {

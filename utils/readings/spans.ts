@@ -1,4 +1,4 @@
-import { PARAM_KEYS, PARAM_RULES } from '@/constants/readings';
+import { PARAM_KEYS, PARAM_RULES, REFRACTOMETER_LIMIT } from '@/constants/readings';
 import type { Mineral } from '@/types/mineral';
 import type { ParamInput, ParamKey, Readings, Span } from '@/types/reading';
 
@@ -20,6 +20,10 @@ export function mineralSpan(mineral: Mineral, key: ParamKey): Span {
   return spanBetween(mineral.birefringenceMin, mineral.birefringenceMax);
 }
 
+export function isOverLimit(mineral: Mineral): boolean {
+  return mineralSpan(mineral, 'ri').low >= REFRACTOMETER_LIMIT;
+}
+
 /** The distance between the nearest edges: 0 when the spans overlap. */
 export function gapBetween(a: Span, b: Span): number {
   return Math.max(0, a.low - b.high, b.low - a.high);
@@ -34,6 +38,16 @@ export function growSpan(key: ParamKey, span: Span, margin: number): Span {
 /** An RI range that runs to the input limit says only "at least this much". */
 export function isOpenEnded(ri: ParamInput | null): boolean {
   return ri?.mode === 'range' && inputSpan(ri).high >= PARAM_RULES.ri.high;
+}
+
+/** The least distance, in thousandths, at which two shadow edges are surely two. */
+const DISTINCT_EDGES = 4;
+
+/** A typed range that ends on hundredths, such as 1.50–1.52, may be only a margin of doubt. */
+export function showsTwoEdges(ri: ParamInput | null): boolean {
+  if (!ri || ri.source || isOpenEnded(ri)) return false;
+  const { low, high } = inputSpan(ri);
+  return high - low >= DISTINCT_EDGES && (low % 10 !== 0 || high % 10 !== 0);
 }
 
 export interface Measurement {

@@ -3,15 +3,29 @@ import type { Readings } from '@/types/reading';
 import type { Candidate, Run, Session } from '@/types/session';
 import { candidateTitle } from '@/utils/library/titles';
 
-import { packCandidates } from './snapshot';
+import { packCandidates, unpackCandidates } from './snapshot';
+import { verdictOf } from './verdict';
 
-export function readingsOf({ ri, birefringence, sg, color, opticCharacter }: Readings): Readings {
-  return { ri, birefringence, sg, color, opticCharacter };
+export function readingsOf(session: Readings): Readings {
+  const { ri, birefringence, sg, color, opticCharacter, observations } = session;
+  return { ri, birefringence, sg, color, opticCharacter, ...(observations && { observations }) };
 }
 
-/** The candidate that the session records: the user's choice, or else rank 1. */
-export function chosenCandidate({ candidates, chosenId }: Run): Candidate | undefined {
-  return candidates.find(({ mineralId }) => mineralId === chosenId) ?? candidates[0];
+/** The candidate that the session records: the user's choice, or else the likeliest. */
+export function chosenCandidate({ candidates, chosenId, assessment }: Run): Candidate | undefined {
+  const id = chosenId ?? assessment.shortlist[0];
+  return candidates.find(({ mineralId }) => mineralId === id) ?? candidates[0];
+}
+
+/** The user's own choice. A session without a verdict shows one only by a top match below rank 1. */
+export function recordedChoice({
+  verdict,
+  isChosen,
+  topMineralId,
+  snapshot,
+}: Session): string | null {
+  const isOwn = verdict ? isChosen : topMineralId !== unpackCandidates(snapshot)[0]?.mineralId;
+  return isOwn ? topMineralId : null;
 }
 
 /** A session's results, with the top match spelled out so that lists need not unpack them. */
@@ -29,16 +43,16 @@ export function sessionOutcome(
 }
 
 export function sessionOfRun(run: Run, now: string): Session {
-  const { id, createdAt, specimenId, widenings } = run;
+  const { id, createdAt, specimenId, label, note, widenings } = run;
   return {
     id,
     createdAt,
     updatedAt: now,
     ...run.readings,
     specimenId,
-    label: '',
-    note: '',
-    verdict: null,
+    label,
+    note,
+    verdict: verdictOf(run),
     isChosen: run.chosenId !== null,
     widenings,
     ...sessionOutcome(run.candidates, chosenCandidate(run)?.mineralId ?? null),

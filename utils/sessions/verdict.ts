@@ -1,0 +1,80 @@
+import { MINERALS_BY_ID } from '@/constants/library';
+import type { GemColor } from '@/types/mineral';
+import type { InputKey } from '@/types/reading';
+import type { Candidate, Confidence, Run, Session, Verdict } from '@/types/session';
+import type { Decimal } from '@/types/settings';
+import { candidateTitle } from '@/utils/library/titles';
+import { explainMatch } from '@/utils/matching/reasons';
+import { inputWords } from '@/utils/readings/inputs';
+import { listOf } from '@/utils/text/wording';
+
+const CONFIDENCE_LABELS: Record<Confidence, string> = {
+  firm: 'Firm',
+  likely: 'Likely',
+  open: 'Open',
+  none: 'No verdict',
+};
+
+export const CONFIDENCE_WORDS: Record<Confidence, string> = {
+  firm: 'Firm verdict',
+  likely: 'Likely, not yet firm',
+  open: 'Open: several fit',
+  none: 'No verdict',
+};
+
+const RETAKES: Partial<Record<InputKey, string>> = {
+  ri: 'Take the RI again',
+  birefringence: 'Rotate for the full birefringence',
+  sg: 'Take the SG again',
+};
+
+export function retakeWords(key: InputKey): string {
+  return RETAKES[key] ?? `Check the ${inputWords(key)} again`;
+}
+
+/** "Corundum, ruby" where the color defines a variety, "Emerald or green beryl" where it does not. */
+export function titleInColor(candidate: Candidate, color: GemColor | null): string {
+  const possible = color && MINERALS_BY_ID.get(candidate.mineralId)?.possibleVarieties?.[color];
+  // “Black opal or black opal” would say nothing.
+  return possible && !possible.toLowerCase().includes(color)
+    ? `${possible} or ${color} ${candidate.name.toLowerCase()}`
+    : candidateTitle(candidate);
+}
+
+function candidatesAmong({ candidates }: Run, ids: readonly string[]): Candidate[] {
+  return ids.flatMap((id) => candidates.find(({ mineralId }) => mineralId === id) ?? []);
+}
+
+/** A run's assessment in the words that are shown, saved and printed. */
+export function verdictOf(run: Run): Verdict {
+  const { confidence, shortlist, named, cautions } = run.assessment;
+  const titles = candidatesAmong(run, named).map((candidate) =>
+    confidence === 'open' ? candidate.name : titleInColor(candidate, run.readings.color),
+  );
+  return { confidence, shortlist, titles, detail: cautions.join(' ') };
+}
+
+/** Why the likeliest material is not the first row by Match %. Empty when it is. */
+export function whyNotFirst(run: Run, decimal: Decimal): string {
+  const [likeliest] = candidatesAmong(run, run.assessment.shortlist);
+  const mineral = MINERALS_BY_ID.get(likeliest?.mineralId);
+  if (!mineral || likeliest === run.candidates[0]) return '';
+  const place = `${likeliest.name} is row ${run.candidates.indexOf(likeliest) + 1}`;
+  const { misses } = explainMatch({ ...run.readings, observations: undefined }, mineral, decimal);
+  return likeliest.matchPct < run.candidates[0].matchPct
+    ? `${place} (${misses}), but likelier on the whole than those above.`
+    : `${place}, level on Match % with those above.`;
+}
+
+export function verdictHeadline({ titles }: Verdict): string {
+  return listOf(titles, 'or') || 'Nothing fits all the readings';
+}
+
+/** What a session concluded and how surely. One from version 1.0 has only its top match. */
+export function sessionConclusion(session: Session): { headline: string; standing: string | null } {
+  const { verdict, topTitle, isChosen } = session;
+  if (!topTitle) return { headline: 'No close matches', standing: null };
+  if (isChosen || !verdict)
+    return { headline: topTitle, standing: isChosen ? 'Your choice' : `${session.topMatchPct}%` };
+  return { headline: verdictHeadline(verdict), standing: CONFIDENCE_LABELS[verdict.confidence] };
+}
