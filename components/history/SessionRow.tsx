@@ -26,7 +26,7 @@ interface SessionRowProps extends Pick<
 export function SessionRow({ session, ...press }: SessionRowProps): ReactElement {
   const specimen = useSpecimen(session.specimenId);
   const readings = summarizeReadings(session, useDecimal());
-  const { headline, standing } = sessionConclusion(session);
+  const { headline, standing, matchPct } = sessionConclusion(session);
   const isSettled = session.isChosen || session.verdict?.confidence === 'firm';
   return (
     <Tappable
@@ -37,20 +37,29 @@ export function SessionRow({ session, ...press }: SessionRowProps): ReactElement
       <GemDrawing mineralId={session.topMineralId} color={session.color} size={40} />
       <View className="flex-1 gap-0.5">
         <ScoreLine
-          score={standing && <Badge look={isSettled ? 'good' : 'neutral'} label={standing} />}
+          score={
+            matchPct !== null && (
+              <AppText size="subhead" tone="bronze">
+                {matchPct}%
+              </AppText>
+            )
+          }
         >
           <AppText size="subhead">{headline}</AppText>
         </ScoreLine>
         <AppText size="meta" weight="semi">
           {dotted([readings, session.widenings > 0 && 'Widened'])}
         </AppText>
-        <AppText size="meta" tone="quiet" numberOfLines={2}>
-          {dotted([
-            formatMoment(session.createdAt),
-            session.label,
-            specimen && specimenTitle(specimen),
-          ])}
-        </AppText>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          {standing && <Badge look={isSettled ? 'good' : 'neutral'} label={standing} />}
+          <AppText size="meta" tone="quiet" numberOfLines={2} className="shrink grow basis-32">
+            {dotted([
+              formatMoment(session.createdAt),
+              session.label,
+              specimen && specimenTitle(specimen),
+            ])}
+          </AppText>
+        </View>
       </View>
     </Tappable>
   );

@@ -8,7 +8,7 @@ import { useAppStore } from '@/hooks/storeHooks';
 import { applyIdentification } from '@/store/actions/outcomeActions';
 import type { Run } from '@/types/session';
 import type { Specimen } from '@/types/specimen';
-import { changesIdentity, identityTitle } from '@/utils/collection/identity';
+import { changesIdentity, confirmationWarning, identityTitle } from '@/utils/collection/identity';
 import type { Outcome } from '@/utils/collection/outcome';
 
 interface UseIdentificationButtonProps {
@@ -47,7 +47,7 @@ export function UseIdentificationButton({
           }
           text={
             specimen.authenticityConfirmed
-              ? `You confirmed this specimen as “${before}”. Changing it to “${after}” withdraws that confirmation.`
+              ? confirmationWarning(specimen, stone)
               : `This specimen is recorded as “${before}”. It would become “${after}”.`
           }
           confirm={{ label: 'Change it', onPress: handleUse }}

@@ -36,12 +36,12 @@ export function Chip({
       accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
       onPress={onPress}
-      className="min-h-11 justify-center py-1 active:opacity-70"
+      className="min-h-11 max-w-full justify-center py-1 active:opacity-70"
     >
       <View
         className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1 rounded-full border px-2.5 ${isSelected ? 'border-bronze bg-champagne' : resting}`}
       >
-        <AppText weight="semi" tone={isSelected ? 'forest' : 'quiet'}>
+        <AppText className="shrink" weight="semi" tone={isSelected ? 'forest' : 'quiet'}>
           {label}
         </AppText>
         {Icon && <Icon size={14} color={PALETTE.forest} />}

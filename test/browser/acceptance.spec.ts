@@ -60,7 +60,9 @@ test('Acceptance 5: reference filters', async ({ app, page }) => {
 
   // The list mounts only the rows in sight.
   await page.setViewportSize({ width: 390, height: 3000 });
-  await expect(app.minerals).toHaveText(wanted.map(() => /(Synthetic|Imitation)RI .* Cubic$/));
+  await expect(app.minerals).toHaveText(
+    wanted.map(() => /(Synthetic|Imitation|Assembled)RI .* Cubic$/),
+  );
 
   await app.button('Reset').click();
   await expect(app.text(`${minerals.length} minerals`)).toBeVisible();

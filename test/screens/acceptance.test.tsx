@@ -82,7 +82,7 @@ test('Acceptance 5: reference filters', async () => {
 
   expect(text(`${wanted.length} minerals`)).toBeVisible();
   for (const row of front().getAllByRole('button', { name: /RI \d/ })) {
-    expect(row).toHaveTextContent(/(Synthetic|Imitation)RI .* Cubic$/);
+    expect(row).toHaveTextContent(/(Synthetic|Imitation|Assembled)RI .* Cubic$/);
   }
 
   await tap('Reset');

@@ -1,18 +1,6 @@
 import { within } from 'expo-router/testing-library';
 
-import {
-  button,
-  choose,
-  field,
-  fill,
-  heading,
-  openTab,
-  send,
-  setSwitch,
-  tap,
-  text,
-  type,
-} from './support/controls';
+import { choose, field, fill, heading, send, setSwitch, tap, text, type } from './support/controls';
 import { killApp, openApp, pass, stored } from './support/launch';
 import { identify, RI, SG } from './support/steps';
 
@@ -63,7 +51,8 @@ test('a session keeps its observations, label, note and verdict, and History fin
   await type('Search sessions', 'lot 5 ruby');
   expect(heading('No sessions match this search')).toBeVisible();
   await type('Search sessions', '415');
-  await tap(/Diamond.*Firm/);
+  expect(text('Firm')).toBeVisible();
+  await tap(/^Diamond/);
   expect(field('Verdict')).toHaveTextContent(/^Firm.*Diamond.*Natural or synthetic/);
   expect(text('Long-wave UV: strong')).toBeVisible();
   await tap('Edit label and note');

@@ -81,7 +81,7 @@ test('evidence adds up: a garnet that is weighed later is still a garnet', async
   await tap('Use this identification');
 
   await tap('Identify this specimen');
-  expect(text('From earlier: RI, color and optic character.')).toBeVisible();
+  expect(text('From earlier: RI, optic character and color.')).toBeVisible();
   expect(field(RI)).toHaveDisplayValue('1.760');
   await identify({ [SG]: '3.95' });
   await tap('Use this identification');
@@ -140,7 +140,8 @@ test('a re-run keeps the choice, and resuming it sets typed readings aside', asy
   await tap('Back');
   await fill({ [RI]: '1.544' });
   await openTab('History');
-  await tap(/Synthetic diamond.*Your choice/);
+  expect(text('Your choice')).toBeVisible();
+  await tap(/^Synthetic diamond/);
   await tap('Re-run');
   expect(text('Saves as Synthetic diamond · Identified')).toBeVisible();
 

@@ -70,11 +70,27 @@ export function verdictHeadline({ titles }: Verdict): string {
   return listOf(titles, 'or') || 'Nothing fits all the readings';
 }
 
-/** What a session concluded and how surely. One from version 1.0 has only its top match. */
-export function sessionConclusion(session: Session): { headline: string; standing: string | null } {
-  const { verdict, topTitle, isChosen } = session;
-  if (!topTitle) return { headline: 'No close matches', standing: null };
-  if (isChosen || !verdict)
-    return { headline: topTitle, standing: isChosen ? 'Your choice' : `${session.topMatchPct}%` };
-  return { headline: verdictHeadline(verdict), standing: CONFIDENCE_LABELS[verdict.confidence] };
+interface Conclusion {
+  headline: string;
+  /** How sure it was. A session from version 1.0 has only its top match. */
+  standing: string | null;
+  /** Null unless the headline names one material. */
+  matchPct: number | null;
+}
+
+export function sessionConclusion({
+  verdict,
+  topTitle,
+  topMatchPct,
+  isChosen,
+}: Session): Conclusion {
+  if (isChosen || !verdict || !topTitle) {
+    const standing = isChosen ? 'Your choice' : null;
+    return { headline: topTitle ?? 'No close matches', standing, matchPct: topMatchPct };
+  }
+  return {
+    headline: verdictHeadline(verdict),
+    standing: CONFIDENCE_LABELS[verdict.confidence],
+    matchPct: verdict.titles.length === 1 ? topMatchPct : null,
+  };
 }

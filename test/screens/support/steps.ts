@@ -20,7 +20,7 @@ export async function identify(readings = DIAMOND) {
 /** The rows of Results, each as "Corundum, 100%". */
 export const candidates = () =>
   buttonNames(/, \d+%/).map(
-    (name) => name.replace(/, (synthetic|imitation),/, ',').match(/^.*?%/)[0],
+    (name) => name.replace(/, (synthetic|imitation|assembled),/, ',').match(/^.*?%/)[0],
   );
 
 /** The titles of the cards in the collection. */
