@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
 
 import { MineralPicker } from '@/components/reference/MineralPicker';
 import { AppText } from '@/components/ui/AppText';
@@ -36,6 +37,8 @@ export function AssociatesField(): ReactElement {
           <Chip
             key={name}
             label={name}
+            spokenLabel={`Remove ${name}`}
+            icon={X}
             isSelected
             onPress={() => edit({ associates: without(name) })}
           />

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { Button } from '@/components/ui/Button';
 import { openIdentify, openSpecimenForm } from '@/hooks/navigation';
 import { useAppDispatch } from '@/hooks/storeHooks';
-import { identifySpecimen } from '@/store/actions/runActions';
+import { identifySpecimen } from '@/store/actions/identifyActions';
 import { editSpecimen } from '@/store/actions/specimenActions';
 import type { Specimen } from '@/types/specimen';
 

@@ -36,7 +36,13 @@ export const DEMO_STONES: DemoStone[] = [
     storagePlace: 'Teaching set',
     notes: 'Curved growth lines and two gas bubbles. Kept for comparison.',
     body: { cut: 'oval', dimensions: [10.02, 8.01, 4.96], sg: 4 },
-    tests: [{ ri: range(1.762, 1.77), sg: single(4) }],
+    tests: [
+      {
+        ri: range(1.762, 1.77),
+        sg: single(4),
+        observations: { loupe: ['bubbles', 'curved_lines'] },
+      },
+    ],
   },
   {
     name: 'Imperial topaz',
@@ -65,7 +71,7 @@ export const DEMO_STONES: DemoStone[] = [
     notes: 'The sheen sits squarely on the dome. Centipede inclusions near the base.',
     body: { cut: 'cabochon', dimensions: [13.2, 10.55, 6.1], sg: 2.57 },
     look: { tone: [222, 34, 70, -14], grounds: ['slate'] },
-    tests: [{ ri: single(1.52), sg: single(2.57) }],
+    tests: [{ ri: single(1.52), sg: single(2.57), observations: { phenomenon: 'sheen' } }],
   },
   {
     name: 'Sapat peridot',
@@ -133,7 +139,14 @@ export const DEMO_STONES: DemoStone[] = [
     authenticityConfirmed: true,
     body: { cut: 'cushion', dimensions: [7.86, 7.44, 4.92], sg: 3.6 },
     look: { tone: [348, 88, 46, -10], grounds: ['slate', 'paper'] },
-    tests: [{ ri: single(1.716), sg: single(3.6), opticCharacter: 'isotropic' }],
+    tests: [
+      {
+        ri: single(1.716),
+        sg: single(3.6),
+        opticCharacter: 'isotropic',
+        observations: { polariscope: 'single', longWave: 'strong' },
+      },
+    ],
   },
   {
     name: 'Cornflower sapphire',
@@ -162,6 +175,11 @@ export const DEMO_STONES: DemoStone[] = [
 
 /** Stones that were tested and never joined the collection. */
 export const DEMO_LOOSE_TESTS: Partial<Readings>[] = [
-  { ri: range(1.691, 1.7), sg: single(3.35), color: 'purple' },
+  {
+    ri: range(1.691, 1.7),
+    sg: single(3.35),
+    color: 'purple',
+    observations: { pleochroism: 'strong' },
+  },
   { ri: range(1.624, 1.644), birefringence: single(0.02), sg: single(3.06), color: 'green' },
 ];

@@ -14,7 +14,7 @@ import {
 import type { SpecimenSeed } from '@/utils/collection/specimenForm';
 import { timestamp } from '@/utils/text/dates';
 
-import { finishRun } from './runActions';
+import { finishRun } from './identifyActions';
 import { linkSession } from './sessionActions';
 import type { SavingThunk } from './storageActions';
 

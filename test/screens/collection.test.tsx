@@ -18,7 +18,7 @@ test('the grid sorts by name, carat and number, under the total weight', async (
   expect(text('16.00')).toBeVisible();
   await tap('Name');
   expect(cards()).toEqual(['Amulet', 'Brooch', 'Crystal']);
-  await tap(/^Name/);
+  await tap('Name, A to Z');
   expect(cards()).toEqual(['Crystal', 'Brooch', 'Amulet']);
   await tap('Carat');
   expect(cards()).toEqual(['Crystal', 'Brooch', 'Amulet']);

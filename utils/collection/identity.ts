@@ -3,8 +3,7 @@ import type { GemColor, Mineral } from '@/types/mineral';
 import type { SpecimenFacts, StoneIdentity } from '@/types/specimen';
 import { candidateTitle } from '@/utils/library/titles';
 import { colorsOfVariety } from '@/utils/library/varieties';
-
-export { varietiesOf } from '@/utils/library/varieties';
+import { listOf } from '@/utils/text/wording';
 
 /** The color that a stone's variety stands for, if it stands for one. */
 export function impliedColor({
@@ -48,7 +47,7 @@ export function offerVariety({ mineralId, variety, color }: StoneIdentity): Vari
   }
   const usual = colorsOfVariety(mineral, variety);
   if (usual.length === 0 || usual.includes(color)) return null;
-  return { reason: `${variety} is usually ${usual.join(' or ')}.`, variety: offered };
+  return { reason: `${variety} is usually ${listOf(usual, 'or')}.`, variety: offered };
 }
 
 /** The identity that an identification gives a stone. Its variety stays while its mineral does. */
@@ -68,11 +67,6 @@ export function changesIdentity(before: StoneIdentity, after: StoneIdentity): bo
   return ([mineralKey, 'variety'] as const).some(
     (key) => before[key] !== null && before[key] !== after[key],
   );
-}
-
-/** A stone that was confirmed as one mineral is not thereby confirmed as another. */
-export function overturnsConfirmation(specimen: SpecimenFacts, mineralId: string): boolean {
-  return specimen.authenticityConfirmed && (specimen.mineralId ?? mineralId) !== mineralId;
 }
 
 export function specimenTitle(specimen: SpecimenFacts): string {
