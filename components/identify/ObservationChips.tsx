@@ -33,10 +33,11 @@ export function ObservationChips({ test }: { test: ObservationKey }): ReactEleme
   };
 
   // Color and optic character speak for themselves, and have to fit on the first screen.
-  const shared = { ref: frame, selected, onPress: handlePress, isTitled: !isMatched(test) };
-  if (test === 'color') return <ColorChips {...shared} />;
+  const shared = { selected, onPress: handlePress, isTitled: !isMatched(test) };
+  if (test === 'color') return <ColorChips ref={frame} {...shared} />;
   return (
     <ChipGroup<string>
+      ref={frame}
       {...shared}
       title={name}
       hint={showHints && shared.isTitled ? howTo : undefined}
