@@ -1,10 +1,16 @@
 import { Platform } from 'react-native';
+import { requireOptionalNativeModule } from 'expo';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import type { ImageManipulatorContext } from 'expo-image-manipulator';
+import type { ImageManipulatorContext, ImageRef } from 'expo-image-manipulator';
 
 import type { ImageEncoder } from '@/types/services';
 
 const JPEG_QUALITY = 0.85;
+
+/** The native module in `modules/light-ground`. Only the app's own Android build has it. */
+interface LightGround {
+  saveJpeg(image: ImageRef, quality: number): Promise<string>;
+}
 
 async function fitWithin(context: ImageManipulatorContext, maxEdge: number): Promise<void> {
   // Loading applies the EXIF orientation, so only a render knows the upright size.
@@ -24,6 +30,8 @@ async function fitWithin(context: ImageManipulatorContext, maxEdge: number): Pro
 async function saveJpeg(context: ImageManipulatorContext): Promise<string> {
   const image = await context.renderAsync();
   try {
+    const lightGround = requireOptionalNativeModule<LightGround>('LightGround');
+    if (lightGround) return await lightGround.saveJpeg(image, JPEG_QUALITY);
     const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     return uri;
   } finally {

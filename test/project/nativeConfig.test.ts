@@ -126,3 +126,12 @@ describe('a debug build', () => {
     expect(debug.blocked).toEqual(ALWAYS_BLOCKED);
   });
 });
+
+it('links the module that paints a light ground on Android', () => {
+  const output = execFileSync(
+    process.execPath,
+    [path.join(ROOT, 'node_modules/expo/bin/autolinking'), 'resolve', '-p', 'android', '--json'],
+    { cwd: ROOT, encoding: 'utf8' },
+  );
+  expect(output).toContain('app.loupebook.lightground.LightGroundModule');
+});
