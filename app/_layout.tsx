@@ -8,6 +8,7 @@ import { StatusBar } from 'expo-status-bar';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { CrashPage } from '@/components/shell/CrashPage';
+import { WarmUp } from '@/components/shell/WarmUp';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useLaunch } from '@/hooks/useLaunch';
 
@@ -31,6 +32,7 @@ export default function RootStack(): ReactElement | null {
       <ToastHost>
         <StatusBar style="dark" />
         <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={CrashPage} />
+        <WarmUp />
       </ToastHost>
     </KeyboardProvider>
   );

@@ -10,11 +10,10 @@ const MARGIN = 12;
 interface Revealer {
   /** Scrolls just far enough to show a part of the page. */
   reveal: (part: View | null) => void;
-  follow: (part: View | null) => void;
 }
 
 /** For what lies over a page rather than on it. */
-export const NO_REVEAL: Revealer = { reveal: () => undefined, follow: () => undefined };
+export const NO_REVEAL: Revealer = { reveal: () => undefined };
 
 export const RevealContext = createContext(NO_REVEAL);
 
@@ -48,6 +47,6 @@ export function useRevealer(
       const y = Math.max(0, room.top - page.top + distance);
       if (distance !== 0) scroller.current?.scrollTo({ y, animated: false });
     };
-    return { ...NO_REVEAL, reveal: (view) => void reveal(view) };
+    return { reveal: (view) => void reveal(view) };
   }, [clearance, content, hasFooter, scroller]);
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -10,7 +11,7 @@ const BRILLIANT =
 /** Not a class: Tailwind's transforms need its base layer, and break on phones without it. */
 const TILT = { transform: [{ rotate: '12deg' }] };
 
-export function FacetMotif(): ReactElement {
+export const FacetMotif = memo(function FacetMotif(): ReactElement {
   return (
     <View aria-hidden className="pointer-events-none absolute -right-5 -top-5" style={TILT}>
       <Svg width={112} height={96} viewBox="0 0 140 120">
@@ -24,4 +25,4 @@ export function FacetMotif(): ReactElement {
       </Svg>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
@@ -27,8 +27,10 @@ interface ListPageProps<T> extends ScreenProps, ScreenTitleProps {
 }
 
 const CELL_PADDING = 6;
-/** Every row drawn beyond the screen is redrawn on each key of a search. */
+/** Rows beyond the screen slow the opening and each key of a search, so they wait for a scroll. */
 const DRAW_DISTANCE = 100;
+/** The list measures after each batch of its first rows. By default a batch is two. */
+const FIRST_BATCH = { initialDrawBatchSize: 6 };
 /** New records go on top, where they should come into view rather than push the list down. */
 const FROM_THE_TOP = { disabled: true };
 
@@ -48,6 +50,7 @@ export function ListPage<T>({
   ...frame
 }: ListPageProps<T>): ReactElement {
   const list = useRef<FlashListRef<T>>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   useScrollToTop(list);
   const shownKey = useRef(scrollKey);
   useEffect(() => {
@@ -68,7 +71,9 @@ export function ListPage<T>({
         ref={list}
         data={items}
         numColumns={columns}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={isScrolled ? DRAW_DISTANCE : 0}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        overrideProps={FIRST_BATCH}
         keyExtractor={keyOf}
         renderItem={({ item }) => <View className={cell}>{renderItem(item)}</View>}
         maintainVisibleContentPosition={FROM_THE_TOP}

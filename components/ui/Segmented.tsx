@@ -9,7 +9,7 @@ import { Tappable } from './Tappable';
 export interface Segment<T> {
   value: T;
   label: string;
-  count?: number;
+  count?: number | string;
 }
 
 export interface SegmentedProps<T> {
