@@ -1,3 +1,4 @@
+import * as storageMessage from '@/hooks/useStorageMessage';
 import { createMemoryServices } from '@/test/standIns/memoryServices';
 import { image } from '@/test/standIns/memoryPhotos';
 
@@ -127,6 +128,21 @@ describe('a screen that crashes', () => {
     await openTab('Collection');
     await tap('Add specimen');
     expectFormIntact();
+  });
+
+  test('in the frame that every screen shares comes back too', async () => {
+    await openApp('/', await phoneWith({ specimens: [{ name: 'Brooch' }] }));
+    await fill(DIAMOND);
+    const notice = jest.spyOn(storageMessage, 'useStorageMessage').mockImplementation(crash);
+    await openTab('Settings');
+    expectErrorPage();
+
+    notice.mockRestore();
+    await tap('Try again');
+    await openTab('Identify');
+    expect(field(RI)).toHaveDisplayValue('2.417');
+    await openTab('Collection');
+    expect(cards()).toEqual(['Brooch']);
   });
 
   test('in one tab leaves the others working', async () => {

@@ -67,3 +67,36 @@ export function pinchOpen(control) {
     [-1, 1].map((side) => [side * (30 + 120 * progress), 0]),
   );
 }
+
+/** The second tap waits for `next` to come under it, but is stamped 150 ms after the first. */
+export async function doubleTap(control, device, next) {
+  const page = control.page();
+  const box = await restingBox(control);
+  const point = { x: box.right - 20, y: box.y + box.height / 2 };
+  const browser = await page.context().newCDPSession(page);
+  const start = Date.now() / 1000;
+
+  async function tapOnce(clickCount) {
+    const timestamp = start + 0.15 * (clickCount - 1);
+    if (device === 'mouse') {
+      const click = { ...point, button: 'left', clickCount, timestamp };
+      await browser.send('Input.dispatchMouseEvent', { type: 'mousePressed', ...click });
+      await browser.send('Input.dispatchMouseEvent', { type: 'mouseReleased', ...click });
+    } else {
+      const finger = { touchPoints: [point], timestamp };
+      await browser.send('Input.dispatchTouchEvent', { type: 'touchStart', ...finger });
+      await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', ...finger });
+    }
+  }
+
+  await tapOnce(1);
+  await restingBox(next);
+  const isUnder = await next.evaluate(
+    (element, { x, y }) => element.contains(document.elementFromPoint(x, y)),
+    point,
+  );
+  if (!isUnder) throw new Error('The second tap would miss the control that it is to try.');
+  await tapOnce(2);
+  // Time for a press that should not have counted to show its effect.
+  await page.waitForTimeout(1000);
+}

@@ -39,6 +39,20 @@ export const openTab = (name) => press('tab', name, 1);
 /** The second tap lands before any work that the first one started is done. */
 export const doubleTap = (name) => press('button', name, 2);
 
+/** The touch screen's clock, which runs on from one test to the next. */
+let timestamp = 0;
+
+/** The event of a finger that lifts at `x`, `y`, this many milliseconds after it last did. */
+export function touchEvent({ after = 1000, x = 200, y = 700 } = {}) {
+  timestamp += after;
+  return { nativeEvent: { pageX: x, pageY: y, timestamp } };
+}
+
+export const touch = (element, details) => send(element, 'press', touchEvent(details));
+
+/** The system has put the topmost modal's window on the screen. */
+export const showModal = () => send(screen.UNSAFE_getAllByType(Modal).at(-1), 'show');
+
 export async function send(element, event, data) {
   fireEvent(element, event, data);
   await pass();
@@ -66,6 +80,9 @@ export async function fill(values) {
 /** Android's Back button, or the swipe from the edge on iOS. */
 export async function goBackBySystem() {
   if (Platform.OS === 'android') {
+    // A modal's own window takes the key, and the activity never hears of it.
+    const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
+    if (modal) return send(modal, 'requestClose');
     act(() => DeviceEventEmitter.emit('hardwareBackPress'));
     return pass();
   }
