@@ -70,6 +70,7 @@ export function killApp({ storage, files }) {
   const phone = createMemoryServices();
   storage.values.forEach((value, key) => phone.storage.values.set(key, value));
   files.stored.forEach((bytes, path) => phone.files.stored.set(path, bytes));
+  files.texts.forEach((text, path) => phone.files.texts.set(path, text));
   screen.unmount();
   return phone;
 }
