@@ -31,9 +31,11 @@ export function Notice({ look, text, actions = [] }: Message): ReactElement {
         </View>
         <AppText className="shrink">{text}</AppText>
       </View>
-      {actions.map((action) => (
-        <Button key={action.label} kind="inkLink" {...action} />
-      ))}
+      <View className="max-w-full flex-row flex-wrap justify-end">
+        {actions.map((action) => (
+          <Button key={action.label} kind="inkLink" {...action} />
+        ))}
+      </View>
     </View>
   );
 }
