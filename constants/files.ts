@@ -1,5 +1,5 @@
 /** How much of a large file is read or written at a time. */
-export const CHUNK_BYTES = 512 * 1024;
+export const CHUNK_BYTES = 128 * 1024;
 
 /** Ten times the export of 20,000 specimens with 40,000 sessions, and more than Android can store. */
 export const MAX_RESTORE_MB = 2000;

@@ -34,62 +34,66 @@ function useRecover(): () => void {
   };
 }
 
-/** The most pressing thing that is wrong with the stored data, if anything is. */
+function say(text: string, ...actions: MessageAction[]): Message {
+  return { look: 'bad', text, actions };
+}
+
+/** The most pressing thing that is wrong with the storage now, if anything is. */
 export function useStorageMessage(): Message | null {
   const dispatch = useAppDispatch();
-  const share = { label: 'Share', onPress: useShareSetAside() };
-  const recover = { label: 'Recover', onPress: useRecover() };
-  const storage = useAppSelector((state) => state.storage);
-  const isDamageNew = useAppSelector((state) => state.backup.isDamageNew);
-  const dismissedLoss = useAppSelector((state) => state.backup.dismissedLoss);
-
+  const { hasWriteFailed, unread, needsRestart, newer } = useAppSelector((state) => state.storage);
   const retry = { label: 'Retry', onPress: () => void dispatch(retryStorage()) };
-  const restore = { label: 'Go to Settings', onPress: () => router.navigate('/settings') };
-  const dismiss = (changes: Partial<Backup>): MessageAction => ({
-    label: 'Dismiss',
-    onPress: () => void dispatch(backupChanged(changes)),
-  });
-  const say = (text: string, ...actions: MessageAction[]): Message => ({
-    look: 'bad',
-    text,
-    actions,
-  });
 
-  if (storage.hasWriteFailed) {
+  if (hasWriteFailed) {
     return say(
-      storage.needsRestart
+      needsRestart
         ? 'Your latest changes are not saved. Export them from Settings, then close and reopen the app.'
         : 'Your latest changes are not saved – check free storage',
       retry,
     );
   }
-  if (storage.unread > 0) {
-    return say(storage.needsRestart ? `${UNREAD} Close and reopen the app.` : UNREAD, retry);
-  }
-  if (storage.lossMark !== null && storage.lossMark !== dismissedLoss) {
-    const hide = dismiss({ dismissedLoss: storage.lossMark });
-    return storage.missing > 0
-      ? say(
-          `The phone’s storage has lost ${countOf(storage.missing, 'specimen')}. Loupebook kept a safety copy, and the photos.`,
-          recover,
-          hide,
-        )
-      : say(
-          `The collection is empty, but ${countOf(storage.strayPhotos, 'photo')} remained, so the phone’s storage may have lost it. Restoring an export puts its photos back in place.`,
-          restore,
-          hide,
-        );
-  }
-  if (isDamageNew) {
-    return say(
-      'Some saved data was damaged and has been set aside. Every record that could still be read was kept.',
-      share,
-      dismiss({ isDamageNew: false }),
-    );
-  }
-  return storage.newer > 0
+  if (unread > 0) return say(needsRestart ? `${UNREAD} Close and reopen the app.` : UNREAD, retry);
+  return newer > 0
     ? say(
         'Some data was saved by a newer Loupebook and is left untouched. Update the app to see it.',
       )
     : null;
+}
+
+/** What the storage has lost or damaged, until the user deals with it or dismisses it. */
+export function useLossMessage(): Message | null {
+  const dispatch = useAppDispatch();
+  const share = { label: 'Share', onPress: useShareSetAside() };
+  const recover = { label: 'Recover', onPress: useRecover() };
+  const { missing, strayPhotos, lossMark, unread, newer } = useAppSelector(
+    (state) => state.storage,
+  );
+  const isDamageNew = useAppSelector((state) => state.backup.isDamageNew);
+  const dismissedLoss = useAppSelector((state) => state.backup.dismissedLoss);
+  const dismiss = (changes: Partial<Backup>): MessageAction => ({
+    label: 'Dismiss',
+    onPress: () => void dispatch(backupChanged(changes)),
+  });
+
+  // What is out of sight is not known to be lost.
+  if (lossMark !== null && lossMark !== dismissedLoss && unread + newer === 0) {
+    const hide = dismiss({ dismissedLoss: lossMark });
+    return missing > 0
+      ? say(
+          `The phone’s storage has lost ${countOf(missing, 'specimen')}. Loupebook kept a safety copy, and any photos.`,
+          recover,
+          hide,
+        )
+      : say(
+          `The collection is empty, but ${countOf(strayPhotos, 'photo')} remained, so the phone’s storage may have lost it. Restoring an export puts its photos back in place.`,
+          { label: 'Go to Settings', onPress: () => router.navigate('/settings') },
+          hide,
+        );
+  }
+  if (!isDamageNew) return null;
+  return say(
+    'Some saved data was damaged and has been set aside. Every record that could still be read was kept.',
+    share,
+    dismiss({ isDamageNew: false }),
+  );
 }

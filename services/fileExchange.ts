@@ -6,7 +6,7 @@ import { hasErrorCode } from '@/services/errorCode';
 import { createExportFolderIn } from '@/services/exportFolder';
 import { writeText } from '@/services/fileStreams';
 import { toPickedFile, toPickedFolder } from '@/services/pickedEntries';
-import { discard, exportCache } from '@/services/places';
+import { discard, exportCache, transferCache } from '@/services/places';
 import type { FileExchange, FileKind, FileType } from '@/types/services';
 
 // iOS, then Android.
@@ -44,15 +44,16 @@ async function askForFolder(): Promise<Directory | null> {
 
 export const fileExchange: FileExchange = {
   async shareFile(name, type, text) {
-    await fileExchange.discardShared();
+    discard(exportCache());
     // The file stays in the cache, since the receiving app may read it after the sheet has closed.
     const file = new File(exportCache(), name);
     await writeText(file, text);
     await shareAsync(file.uri, SHARED_TYPES[type]);
   },
 
-  async discardShared() {
+  async discardCopies() {
     discard(exportCache());
+    discard(transferCache());
   },
 
   async createExportFolder(name) {

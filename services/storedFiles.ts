@@ -12,8 +12,13 @@ const STAGING_FOLDER = 'staging';
 // Named by expo-image-picker and expo-image-manipulator, which never empty them.
 const LIBRARY_CACHES = ['ImagePicker', 'ImageManipulator'];
 
+/** A kill may have left part of a file there. */
+let isStagingStale = true;
+
 /** Has the file made in the staging folder, and moves it to `path` once it is whole. */
 async function makeWhole(path: string, make: (staged: File) => Promise<void>): Promise<void> {
+  if (isStagingStale) discard(new Directory(Paths.document, STAGING_FOLDER));
+  isStagingStale = false;
   const staged = storedFile(`${STAGING_FOLDER}/${path}`);
   const target = storedFile(path);
   createParentOf(staged);

@@ -31,7 +31,7 @@ export interface ReadableFile {
   name: string;
   size(): Promise<number>;
   bytes(): Promise<Uint8Array>;
-  /** The same bytes, a piece at a time. */
+  /** The same bytes, a piece at a time. Each is valid only until the next is asked for. */
   chunks(): AsyncIterable<Uint8Array>;
 }
 
@@ -83,8 +83,8 @@ export type FileKind = 'export' | 'spreadsheet';
 export interface FileExchange {
   /** Writes a file and opens the share sheet, which reports a cancel as success. */
   shareFile(name: string, type: FileType, text: TextParts): Promise<void>;
-  /** Deletes the file that was last shared, which is kept for the receiving app to read. */
-  discardShared(): Promise<void>;
+  /** Deletes what earlier launches left: the last shared file, and any that a kill cut off. */
+  discardCopies(): Promise<void>;
   /** Asks for a folder and makes a new subfolder called `name` in it. */
   createExportFolder(name: string): Promise<ExportFolder | null>;
   pickFile(kind: FileKind): Promise<PickedFile | null>;

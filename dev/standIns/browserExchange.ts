@@ -55,7 +55,7 @@ export function createBrowserExchange(files: StoredFiles): FileExchange {
     },
 
     // A download leaves no copy behind.
-    async discardShared() {},
+    async discardCopies() {},
 
     async createExportFolder(name) {
       const parent = await askForFolder('readwrite');

@@ -10,7 +10,7 @@ export type SavingThunk = AppThunk<Promise<boolean>>;
 export function loadRecords(): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { persistence, exchange }) => {
     await persistence.load();
-    await exchange.discardShared().catch(() => undefined);
+    await exchange.discardCopies().catch(() => undefined);
   };
 }
 

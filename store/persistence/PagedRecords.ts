@@ -6,7 +6,7 @@ import { indexById } from '@/utils/storage/recordLists';
 import { checkRecord } from '@/utils/storage/storedRecords';
 import type { StoredRecords } from '@/utils/storage/storedRecords';
 
-import { KeySeries } from './KeySeries';
+import { BATCH, KeySeries } from './KeySeries';
 import { RecordKey } from './RecordKey';
 import type { KeyContext } from './RecordKey';
 
@@ -72,7 +72,7 @@ export class PagedRecords<K extends PagedKind> {
     };
   }
 
-  /** After each write, `onStored` gets the number of records that are stored so far. */
+  /** `onStored` is told about how many of the records are stored so far. */
   async save(
     records: readonly StoredRecords[K][],
     onStored?: (count: number) => void,
@@ -84,13 +84,22 @@ export class PagedRecords<K extends PagedKind> {
 
     // An empty page below a used one stays, and pages go from the end, so no gap ever opens.
     const spare = keys.slice(keys.findLastIndex((key) => !key.isWritable || contents.has(key)) + 1);
-    let count = 0;
-    for (const page of this.series.usable()) {
-      const due = contents.get(page) ?? [];
-      count += due.length;
-      if (page.holds(due) || spare.includes(page)) continue;
-      await page.save(due);
-      onStored?.(count);
+    const recordsOn = (page: RecordKey<K>): StoredRecords[K][] => contents.get(page) ?? [];
+    const due = this.series
+      .usable()
+      .filter((page) => !page.holds(recordsOn(page)) && !spare.includes(page));
+    // Failures among pages that are written together leave a gap too short to end the series,
+    // unless unread keys lengthen it.
+    const step = keys.every(({ isWritable }) => isWritable) ? BATCH : 1;
+    let saved = 0;
+    for (let at = 0; at < due.length; at += step) {
+      const writes = due.slice(at, at + step).map(async (page) => {
+        await page.save(recordsOn(page));
+        saved += 1;
+        onStored?.((records.length * saved) / due.length);
+      });
+      await Promise.allSettled(writes);
+      await Promise.all(writes);
     }
     for (const page of spare.reverse()) await page.saveOnly(null);
     this.written = records;

@@ -25,7 +25,7 @@ export class SafetyCopy {
   isChecked = false;
   /** The stored specimens that the file is known to agree with. */
   copied: readonly Specimen[] | null = null;
-  /** What the storage lacked at the check. */
+  /** What the storage lacked at the check, and still does. */
   private lost: readonly Specimen[] = [];
   private due: Logbook | null = null;
   private timer?: ReturnType<typeof setTimeout>;
@@ -65,6 +65,8 @@ export class SafetyCopy {
   schedule(logbook: Logbook): void {
     if (!this.isChecked || logbook.specimens === this.copied) return;
     this.due = logbook;
+    const missing = this.missingFrom(logbook.specimens);
+    if (missing.length < this.lost.length) this.lost = missing;
     this.timer ??= setTimeout(() => void this.refresh(), REFRESH_DELAY_MS);
   }
 

@@ -53,6 +53,34 @@ test('Export, Clear all data and Restore give the same records and photos', asyn
   await expectPhotoIn(app.specimens);
 });
 
+test('a restore’s outcome stands clear of the tab bar', async ({ app, page }) => {
+  await openWith(app, { specimens: [specimen(1, { photos: ['photos/gone.jpg'] })] });
+  await expect(async () => {
+    const outcome = await app.alert(/^Restored /).boundingBox();
+    expect(outcome.y + outcome.height).toBeLessThan(
+      (await page.getByRole('tablist').boundingBox()).y,
+    );
+  }).toPass();
+});
+
+test('an emptied store is noticed, and its specimen comes back with its photo', async ({
+  app,
+  page,
+}) => {
+  await page.goto('/collection');
+  await app.button('Add specimen').click();
+  await app.addPhotos(await smallPhotos('red'));
+  await app.saveSpecimen();
+  await expect.poll(() => storedFiles(page, 'safety/specimens')).not.toEqual({});
+
+  // The deletion goes ahead once the page lets go of the database.
+  await page.evaluate(() => void indexedDB.deleteDatabase('loupebook-records'));
+  await page.goto('/collection');
+  await expect(app.alert(/storage has lost 1 specimen/)).toBeVisible();
+  await app.button('Recover').click();
+  await expectPhotoIn(app.specimens);
+});
+
 test('a refused file names its cause and changes nothing', async ({ app, page }) => {
   await openWith(app, { specimens: [specimen(1)], sessions: [session(1)] });
   const before = await storedLogbook(page);

@@ -3,14 +3,16 @@ import { Platform } from 'react-native';
 import { codedError } from './doubles/codedError';
 import { fileSystemModule } from './doubles/fileSystem';
 import { disk, documentPicker, system } from './doubles/phone';
+import { CHUNK_BYTES } from '@/constants/files';
 import { fileExchange } from '@/services/fileExchange';
 import { storedFiles } from '@/services/storedFiles';
 import type { PickedFile, PickedFolder } from '@/types/services';
 
 describe('sharing', () => {
-  it('opens the sheet with the latest text under the given name', async () => {
-    await fileExchange.shareFile('export.json', 'json', ['{"specimens":[1,2]}']);
-    await fileExchange.shareFile('export.json', 'json', ['{}']);
+  it('opens the sheet with the file, and keeps no earlier one', async () => {
+    await fileExchange.shareFile('earlier.csv', 'csv', ['name']);
+    await fileExchange.shareFile('export.json', 'json', ['{', '}']);
+    expect(system.shared[0].options).toMatchObject({ mimeType: 'text/csv' });
     expect(system.shared[1]).toEqual({
       name: 'export.json',
       content: '{}',
@@ -19,10 +21,10 @@ describe('sharing', () => {
     expect(disk.contents(disk.cache)).toEqual({ 'exports/export.json': '{}' });
   });
 
-  it('opens no sheet when the file cannot be written', async () => {
+  it('opens no sheet and leaves no part of the file when the file cannot be written', async () => {
     disk.isFull = true;
     await expect(fileExchange.shareFile('export.json', 'json', ['{}'])).rejects.toThrow('No space');
-    expect(system.shared).toEqual([]);
+    expect([system.shared, disk.contents(disk.cache)]).toEqual([[], {}]);
   });
 });
 
@@ -97,6 +99,18 @@ describe.each(['storage', 'downloads'] as const)('a folder in %s', (provider) =>
     disk.isFull = true;
     await expect(folder.addPhoto('photos/a.jpg')).rejects.toThrow('No space');
     await expect(folder.addJson('export.json', ['{}'])).rejects.toThrow('No space');
+  });
+
+  it('gives a large file in pieces, and keeps no copy even if reading stops early', async () => {
+    const text = 'í'.repeat(CHUNK_BYTES);
+    documentPicker.answer = disk.put(picked, 'export.json', text);
+    const file = (await fileExchange.pickFile('export'))!;
+    const chunks = [];
+    for await (const chunk of file.chunks()) chunks.push(chunk);
+    expect([chunks.length, Buffer.concat(chunks).toString() === text]).toEqual([2, true]);
+
+    for await (const chunk of file.chunks()) if (chunk) break;
+    expect(disk.contents(disk.cache)).toEqual({});
   });
 
   it('is listed by real names, and its photos can be copied in', async () => {

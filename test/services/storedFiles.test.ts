@@ -106,3 +106,18 @@ it('clears every temporary copy and the image caches, and nothing else', async (
   expect(clearDisk).toHaveBeenCalled();
   await expect(storedFiles.clearCaches()).resolves.toBeUndefined();
 });
+
+describe('a text file', () => {
+  it('is written from its pieces, and read back as bytes or base64', async () => {
+    await storedFiles.write('safety/a.json', ['"Para', 'íba"']);
+    const bytes = Buffer.from(await storedFiles.open('safety/a.json').bytes());
+    expect(bytes.toString()).toBe('"Paraíba"');
+    expect(await storedFiles.base64('safety/a.json')).toBe(bytes.toString('base64'));
+  });
+
+  it('that does not fit on the disk leaves nothing', async () => {
+    disk.isFull = true;
+    await expect(storedFiles.write('safety/a.json', ['{}'])).rejects.toThrow('No space');
+    expect(disk.contents(disk.documents)).toEqual({});
+  });
+});

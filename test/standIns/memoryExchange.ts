@@ -31,7 +31,7 @@ export class MemoryExchange implements FileExchange {
     this.shared.push({ name, type, text: await joined(text) });
   }
 
-  async discardShared() {}
+  async discardCopies() {}
 
   async createExportFolder(name: string) {
     if (this.cancelExportFolder) return null;

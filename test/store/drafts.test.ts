@@ -1,6 +1,5 @@
-import { startSpecimenFromRun } from '@/store/actions/outcomeActions';
+import { applyIdentification, startSpecimenFromRun } from '@/store/actions/outcomeActions';
 import { recoverDraft } from '@/store/actions/photoActions';
-import { applyIdentification } from '@/store/actions/runActions';
 import {
   deleteSpecimen,
   editSpecimen,

@@ -19,6 +19,7 @@ test.each([
   ['a file in UTF-16 without its mark', savedAs(exportFile().text, 'utf16le'), /not UTF-8/],
   ['a file in Windows-1252', savedAs(SOUND.text, 'latin1'), /not UTF-8/],
   ['two exports in one file', fileOf(SOUND.text + SOUND.text), /damaged/],
+  ['a trailing comma', fileOf(SOUND.text.replace(/}$/, ',}')), /JSON has an error/],
   ['an empty object', fileOf('{}'), /not a Loupebook export/],
   ['another app’s JSON', fileOf('{"recipes":[]}'), /not a Loupebook export/],
   ['a JSON list', fileOf('[]'), /not a Loupebook export/],

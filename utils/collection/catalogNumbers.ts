@@ -102,7 +102,3 @@ export function rangesBefore(catalogNumber: string): NumberRange[] {
     .filter(({ place }) => place > 1)
     .map(({ prefix, place }) => ({ prefix, from: Math.max(1, place - LEAP), to: place - 1 }));
 }
-
-export function formatCatalogNumber(place: number): string {
-  return String(place).padStart(PLAIN_WIDTH, '0');
-}

@@ -1,4 +1,4 @@
-import { endOfValue, parseJson } from '@/utils/storage/jsonText';
+import { endOfValue } from '@/utils/storage/jsonText';
 import { NotUtf8, utf8Decoder } from '@/utils/text/utf8';
 
 import { FileRefusal } from './RestoreRefusal';
@@ -6,9 +6,15 @@ import type { RefusalReason } from './RestoreRefusal';
 
 const SPACE = /\s*/y;
 
+interface JsonValue {
+  value: unknown;
+  /** Of its text. */
+  length: number;
+}
+
 /**
  * Reads JSON one value at a time from a file's chunks, and keeps only the text that it has not yet
- * given out. It finds where each value ends, and leaves the parsing to the engine.
+ * given out. It finds where each value ends, and leaves the parsing to `parse`.
  */
 export class JsonReader {
   bytesRead = 0;
@@ -16,7 +22,11 @@ export class JsonReader {
   private at = 0;
   private readonly decode = utf8Decoder();
 
-  constructor(private readonly chunks: AsyncIterator<Uint8Array>) {}
+  constructor(
+    private readonly chunks: AsyncIterator<Uint8Array>,
+    /** Gives undefined for text that is not JSON. */
+    private readonly parse: (text: string) => unknown,
+  ) {}
 
   /** The next character that is not white space, or '' at the end of the file. */
   async peek(): Promise<string> {
@@ -36,23 +46,37 @@ export class JsonReader {
   }
 
   async expect(character: string): Promise<void> {
-    if (!(await this.skip(character))) throw new FileRefusal('cutOff');
+    if (await this.skip(character)) return;
+    throw new FileRefusal((await this.peek()) ? 'malformed' : 'cutOff');
   }
 
-  /** The next value, with its length as text. One longer than `limit` refuses the file. */
-  async value(limit: number, ifLonger: RefusalReason): Promise<{ value: unknown; length: number }> {
+  /** The next value. One longer than `limit` refuses the file. */
+  async value(limit: number, ifLonger: RefusalReason): Promise<JsonValue> {
     await this.peek();
+    const line = this.objectOnLine();
+    if (line) return line;
     for (;;) {
       const end = endOfValue(this.text, this.at);
       const length = (end === -1 ? this.text.length : end) - this.at;
       if (length > limit) throw new FileRefusal(ifLonger);
       if (end === -1 && (await this.readMore())) continue;
+      if (end === -1) throw new FileRefusal('cutOff');
 
-      const value = end === -1 ? undefined : parseJson(this.text.slice(this.at, end));
-      if (value === undefined) throw new FileRefusal('cutOff');
+      const value = this.parse(this.text.slice(this.at, end));
+      if (value === undefined) throw new FileRefusal('malformed');
       this.at = end;
       return { value, length };
     }
+  }
+
+  /** The app writes a record to a line, which spares it the search for the record's end. */
+  private objectOnLine(): JsonValue | null {
+    const comma = this.text.indexOf('\n', this.at) - 1;
+    if (comma < 1 || !this.text.startsWith('},', comma - 1)) return null;
+    const [value, length] = [this.parse(this.text.slice(this.at, comma)), comma - this.at];
+    if (value === undefined) return null;
+    this.at = comma;
+    return { value, length };
   }
 
   private async readMore(): Promise<boolean> {

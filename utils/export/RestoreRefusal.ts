@@ -7,6 +7,7 @@ const REASONS = {
   notJson: 'is not a Loupebook export: it is not JSON in UTF-8.',
   foreign: 'is not a Loupebook export.',
   cutOff: 'is cut off or damaged: its JSON is incomplete.',
+  malformed: 'is damaged: its JSON has an error.',
   newer: 'is from a newer version of Loupebook. Update the app first.',
   tooLarge: `is too large. The limit is ${MAX_RESTORE_MB} MB.`,
   hugeRecord: 'is damaged or not a Loupebook export: one record in it runs on for megabytes.',

@@ -4,6 +4,7 @@ import type { ReadableFile } from '@/types/services';
 import { createPacer } from '@/utils/storage/pacing';
 import type { PagedKind } from '@/utils/storage/pageSizes';
 
+import { createRecordParser } from './exportedRecords';
 import { JsonReader } from './JsonReader';
 import { FileRefusal } from './RestoreRefusal';
 
@@ -26,21 +27,23 @@ export async function* exportEntries(
   const total = await file.size();
   if (total > MAX_RESTORE_MB * 1e6) throw new FileRefusal('tooLarge');
   const chunks = file.chunks()[Symbol.asyncIterator]();
-  const json = new JsonReader(chunks);
+  const json = new JsonReader(chunks, createRecordParser());
   const pace = createPacer();
   let room = MAX_VALUE_LENGTH;
   let fieldCount = 0;
+  let done = 0;
 
   try {
     if (!(await json.skip('{'))) {
       const first = await json.peek();
       throw new FileRefusal(first ? (first === '[' ? 'foreign' : 'notJson') : 'empty');
     }
+    if (await json.skip('}')) throw new FileRefusal('foreign');
+    // UTF-16 without its mark.
+    if (await json.skip('\0')) throw new FileRefusal('notUtf8');
     do {
-      if ((await json.peek()) === '}' || (fieldCount += 1) > MAX_FIELDS) {
-        throw new FileRefusal('foreign');
-      }
-      if ((await json.peek()) === '\0') throw new FileRefusal('notUtf8');
+      fieldCount += 1;
+      if (fieldCount > MAX_FIELDS) throw new FileRefusal('foreign');
       const { value: field } = await json.value(room, 'foreign');
       await json.expect(':');
       if (typeof field !== 'string') throw new FileRefusal('notJson');
@@ -50,7 +53,9 @@ export async function* exportEntries(
         if (await json.skip(']')) continue;
         do {
           yield { list: field, ...(await json.value(MAX_VALUE_LENGTH, 'hugeRecord')) };
-          onProgress?.({ done: json.bytesRead, total, isPercent: true });
+          if (done === json.bytesRead) continue;
+          done = json.bytesRead;
+          onProgress?.({ done, total, isPercent: true });
           await pace();
         } while (await json.skip(','));
         await json.expect(']');

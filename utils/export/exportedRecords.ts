@@ -1,14 +1,19 @@
 import { z } from 'zod/v3';
 
-import { MAX_MINERAL_NAME, MAX_RESULTS } from '@/constants/limits';
+import { MAX_RESULTS } from '@/constants/limits';
 import { PHOTO_FOLDER } from '@/constants/photos';
 import { sessionSchema } from '@/types/session';
-import type { Candidate, ResultItem, Session } from '@/types/session';
+import type { Candidate, Session } from '@/types/session';
 import { specimenSchema } from '@/types/specimen';
 import type { Specimen } from '@/types/specimen';
 import { mineralNameOf } from '@/utils/library/titles';
 import { describeResult } from '@/utils/matching/candidates';
 import { sessionOutcome } from '@/utils/sessions/sessionOfRun';
+import { packCandidates, unpackCandidates } from '@/utils/sessions/snapshot';
+import { parseJson } from '@/utils/storage/jsonText';
+
+import { createResultsPacker, isDescribed, isResult } from './resultRows';
+import type { ExportedResult } from './resultRows';
 
 /** The records' own schemas, widened to what the base `appSchema: 1` format allows. */
 
@@ -26,32 +31,25 @@ export const exportedSpecimen = specimenSchema
     }),
   );
 
-type ExportedResult = ResultItem & Partial<Candidate>;
-
-const KINDS: readonly unknown[] = ['synthetic', 'imitation', 'assembled'];
-
-const isName = (value: unknown): boolean =>
-  typeof value === 'string' && value.length > 0 && value.length <= MAX_MINERAL_NAME;
-
-/** Not a zod object, which takes seconds over the quarter of a million rows of a large export. */
-function isResult(value: unknown): value is ExportedResult {
-  const { mineralId, matchPct, riDistance, name, variety, kind, figures } = Object(value);
-  return (
-    isName(mineralId) &&
-    Number.isInteger(matchPct) &&
-    matchPct >= 0 &&
-    matchPct <= 100 &&
-    Number.isFinite(riDistance) &&
-    (name === undefined || isName(name)) &&
-    (variety == null || isName(variety)) &&
-    (kind == null || KINDS.includes(kind)) &&
-    (figures == null ||
-      [figures.riMin, figures.riMax, figures.sgMin, figures.sgMax].every(Number.isFinite))
-  );
+/** Results that were checked and packed straight from their text. */
+class PackedResults {
+  constructor(readonly snapshot: string) {}
 }
 
-const isDescribed = (result: ExportedResult): result is Candidate =>
-  'name' in result && 'variety' in result && 'kind' in result && 'figures' in result;
+const RESULTS_FIELD = ',"results":';
+
+/** Makes a `parseJson` for a file's records that is quicker on sessions as the app writes them. */
+export function createRecordParser(): (text: string) => unknown {
+  const pack = createResultsPacker();
+  return (text) => {
+    const at = text.endsWith('}]}') ? text.indexOf(RESULTS_FIELD) : -1;
+    const snapshot = at > 1 && pack(text.slice(at + RESULTS_FIELD.length, -1));
+    const fields = snapshot && parseJson(`${text.slice(0, at)}}`);
+    return fields
+      ? Object.assign(fields, { results: new PackedResults(snapshot) })
+      : parseJson(text);
+  };
+}
 
 const lowerCased = (value: unknown): unknown =>
   typeof value === 'string' ? value.toLowerCase() : value;
@@ -62,19 +60,21 @@ export const exportedSession = sessionSchema
   .extend({
     // The base format allows any color, and one that the app lacks should not cost the session.
     color: z.preprocess(lowerCased, sessionSchema.shape.color.catch(null)),
-    results: z.custom<ExportedResult[]>(
-      (rows) => Array.isArray(rows) && rows.length <= MAX_RESULTS && rows.every(isResult),
+    results: z.custom<PackedResults | ExportedResult[]>(
+      (rows) =>
+        rows instanceof PackedResults ||
+        (Array.isArray(rows) && rows.length <= MAX_RESULTS && rows.every(isResult)),
     ),
   })
   .transform(({ results, ...head }): Session => {
-    const candidates = results.map((each) =>
-      isDescribed(each) ? each : { ...describeResult(each, head.color), ...each },
-    );
-    const outcome = sessionOutcome(candidates, head.topMineralId);
-    return Object.assign(head, {
-      updatedAt: head.updatedAt ?? head.createdAt,
-      snapshot: outcome.snapshot,
-      topTitle: head.topTitle === undefined ? outcome.topTitle : head.topTitle,
-      topMatchPct: head.topMatchPct === undefined ? outcome.topMatchPct : head.topMatchPct,
-    });
+    const describe = (each: ExportedResult): Candidate =>
+      isDescribed(each) ? each : { ...describeResult(each, head.color), ...each };
+    const snapshot =
+      results instanceof PackedResults ? results.snapshot : packCandidates(results.map(describe));
+    const { topTitle = null, topMatchPct = null } =
+      head.topTitle === undefined
+        ? sessionOutcome(unpackCandidates(snapshot), head.topMineralId)
+        : head;
+    const updatedAt = head.updatedAt ?? head.createdAt;
+    return Object.assign(head, { updatedAt, snapshot, topTitle, topMatchPct });
   });

@@ -81,7 +81,8 @@ function planSpecimen(
   const gathered = gatherPhotos(own?.photos ?? [], exported, supply, plan);
   if (!own) {
     plan.counts.specimens += 1;
-    plan.specimens.push({ ...exported, photos: gathered });
+    const hasAll = gathered.length === exported.photos.length;
+    plan.specimens.push(hasAll ? exported : { ...exported, photos: gathered });
     return;
   }
 
@@ -120,7 +121,7 @@ export function planRestore(
   for (const each of contents.specimens)
     planSpecimen(each, ownSpecimens.get(each.id), supply, plan);
   const retired = [...phone.retiredNumbers, ...contents.retiredNumbers];
-  plan.renumbered = settleNumbers(plan.specimens, phone.specimens, retired);
+  Object.assign(plan, settleNumbers(plan.specimens, phone.specimens, retired));
 
   const fileSpecimens = indexById(contents.specimens);
   const exists = (id: string | null): boolean => ownSpecimens.has(id) || fileSpecimens.has(id);

@@ -41,7 +41,7 @@ export const NO_CONTENTS: ExportContents = {
 const MAX_SURPLUS_OF_BAD = 1000;
 
 const headSchema = z.object({
-  appSchema: z.literal(APP_SCHEMA),
+  appSchema: z.literal(APP_SCHEMA).or(z.literal(String(APP_SCHEMA))),
   exportedAt: moment.nullable().catch(null),
   settings: settingsSchema.strip().nullable().catch(null),
   lastCatalogNumber: lastNumberSchema.catch([]),

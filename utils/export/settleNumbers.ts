@@ -11,14 +11,14 @@ export interface NumberChange {
 }
 
 /**
- * Gives each incoming specimen a number that no other has, changing it in place. A free number is
- * kept. One that clashes joins the specimen's former numbers, and the next of its series is given.
+ * Gives each incoming specimen a number that no other has. A free number is kept.
+ * One that clashes joins the specimen's former numbers, and the next of its series is given.
  */
 export function settleNumbers(
   incoming: readonly Specimen[],
   own: readonly Specimen[],
   retired: readonly NumberRange[],
-): NumberChange[] {
+): { specimens: Specimen[]; renumbered: NumberChange[] } {
   const keyOf = ({ catalogNumber }: Specimen): string => catalogKey(catalogNumber);
   const [ownById, incomingById] = [indexById(own), indexById(incoming)];
   const isSettled = (specimen: Specimen): boolean =>
@@ -34,8 +34,10 @@ export function settleNumbers(
   }
 
   const series = new Map<string | undefined, () => string>();
-  const changes: NumberChange[] = [];
-  for (const specimen of unnumbered.sort(newestFirst).reverse()) {
+  const renumbered: NumberChange[] = [];
+  for (const each of unnumbered.sort(newestFirst).reverse()) {
+    const specimen = { ...each };
+    incomingById.set(specimen.id, specimen);
     const from = specimen.catalogNumber;
     const prefix = rangesOf([specimen]).at(0)?.prefix;
     const next = series.get(prefix) ?? continueSeries([specimen, ...holders], retired);
@@ -46,7 +48,7 @@ export function settleNumbers(
     taken.add(keyOf(specimen));
     if (!from) continue;
     specimen.formerNumbers = [...new Set([...specimen.formerNumbers, from])];
-    changes.push({ specimen, from });
+    renumbered.push({ specimen, from });
   }
-  return changes;
+  return { specimens: [...incomingById.values()], renumbered };
 }

@@ -4,8 +4,9 @@ import type { Session } from '@/types/session';
 import type { Settings } from '@/types/settings';
 import type { Specimen } from '@/types/specimen';
 import type { NumberRange } from '@/types/storage';
-import { unpackCandidates } from '@/utils/sessions/snapshot';
 import { createPacer } from '@/utils/storage/pacing';
+
+import { createResultsWriter } from './resultRows';
 
 export const APP_SCHEMA = 1;
 
@@ -21,7 +22,10 @@ export interface Logbook {
   sessions: readonly Session[];
 }
 
-/** The export's JSON, a piece at a time. */
+/** An object's JSON without its closing brace. */
+const leftOpen = (fields: object): string => JSON.stringify(fields).slice(0, -1);
+
+/** The export's JSON, a piece at a time. Each record has a line of its own. */
 export async function* writeExport(
   { specimens, sessions, ...head }: Logbook,
   exportedAt: string,
@@ -30,15 +34,22 @@ export async function* writeExport(
   const specimenIds = new Set<string | null>(specimens.map(({ id }) => id));
   const total = specimens.length + sessions.length;
   const pace = createPacer();
+  const writeResults = createResultsWriter();
   let done = 0;
+
+  function writeSession(session: Session): string {
+    const specimenId = specimenIds.has(session.specimenId) ? session.specimenId : null;
+    const fields = { ...session, specimenId, snapshot: undefined };
+    return `${leftOpen(fields)},"results":${writeResults(session.snapshot)}}`;
+  }
 
   async function* writeList<T>(
     records: readonly T[],
-    exported: (record: T) => unknown,
+    write: (record: T) => string,
   ): AsyncGenerator<string> {
     let text = '';
     for (const [index, record] of records.entries()) {
-      text += (index > 0 ? ',' : '') + JSON.stringify(exported(record));
+      text += (index > 0 ? ',\n' : '\n') + write(record);
       done += 1;
       if (text.length < CHUNK_BYTES) continue;
       yield text;
@@ -49,14 +60,9 @@ export async function* writeExport(
     yield text;
   }
 
-  yield `${JSON.stringify({ exportedAt, appSchema: APP_SCHEMA, ...head }).slice(0, -1)},"specimens":[`;
-  yield* writeList(specimens, (specimen) => specimen);
+  yield `${leftOpen({ exportedAt, appSchema: APP_SCHEMA, ...head })},"specimens":[`;
+  yield* writeList(specimens, (specimen) => JSON.stringify(specimen));
   yield '],"sessions":[';
-  yield* writeList(sessions, (session) => ({
-    ...session,
-    specimenId: specimenIds.has(session.specimenId) ? session.specimenId : null,
-    snapshot: undefined,
-    results: unpackCandidates(session.snapshot),
-  }));
+  yield* writeList(sessions, writeSession);
   yield ']}';
 }

@@ -1,5 +1,6 @@
 import type { DatedRecord } from '@/types/storage';
 import { newestFirst } from '@/utils/text/dates';
+import { hashText } from '@/utils/text/hashText';
 
 /** Adds or replaces records in a list that is kept newest first. */
 export function withRecords<T extends DatedRecord>(list: readonly T[], records: readonly T[]): T[] {
@@ -23,14 +24,6 @@ export function indexById<T extends DatedRecord>(records: readonly T[]): Map<str
 /** A short mark of which versions of which records these are, in any order. */
 export function fingerprintOf(records: readonly (DatedRecord & { photos: string[] })[]): string {
   let sum = 0;
-  for (const { id, updatedAt, photos } of records) {
-    const text = id + updatedAt + photos.length;
-    // FNV-1a.
-    let hash = 0x811c9dc5;
-    for (let at = 0; at < text.length; at += 1) {
-      hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
-    }
-    sum += hash >>> 0;
-  }
+  for (const { id, updatedAt, photos } of records) sum += hashText(id + updatedAt + photos.length);
   return sum.toString(36);
 }

@@ -106,7 +106,7 @@ export const disk = {
   write(entry: DiskEntry, content: string): void {
     const isCutShort = disk.isFull || disk.diesDuringCopy;
     entry.content = isCutShort ? content.slice(0, content.length / 2) : content;
-    if (disk.isFull) throw new Error('No space left on device');
+    if (disk.isFull && content) throw new Error('No space left on device');
   },
 
   remove(entry: DiskEntry): void {
