@@ -14,12 +14,15 @@ import { ListPage } from '@/components/ui/ListPage';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { openMineral } from '@/hooks/navigation';
 import { useNameIndex } from '@/hooks/useNameIndex';
+import { useTopRowsFirst } from '@/hooks/useTopRowsFirst';
 import { countFilters, NO_FILTERS } from '@/utils/reference/filterMinerals';
 import { searchMinerals } from '@/utils/reference/searchNames';
 import type { MineralName } from '@/utils/reference/nameIndex';
 import { countOf } from '@/utils/text/wording';
 
 const handleOpen = ({ mineral }: MineralName): void => openMineral(mineral.id);
+
+const keyByPlace = (_: MineralName, place?: number): string => String(place);
 
 export default function ReferenceRoute(): ReactElement {
   useNameIndex();
@@ -28,6 +31,8 @@ export default function ReferenceRoute(): ReactElement {
   const [isFiltering, setIsFiltering] = useState(false);
   const [resets, setResets] = useState(0);
   const items = useMemo(() => searchMinerals(query, filters), [filters, query]);
+
+  const rows = useTopRowsFirst(items, query);
 
   const active = countFilters(filters);
   const reset = {
@@ -52,8 +57,8 @@ export default function ReferenceRoute(): ReactElement {
             className="-mr-2"
           />
         }
-        items={items}
-        keyOf={({ mineral }) => mineral.id}
+        items={rows}
+        keyOf={keyByPlace}
         renderItem={(item) => <MineralRow item={item} onPress={handleOpen} />}
         empty={
           <EmptyState

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { GemDrawing } from '@/components/ui/GemDrawing';
 import { KindBadge } from '@/components/ui/KindBadge';
@@ -7,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useDecimal } from '@/hooks/storeHooks';
 import { candidateTitle, manMadeKind } from '@/utils/library/titles';
 import { colorsOfVariety } from '@/utils/library/varieties';
-import { formatSpan } from '@/utils/readings/formatReading';
+import { formatRange } from '@/utils/readings/formatReading';
 import { mineralSpan } from '@/utils/readings/spans';
 import type { MineralName } from '@/utils/reference/nameIndex';
 import { foldText } from '@/utils/text/foldText';
@@ -20,13 +21,21 @@ interface MineralRowProps {
   leadsWithVariety?: boolean;
 }
 
+/** Each search makes its hits anew, though most rows stay as they are. */
+function isSameRow(
+  { item, ...rest }: MineralRowProps,
+  { item: other, ...others }: MineralRowProps,
+): boolean {
+  return shallowEqual(item, other) && shallowEqual(rest, others);
+}
+
 export const MineralRow = memo(function MineralRow({
   item,
   onPress,
   leadsWithVariety = false,
 }: MineralRowProps): ReactElement {
   const { mineral, variety, otherName, color } = item;
-  const ri = formatSpan('ri', mineralSpan(mineral, 'ri'), useDecimal());
+  const ri = formatRange('ri', mineralSpan(mineral, 'ri'), useDecimal());
   const varietyTitle = leadsWithVariety ? variety : null;
   const alias = otherName && !foldText(mineral.name).includes(foldText(otherName)) && otherName;
   return (
@@ -53,4 +62,4 @@ export const MineralRow = memo(function MineralRow({
       onPress={() => onPress(item)}
     />
   );
-});
+}, isSameRow);
