@@ -62,6 +62,7 @@ export function useSheetImport(onImported: () => void): SheetImport {
   const pick = async (): Promise<void> => {
     const picking = dispatch(pickSheet());
     if ((await picking.catch(() => undefined)) === null) return;
+    latest.current = null;
     setSheet(null);
     run(READING, async (onProgress) => {
       const file = await picking;

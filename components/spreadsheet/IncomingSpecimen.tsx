@@ -5,19 +5,19 @@ import { SpecimenPicture } from '@/components/collection/SpecimenPicture';
 import { AppText } from '@/components/ui/AppText';
 import { useAppSelector } from '@/hooks/storeHooks';
 import type { Specimen } from '@/types/specimen';
-import { identityTitle, specimenTitle } from '@/utils/collection/identity';
+import { associatesLine, identityTitle, specimenTitle } from '@/utils/collection/identity';
 import { formatSize } from '@/utils/collection/measures';
 import { formatDate } from '@/utils/collection/readDate';
 import { specimenCaption } from '@/utils/collection/specimenFacts';
-import { dotted, listOf } from '@/utils/text/wording';
+import { dotted } from '@/utils/text/wording';
 
 /** A specimen as the import would add it. */
 export function IncomingSpecimen({ specimen }: { specimen: Specimen }): ReactElement {
   const settings = useAppSelector((state) => state.settings);
-  const { associates, originNotes, storagePlace, acquiredOn, source, price, notes } = specimen;
+  const { originNotes, storagePlace, acquiredOn, source, price, notes } = specimen;
   const [title, identity] = [specimenTitle(specimen), identityTitle(specimen)];
   const facts = [
-    dotted([identity !== title && identity, associates.length > 0 && `with ${listOf(associates)}`]),
+    [identity !== title && identity, associatesLine(specimen)].filter(Boolean).join(' '),
     dotted([formatSize(specimen, settings), specimenCaption(specimen, settings.decimal)]),
   ];
   const details = [

@@ -24,7 +24,7 @@ const SHOWN_SPECIMENS = 3;
 export function SheetPreview({ sheet, flow }: SheetPreviewProps): ReactElement {
   const { table, columns, plan, choices } = sheet;
   const { added, differing, unchangedCount } = plan;
-  const remarks = remarksOn(table, columns, plan);
+  const remarks = remarksOn(table, plan);
   const isKnown = differing.length + unchangedCount > 0;
   const figures = isKnown
     ? { New: added.length, Changed: differing.length, Unchanged: unchangedCount }

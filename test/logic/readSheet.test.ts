@@ -139,6 +139,7 @@ test.each([
 test('a unit comes from the cell, then its row, then its header or the rest of its column', () => {
   const carats = (...lines) => read(...lines).map(({ carat }) => carat);
   expect(carats('Name,Weight (g),Unit', 'A,2 ct,', 'B,2,ct', 'C,2,')).toEqual([2, 2, 10]);
+  expect(carats('Name,Weight', ',(g)', 'A,2')).toEqual([10]);
   expect(carats('Name,Weight', 'A,2 g', 'B,3 g', 'C,4')).toEqual([10, 15, 20]);
 });
 
@@ -179,6 +180,11 @@ test('a name gives its minerals only where it is about minerals', () => {
     { name: 'Pebble from the beach', mineralName: null, status: 'unknown' },
     { mineralId: null, mineralName: 'Ajoite', associates: ['Quartz'] },
   ]);
+});
+
+test('a name narrows a group to its member, and to nothing else', () => {
+  const specimens = read('Name,Mineral', 'Oval tsavorite,Garnet', 'Looks ruby,Garnet');
+  expect(specimens.map(({ mineralName }) => mineralName)).toEqual(['Grossular garnet', 'Garnet']);
 });
 
 test('a cell that the form would refuse goes to the notes', () => {

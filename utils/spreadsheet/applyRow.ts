@@ -77,6 +77,7 @@ export function applyRow(stored: Specimen, row: SheetRow, columns: readonly Colu
         column,
         header: columns[column].header,
         text: stated.catalogNumber,
+        reason: 'noField',
         isForNew: true,
       });
     stated.catalogNumber = stored.catalogNumber;

@@ -97,6 +97,12 @@ export function headerKey(header: string): string {
   return key || (headerUnit(header, 'size') && words.length > 0 ? 'size' : header);
 }
 
+/** Whether a row holds only the units of the headers above it. */
+export function isRowOfUnits(cells: readonly string[]): boolean {
+  const words = cells.flatMap(headerWords);
+  return words.length > 0 && words.every(isUnit);
+}
+
 export function isKnownHeader(header: string): boolean {
   if (!header || header.length > 60) return false;
   const key = headerKey(header);

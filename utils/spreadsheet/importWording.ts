@@ -7,6 +7,7 @@ import type { Column } from './columns';
 import type { Table } from './parseTable';
 import type { ImportPlan } from './planImport';
 import { ORDER_LABELS } from './questions';
+import type { NotedCell } from './readRow';
 import { SPECIMEN_COLUMNS } from './writeSheet';
 
 const MOST_EXAMPLES = 4;
@@ -65,30 +66,30 @@ export function describeUpdate({ before, after }: SpecimenUpdate, decimal: Decim
   });
 }
 
+const NOTED_BECAUSE: Record<NotedCell['reason'], string> = {
+  noField: 'with no field to fill will go to the notes',
+  unreadable: 'could not be read, and will go to the notes',
+  saysMore: 'with words beside the value will also be kept in the notes',
+};
+
 /** What the import does besides filling fields. */
-export function remarksOn(table: Table, columns: readonly Column[], plan: ImportPlan): string[] {
-  const noted = (isUnmapped: boolean): [count: number, headers: string] => {
-    const places = columns.flatMap(({ field }, at) =>
-      plan.notedCounts[at] > 0 && ['extra', 'reading', 'notes'].includes(field) === isUnmapped
-        ? at
-        : [],
+export function remarksOn(table: Table, plan: ImportPlan): string[] {
+  const noted = Object.entries(NOTED_BECAUSE).map(([reason, text]) => {
+    const cells = plan.noted.filter((cell) => cell.reason === reason);
+    const headers = [...new Set(cells.map(({ header }) => header))].map(
+      (each) => `“${shortened(each)}”`,
     );
-    return [
-      places.reduce((sum, at) => sum + plan.notedCounts[at], 0),
-      examples(places.map((at) => `“${shortened(columns[at].header)}”`)),
-    ];
-  };
-  const [[extraCount, extraHeaders], [unreadCount, unreadHeaders]] = [noted(true), noted(false)];
+    return (
+      cells.length > 0 && `${countOf(cells.length, 'cell')} ${text}, under ${examples(headers)}.`
+    );
+  });
   const typed = [
     ...new Set(plan.added.flatMap((each) => (each.mineralId ? [] : (each.mineralName ?? [])))),
   ];
   const others = table.otherRows.map(({ cells }) => `“${shortened(cells.find(Boolean) ?? '')}”`);
 
   return [
-    extraCount > 0 &&
-      `${countOf(extraCount, 'cell')} with no field to fill will go to the notes, under ${extraHeaders}.`,
-    unreadCount > 0 &&
-      `${countOf(unreadCount, 'cell')} could not be read in full, and will be kept in the notes under ${unreadHeaders}.`,
+    ...noted,
     typed.length > 0 &&
       `${countOf(typed.length, 'name')} that the library cannot place will stay as typed: ${examples(typed)}.`,
     plan.renumberedCount > 0 &&

@@ -2,7 +2,7 @@ import { parse } from 'papaparse';
 
 import { resolveName } from '@/utils/reference/readName';
 
-import { isKnownHeader } from './headers';
+import { isKnownHeader, isRowOfUnits } from './headers';
 import { SHEET_LIMITS, SheetRefusal } from './sheetFile';
 import { unguardText } from './textGuard';
 
@@ -24,6 +24,9 @@ const DELIMITERS = [',', ';', '\t', '|'];
 
 /** The header is looked for among this many filled rows. */
 const TOP_ROWS = 20;
+
+/** A line drawn with dashes is as empty as a blank one. */
+const FILLED = /[^\s_=*~`–—-]/;
 
 const TOTAL = /^(sub|grand )?totals?:?$/i;
 
@@ -47,7 +50,8 @@ function splitRows(
       number += 1;
       if (errors.length > 0) brokenAt ??= number;
       const cells = data.map((cell) => unguardText(cell.trim()));
-      if (cells.some(Boolean) && rows.push({ number, cells }) === most) parser.abort();
+      if (cells.some((cell) => FILLED.test(cell)) && rows.push({ number, cells }) === most)
+        parser.abort();
     },
   });
   return { rows, brokenAt };
@@ -91,7 +95,10 @@ function findStart(top: TableRow[]): { at: number; hasHeader: boolean } {
       ? scores.indexOf(1)
       : wide;
   const isData =
-    scores[at] < 1 && top[at].cells.some((cell) => /^\d/.test(cell) || resolveName(cell));
+    scores[at] < 1 &&
+    top[at].cells
+      .slice(0, SHEET_LIMITS.columns)
+      .some((cell) => /^\d/.test(cell) || resolveName(cell));
   return { at, hasHeader: !isData };
 }
 
@@ -101,6 +108,12 @@ function columnLetters(index: number): string {
     (index < 26 ? '' : columnLetters(Math.floor(index / 26) - 1)) +
     String.fromCharCode(65 + (index % 26))
   );
+}
+
+function headerOf(cell: string, unit: string, index: number): string {
+  const header = cell.replace(/\s+/g, ' ').replace(/ ?:$/, '') || `Column ${columnLetters(index)}`;
+  const [word] = unit.match(/[a-z]+/i) ?? [];
+  return word && !header.includes('(') ? `${header} (${word})` : header;
 }
 
 function allRows(text: string, delimiter: string): TableRow[] {
@@ -129,6 +142,7 @@ export function parseTable(fileText: string): Table {
   const { at, hasHeader } = findStart(found.slice(0, TOP_ROWS));
   const header = hasHeader ? found[at].cells : [];
   const body = found.slice(at + Number(hasHeader));
+  const units = (isRowOfUnits(body[0]?.cells ?? []) && body.shift()?.cells) || [];
   const width = found
     .slice(at)
     .reduce((most, { cells }) => Math.max(most, cells.findLastIndex(Boolean) + 1), 0);
@@ -147,10 +161,8 @@ export function parseTable(fileText: string): Table {
     (hasHeader && header.every((cell, index) => cell === cells[index]));
   return {
     delimiter,
-    headers: Array.from(
-      { length: width },
-      (_, index) =>
-        header[index]?.replace(/\s+/g, ' ').replace(/ ?:$/, '') || `Column ${columnLetters(index)}`,
+    headers: Array.from({ length: width }, (_, index) =>
+      headerOf(header[index] ?? '', units[index] ?? '', index),
     ),
     rows: body.filter((row) => !isOther(row)),
     otherRows: [...found.slice(0, at), ...body.filter(isOther)],

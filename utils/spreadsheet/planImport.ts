@@ -10,7 +10,7 @@ import type { Column } from './columns';
 import { matchRows } from './matchRows';
 import type { MatchedRow } from './matchRows';
 import { noteLine } from './readRow';
-import type { SheetRow } from './readRow';
+import type { NotedCell, SheetRow } from './readRow';
 
 export interface Collection {
   specimens: readonly Specimen[];
@@ -28,8 +28,8 @@ export interface ImportPlan extends ImportChange {
   unchangedCount: number;
   /** How many new rows have a number that is already taken, and so get another. */
   renumberedCount: number;
-  /** For each column, how many of its cells this import adds to notes. */
-  notedCounts: number[];
+  /** The cells that this import adds to notes. */
+  noted: NotedCell[];
   refused: RefusedRow[];
 }
 
@@ -92,7 +92,7 @@ export function planImport(
   const standing = specimens.map((each) => afterOf.get(each) ?? each);
   const taken = new Set(fresh.length > 0 ? standing.map(numberOf) : []);
   const header = columns.find(({ field }) => field === 'catalogNumber')?.header ?? '';
-  const notedCounts = columns.map(() => 0);
+  const noted: NotedCell[] = [];
   const added: Specimen[] = [];
   let renumberedCount = 0;
   const start = Date.parse(now) - fresh.length;
@@ -113,12 +113,12 @@ export function planImport(
     taken.add(key);
     added.push(specimen);
     renumberedCount += Number(isTaken);
-    for (const { column } of row.noted) notedCounts[column] += 1;
+    noted.push(...row.noted);
   });
   for (const { row, before, after } of updated) {
     const isAdded = (line: string): boolean =>
       after.notes.includes(line) && !before.notes.includes(line);
-    for (const cell of row.noted) notedCounts[cell.column] += Number(isAdded(noteLine(cell)));
+    noted.push(...row.noted.filter((cell) => isAdded(noteLine(cell))));
   }
 
   let nextNumber: (() => string) | undefined;
@@ -134,7 +134,7 @@ export function planImport(
     differing: [...edits],
     unchangedCount,
     renumberedCount,
-    notedCounts,
+    noted,
     refused: refused.sort((a, b) => a.number - b.number),
   };
 }

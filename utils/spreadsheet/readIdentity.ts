@@ -1,9 +1,10 @@
+import { MINERALS_BY_ID } from '@/constants/library';
 import { MAX_ASSOCIATES, MAX_MINERAL_NAME, TEXT_LIMITS } from '@/constants/limits';
 
 import type { Column, SheetField } from './columns';
 import type { Values } from './readCell';
 import { readAssociates, readMinerals, readMineralsInName } from './readMinerals';
-import type { ReadMinerals } from './readMinerals';
+import type { MineralCells, ReadMinerals } from './readMinerals';
 import { readYesOrNo } from './readWords';
 
 interface RowIdentity {
@@ -41,6 +42,19 @@ export function identityReader(
     return known.get(key) ?? null;
   };
 
+  const readInName = (name: string, isGrown: boolean): ReadMinerals | null =>
+    once(`${isGrown}\0${name}`, () => readMineralsInName(name, isGrown));
+  const readCells = (cells: MineralCells, name: string | undefined): ReadMinerals | null => {
+    const read = once(Object.values(cells).join('\0'), () => readMinerals(cells));
+    if (!read || read.identity.mineralId || cells.variety || !name) return read;
+    // The mineral "Garnet" with the name "Tsavorite".
+    const member = readInName(name, cells.isGrown)?.identity;
+    const groups = MINERALS_BY_ID.get(member?.mineralId ?? null)?.otherNames;
+    return member && groups?.includes(read.identity.mineralName ?? '')
+      ? { ...read, identity: member }
+      : read;
+  };
+
   return (cells, name) => {
     const [minerals, varieties, lists] = places.map((each) => each.filter((at) => cells[at]));
     const isGrown = remarks.some(
@@ -56,9 +70,7 @@ export function identityReader(
 
     if (main !== undefined) {
       const [mineral, variety = ''] = [cells[main], cells[varietyAt]];
-      const read = once(`${isGrown}\0${mineral}\0${variety}`, () =>
-        readMinerals({ mineral, variety, isGrown }),
-      );
+      const read = readCells({ mineral, variety, isGrown }, isOwnExport ? undefined : name);
       if (variety && (!read || read.hasVarietyLeft)) left.push(varietyAt);
       const fuller = read ? read.fullerName : mineral;
       const becomesName = read && fuller && !name && fuller.length <= TEXT_LIMITS.name;
@@ -75,7 +87,7 @@ export function identityReader(
         associates.unshift(...read.associates);
       }
     } else if (name && places[0].length === 0) {
-      const read = once(`${isGrown}\0${name}`, () => readMineralsInName(name, isGrown));
+      const read = readInName(name, isGrown);
       if (read)
         row.implied = {
           ...read.identity,

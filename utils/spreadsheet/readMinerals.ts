@@ -28,7 +28,7 @@ export interface ReadMinerals {
 }
 
 /** A longer cell is prose, not a list of minerals. */
-const MAX_LIST_LENGTH = 1_000;
+const MAX_LIST_LENGTH = 2_000;
 
 const NO_MINERAL = /^(unknown|unidentified|not identified|none|n\/?a|tbd|tbc)\b|^[\d\s?.–—-]*$/i;
 
@@ -55,6 +55,7 @@ function resolveWithVariety(name: string, variety: string): MineralName | null {
 }
 
 export function readAssociates(cell: string): string[] {
+  if (cell.length > MAX_LIST_LENGTH) return [cell];
   return splitNames(cell.replace(/,(?![^(]{0,80}\))/g, ';')).map(capitalize);
 }
 

@@ -5,11 +5,11 @@ import type { CheckedKey } from '@/utils/collection/specimenRules';
 import { capitalize } from '@/utils/text/wording';
 
 import type { Column, SheetField } from './columns';
+import { unitNamed } from './headers';
 import type { TableRow } from './parseTable';
 import { readCell } from './readCell';
 import type { Values } from './readCell';
 import { identityReader } from './readIdentity';
-import { unitNamed } from './headers';
 import { rowUnit } from './settleColumns';
 
 /** A cell that goes to the notes, under its header. */
@@ -17,6 +17,7 @@ export interface NotedCell {
   column: number;
   header: string;
   text: string;
+  reason: 'noField' | 'unreadable' | 'saysMore';
   /** Only a new specimen takes it. A known one has an export's readings in its sessions. */
   isForNew: boolean;
 }
@@ -55,47 +56,55 @@ export function rowReader(columns: readonly Column[]): (row: TableRow) => SheetR
   const allFields = columns.map(({ field }) => field);
   const readIdentity = identityReader(columns);
 
-  /** Adds a cell to what is stated. False when the cell says more than that took. */
+  /** Adds a cell to what is stated. Gives the reason why it goes to the notes, if it does. */
   const take = (
     stated: Values,
     cell: string,
     column: Column,
     field: SheetField,
     cells: string[],
-  ): boolean => {
-    if (field === 'skip' || IDENTITY_FIELDS.includes(field)) return true;
-    if (field === 'extra' || field === 'reading') return false;
-    if (field === 'unit') return Boolean(unitNamed(cell, 'weight') ?? unitNamed(cell, 'size'));
+  ): NotedCell['reason'] | null => {
+    if (field === 'skip' || IDENTITY_FIELDS.includes(field)) return null;
+    if (field === 'extra' || field === 'reading')
+      return field === column.field ? 'noField' : 'unreadable';
+    if (field === 'unit')
+      return (unitNamed(cell, 'weight') ?? unitNamed(cell, 'size')) ? null : 'unreadable';
     if (field === 'originNotes' || field === 'storagePlace') {
       const part = field === 'storagePlace' ? placeName(column.header, cell) : cell;
       stated[field] = stated[field] ? `${stated[field]}, ${part}` : part;
-      return true;
+      return null;
     }
     const unit = rowUnit(cells, allFields, field);
     const read = readCell(cell, field, unit ? { ...column, unit } : column);
-    if (read.kind !== 'read') return /^[–—-]+$/.test(cell);
-    if (Object.keys(read.values).some((key) => key in stated)) return false;
+    if (read.kind !== 'read') return /^[–—-]+$/.test(cell) ? null : 'unreadable';
+    if (Object.keys(read.values).some((key) => key in stated)) return 'noField';
     Object.assign(stated, read.values);
-    return !read.rest;
+    return read.rest ? 'saysMore' : null;
   };
 
   const readAs = (row: TableRow, fields: readonly SheetField[]): SheetRow => {
     const { cells } = row;
     const stated: Values = {};
-    const left = columns.flatMap((column, at) =>
-      !cells[at] || take(stated, cells[at], column, fields[at], cells) ? [] : at,
+    const reasons = columns.map((column, at) =>
+      cells[at] ? take(stated, cells[at], column, fields[at], cells) : null,
     );
     const identity = readIdentity(cells, stated.name);
     Object.assign(stated, identity.stated);
 
-    const noted = [...left, ...identity.left]
-      .sort((a, b) => a - b)
-      .map((at) => ({
-        column: at,
-        header: columns[at].header,
-        text: cells[at],
-        isForNew: fields[at] === 'reading',
-      }));
+    for (const at of identity.left)
+      reasons[at] = identity.stated.mineralName ? 'saysMore' : 'unreadable';
+
+    const noted = reasons.flatMap((reason, at) =>
+      !reason
+        ? []
+        : {
+            reason,
+            column: at,
+            header: columns[at].header,
+            text: cells[at],
+            isForNew: fields[at] === 'reading',
+          },
+    );
     const notes = [stated.notes, ...noted.map(noteLine)].filter(Boolean).join('\n');
     const specimen = { ...BLANK_SPECIMEN, ...identity.implied, ...stated, notes };
     return { ...row, stated, noted, specimen };

@@ -9,6 +9,9 @@ import { headerUnit, unitNamed } from './headers';
 import type { Table } from './parseTable';
 import { readCell } from './readCell';
 
+/** A longer cell is prose, and has no say in how the column is read. */
+const LONGEST_VALUE = 200;
+
 /** The one value on which all cells that have a say agree. */
 function agreed<Value>(values: (Value | null)[]): Value | null {
   const said = new Set(values.filter((value) => value !== null));
@@ -87,7 +90,7 @@ export function settleColumns(
   const columns = fields.map((field, index) => {
     const column = plainColumn(table.headers[index], field);
     const cellsOf = (rows: Table['rows']): string[] =>
-      rows.map(({ cells }) => cells[index]).filter(Boolean);
+      rows.map(({ cells }) => cells[index]).filter((cell) => cell && cell.length <= LONGEST_VALUE);
     if (field === 'acquiredOn') return settleDates(column, cellsOf(table.rows));
     if (field !== 'weight' && !isLength(field)) return column;
     const unitless = table.rows.filter(({ cells }) => !rowUnit(cells, fields, field));
