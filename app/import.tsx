@@ -8,9 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { goBack } from '@/hooks/navigation';
+import { useNameIndex } from '@/hooks/useNameIndex';
 import { useSheetImport } from '@/hooks/useSheetImport';
 
 export default function ImportRoute(): ReactElement {
+  useNameIndex();
   const navigation = useNavigation();
   const flow = useSheetImport(() => navigation.isFocused() && goBack());
   const { sheet, message } = flow;

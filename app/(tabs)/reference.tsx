@@ -22,6 +22,10 @@ import { countOf } from '@/utils/text/wording';
 
 const handleOpen = ({ mineral }: MineralName): void => openMineral(mineral.id);
 
+const renderRow = (item: MineralName): ReactElement => (
+  <MineralRow item={item} onPress={handleOpen} />
+);
+
 const keyByPlace = (_: MineralName, place?: number): string => String(place);
 
 export default function ReferenceRoute(): ReactElement {
@@ -35,6 +39,18 @@ export default function ReferenceRoute(): ReactElement {
   const rows = useTopRowsFirst(items, query);
 
   const active = countFilters(filters);
+  const filtersButton = useMemo(
+    () => (
+      <Button
+        kind="link"
+        icon={SlidersHorizontal}
+        label={active ? `Filters (${active})` : 'Filters'}
+        onPress={() => setIsFiltering(true)}
+        className="-mr-2"
+      />
+    ),
+    [active],
+  );
   const reset = {
     label: 'Reset',
     onPress: (): void => {
@@ -48,18 +64,10 @@ export default function ReferenceRoute(): ReactElement {
     <>
       <ListPage
         title="Reference"
-        aside={
-          <Button
-            kind="link"
-            icon={SlidersHorizontal}
-            label={active ? `Filters (${active})` : 'Filters'}
-            onPress={() => setIsFiltering(true)}
-            className="-mr-2"
-          />
-        }
+        aside={filtersButton}
         items={rows}
         keyOf={keyByPlace}
-        renderItem={(item) => <MineralRow item={item} onPress={handleOpen} />}
+        renderItem={renderRow}
         empty={
           <EmptyState
             icon={SearchX}

@@ -163,12 +163,14 @@ test('a variety, a growth method and associates can stand in columns of their ow
       'Corundum,Ruby,yes,',
       'Calcite,Sand spike,,',
       'Topaz,Ruby,,',
+      'Diamond,Simulant,,',
     ),
   ).toMatchObject([
     { mineralId: 'grossular', variety: 'Tsavorite', associates: ['Graphite', 'Pyrite'] },
     { mineralId: 'synthetic-corundum', variety: 'Synthetic ruby' },
     { mineralId: 'calcite', variety: 'Sand spike' },
     { mineralId: 'topaz', variety: null, notes: 'Variety: Ruby' },
+    { mineralId: null, mineralName: 'Diamond', variety: 'Simulant' },
   ]);
 });
 

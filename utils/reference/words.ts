@@ -24,9 +24,14 @@ const RESPELLINGS: [RegExp, string][] = [
   ],
 ];
 
+const ANY_RESPELLING = new RegExp(RESPELLINGS.map(([{ source }]) => source).join('|'));
+
 /** The words of a name, in the one spelling in which they are compared. */
 export function wordsOf(text: string): string[] {
-  const plain = RESPELLINGS.reduce((each, [from, to]) => each.replace(from, to), foldText(text));
+  let plain = foldText(text);
+  if (ANY_RESPELLING.test(plain)) {
+    for (const [from, to] of RESPELLINGS) plain = plain.replace(from, to);
+  }
   return plain.match(/[a-z\d]+|[\u0370-\u1fff\u3040-\ud7ff]+/g) ?? [];
 }
 

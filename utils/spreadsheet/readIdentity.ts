@@ -1,10 +1,11 @@
 import { MINERALS_BY_ID } from '@/constants/library';
 import { MAX_ASSOCIATES, MAX_MINERAL_NAME, TEXT_LIMITS } from '@/constants/limits';
+import { SYNTHETIC } from '@/utils/reference/words';
 
 import type { Column, SheetField } from './columns';
 import type { Values } from './readCell';
-import { readAssociates, readMinerals, readMineralsInName } from './readMinerals';
-import type { MineralCells, ReadMinerals } from './readMinerals';
+import { mineralReader, readAssociates } from './readMinerals';
+import type { ReadMinerals } from './readMinerals';
 import { readYesOrNo } from './readWords';
 
 interface RowIdentity {
@@ -21,6 +22,14 @@ function impliedBy({ identity: { color }, isUnsure }: ReadMinerals): Values {
   return { color, status: isUnsure ? 'needs_testing' : 'identified' };
 }
 
+/** The mineral "Garnet" is tsavorite when the specimen's name says so. */
+function narrowed(group: ReadMinerals, named: ReadMinerals | null): ReadMinerals {
+  const groups = MINERALS_BY_ID.get(named?.identity.mineralId ?? null)?.otherNames;
+  return named && groups?.includes(group.identity.mineralName ?? '')
+    ? { ...group, identity: named.identity }
+    : group;
+}
+
 const fitsForm = (associates: string[]): boolean =>
   associates.length <= MAX_ASSOCIATES &&
   associates.every(({ length }) => length <= MAX_MINERAL_NAME);
@@ -35,25 +44,7 @@ export function identityReader(
   const isOwnExport = placesOf('id').length > 0;
   const remarks = isOwnExport ? [] : placesOf('extra', 'originNotes');
 
-  // A collection has the same few names over and over.
-  const known = new Map<string, ReadMinerals | null>();
-  const once = (key: string, read: () => ReadMinerals | null): ReadMinerals | null => {
-    if (!known.has(key)) known.set(key, read());
-    return known.get(key) ?? null;
-  };
-
-  const readInName = (name: string, isGrown: boolean): ReadMinerals | null =>
-    once(`${isGrown}\0${name}`, () => readMineralsInName(name, isGrown));
-  const readCells = (cells: MineralCells, name: string | undefined): ReadMinerals | null => {
-    const read = once(Object.values(cells).join('\0'), () => readMinerals(cells));
-    if (!read || read.identity.mineralId || cells.variety || !name) return read;
-    // The mineral "Garnet" with the name "Tsavorite".
-    const member = readInName(name, cells.isGrown)?.identity;
-    const groups = MINERALS_BY_ID.get(member?.mineralId ?? null)?.otherNames;
-    return member && groups?.includes(read.identity.mineralName ?? '')
-      ? { ...read, identity: member }
-      : read;
-  };
+  const reader = mineralReader();
 
   return (cells, name) => {
     const [minerals, varieties, lists] = places.map((each) => each.filter((at) => cells[at]));
@@ -62,6 +53,7 @@ export function identityReader(
         GROWN.test(cells[at]) ||
         (GROWN.test(columns[at].header) && readYesOrNo(cells[at] ?? '')?.value),
     );
+    const growth = isGrown ? SYNTHETIC : '';
     const main = minerals.shift() ?? varieties.shift();
     const [varietyAt, ...left] = varieties;
     const row: RowIdentity = { stated: {}, implied: {}, left };
@@ -70,7 +62,10 @@ export function identityReader(
 
     if (main !== undefined) {
       const [mineral, variety = ''] = [cells[main], cells[varietyAt]];
-      const read = readCells({ mineral, variety, isGrown }, isOwnExport ? undefined : name);
+      let read = reader.inCells(mineral, variety, growth);
+      if (read && !read.identity.mineralId && name && !variety && !isOwnExport) {
+        read = narrowed(read, reader.inName(name, growth));
+      }
       if (variety && (!read || read.hasVarietyLeft)) left.push(varietyAt);
       const fuller = read ? read.fullerName : mineral;
       const becomesName = read && fuller && !name && fuller.length <= TEXT_LIMITS.name;
@@ -87,13 +82,14 @@ export function identityReader(
         associates.unshift(...read.associates);
       }
     } else if (name && places[0].length === 0) {
-      const read = readInName(name, isGrown);
-      if (read)
+      const read = reader.inName(name, growth);
+      if (read) {
         row.implied = {
           ...read.identity,
           ...impliedBy(read),
           associates: fitsForm(read.associates) ? read.associates : [],
         };
+      }
     }
 
     if (!fitsForm(associates)) left.push(...listed);

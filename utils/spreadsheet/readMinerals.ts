@@ -6,15 +6,9 @@ import { writtenWords } from '@/utils/reference/nameIndex';
 import type { MineralName } from '@/utils/reference/nameIndex';
 import { phraseOf, readName, resolveName } from '@/utils/reference/readName';
 import { splitNames } from '@/utils/reference/splitNames';
-import { looksLikeMineral, SYNTHETIC, wordsOf } from '@/utils/reference/words';
+import { looksLikeMineral, wordsOf } from '@/utils/reference/words';
+import { memoize } from '@/utils/text/memoize';
 import { capitalize } from '@/utils/text/wording';
-
-export interface MineralCells {
-  mineral: string;
-  variety: string;
-  /** Another cell of the row says that the stone was grown. */
-  isGrown: boolean;
-}
 
 export interface ReadMinerals {
   identity: StoneIdentity;
@@ -34,6 +28,7 @@ const NO_MINERAL = /^(unknown|unidentified|not identified|none|n\/?a|tbd|tbc)\b|
 
 /** Whether the identity holds every word of the text. */
 function holdsAll(text: string, { mineralName, variety, color }: StoneIdentity): boolean {
+  if (!text || text === mineralName || text === variety) return true;
   const held = wordsOf(`${mineralName} ${variety ?? ''} ${color ?? ''} var variety`);
   return !text.includes('?') && writtenWords(text).every((word) => held.includes(word));
 }
@@ -49,9 +44,9 @@ function asTyped(text: string): StoneIdentity | null {
 
 function resolveWithVariety(name: string, variety: string): MineralName | null {
   const alone = resolveName(name);
-  if (!variety) return alone;
+  if (!variety || variety.length > MAX_MINERAL_NAME) return alone;
   if (alone && varietiesOf(alone.mineral).includes(variety)) return { ...alone, variety };
-  return resolveName(`${name} var. ${variety}`) ?? alone;
+  return resolveName(`${name} var. ${variety}`);
 }
 
 export function readAssociates(cell: string): string[] {
@@ -59,11 +54,13 @@ export function readAssociates(cell: string): string[] {
   return splitNames(cell.replace(/,(?![^(]{0,80}\))/g, ';')).map(capitalize);
 }
 
-/** Reads a mineral's cell and its variety's. A name that the library lacks stays as it was typed. */
-export function readMinerals({ mineral, variety, isGrown }: MineralCells): ReadMinerals | null {
-  if (NO_MINERAL.test(mineral) || mineral.length > MAX_LIST_LENGTH) return null;
-  const [first = '', ...others] = splitNames(mineral);
-  const name = isGrown ? `${SYNTHETIC} ${first}` : first;
+/** One name and its variety. A name that the library lacks stays as it was typed. */
+function readOne(
+  first: string,
+  variety: string,
+  growth: string,
+): Omit<ReadMinerals, 'associates'> | null {
+  const name = `${growth} ${first}`.trim();
   const found = resolveWithVariety(name, variety);
   const identity = found
     ? pickedIdentity(found.mineral, found.variety, found.color)
@@ -82,7 +79,6 @@ export function readMinerals({ mineral, variety, isGrown }: MineralCells): ReadM
 
   return {
     identity,
-    associates: others.map(capitalize),
     fullerName: holdsAll(first, identity) ? null : first,
     hasVarietyLeft: !isNewVariety && !holdsAll(variety, identity),
     isUnsure: first.includes('?'),
@@ -98,11 +94,31 @@ function namesMineral(text: string): boolean {
   );
 }
 
-/** The minerals in a specimen's name, which need not be about minerals at all. */
-export function readMineralsInName(name: string, isGrown: boolean): ReadMinerals | null {
-  const read = readMinerals({ mineral: name, variety: '', isGrown });
-  if (!read) return null;
-  const { mineralId, mineralName } = read.identity;
-  if (!mineralId && !namesMineral(mineralName ?? '')) return null;
-  return { ...read, associates: read.associates.filter(namesMineral), fullerName: null };
+/** `growth` is "synthetic" when another cell of the row says so, and otherwise empty. */
+interface MineralReader {
+  inCells: (mineral: string, variety: string, growth: string) => ReadMinerals | null;
+  /** A specimen's name need not be about minerals at all. */
+  inName: (name: string, growth: string) => ReadMinerals | null;
+}
+
+/** A reader for one sheet. It remembers, since a collection has the same names over and over. */
+export function mineralReader(): MineralReader {
+  const [one, isMineral] = [memoize(readOne), memoize(namesMineral)];
+  const inCells: MineralReader['inCells'] = (mineral, variety, growth) => {
+    if (NO_MINERAL.test(mineral) || mineral.length > MAX_LIST_LENGTH) return null;
+    const [first = '', ...others] = splitNames(mineral);
+    const read = one(first, variety, growth);
+    return read && { ...read, associates: others.map(capitalize) };
+  };
+  const inName: MineralReader['inName'] = (name, growth) => {
+    const read = inCells(name, '', growth);
+    if (!read || !(read.identity.mineralId ?? isMineral(read.identity.mineralName ?? '')))
+      return null;
+    return {
+      ...read,
+      associates: read.associates.filter((each) => isMineral(each)),
+      fullerName: null,
+    };
+  };
+  return { inCells: memoize(inCells), inName: memoize(inName) };
 }

@@ -2,6 +2,7 @@ import { BLANK_SPECIMEN } from '@/utils/collection/specimenForm';
 import type { SpecimenSeed } from '@/utils/collection/specimenForm';
 import { specimenProblems } from '@/utils/collection/specimenRules';
 import type { CheckedKey } from '@/utils/collection/specimenRules';
+import { memoize } from '@/utils/text/memoize';
 import { capitalize } from '@/utils/text/wording';
 
 import type { Column, SheetField } from './columns';
@@ -54,16 +55,19 @@ function placeName(header: string, cell: string): string {
 /** Makes the reader of a sheet's rows. No cell is dropped: what fills no field goes to the notes. */
 export function rowReader(columns: readonly Column[]): (row: TableRow) => SheetRow {
   const allFields = columns.map(({ field }) => field);
+  const readers = columns.map((column) =>
+    memoize((cell: string) => readCell(cell, column.field, column)),
+  );
   const readIdentity = identityReader(columns);
 
   /** Adds a cell to what is stated. Gives the reason why it goes to the notes, if it does. */
   const take = (
     stated: Values,
-    cell: string,
-    column: Column,
-    field: SheetField,
     cells: string[],
+    at: number,
+    field: SheetField,
   ): NotedCell['reason'] | null => {
+    const [cell, column] = [cells[at], columns[at]];
     if (field === 'skip' || IDENTITY_FIELDS.includes(field)) return null;
     if (field === 'extra' || field === 'reading')
       return field === column.field ? 'noField' : 'unreadable';
@@ -75,7 +79,7 @@ export function rowReader(columns: readonly Column[]): (row: TableRow) => SheetR
       return null;
     }
     const unit = rowUnit(cells, allFields, field);
-    const read = readCell(cell, field, unit ? { ...column, unit } : column);
+    const read = unit ? readCell(cell, field, { ...column, unit }) : readers[at](cell);
     if (read.kind !== 'read') return /^[–—-]+$/.test(cell) ? null : 'unreadable';
     if (Object.keys(read.values).some((key) => key in stated)) return 'noField';
     Object.assign(stated, read.values);
@@ -85,8 +89,8 @@ export function rowReader(columns: readonly Column[]): (row: TableRow) => SheetR
   const readAs = (row: TableRow, fields: readonly SheetField[]): SheetRow => {
     const { cells } = row;
     const stated: Values = {};
-    const reasons = columns.map((column, at) =>
-      cells[at] ? take(stated, cells[at], column, fields[at], cells) : null,
+    const reasons = columns.map((_, at) =>
+      cells[at] ? take(stated, cells, at, fields[at]) : null,
     );
     const identity = readIdentity(cells, stated.name);
     Object.assign(stated, identity.stated);

@@ -2,6 +2,7 @@ import type { Notation } from '@/types/settings';
 import { readDate } from '@/utils/collection/readDate';
 import { provenDecimal } from '@/utils/numbers/writtenNumber';
 import type { NumberStyle } from '@/utils/numbers/writtenNumber';
+import { memoize } from '@/utils/text/memoize';
 
 import { isDimension, isLength, plainColumn } from './columns';
 import type { Column, ColumnStyle, SheetField } from './columns';
@@ -31,7 +32,7 @@ export function rowUnit(
 }
 
 function settleDates(column: Column, cells: string[]): Column {
-  const distinct = [...new Set(cells)];
+  const distinct = [...new Set(cells)].filter((cell) => !/^\d{4}/.test(cell));
   const dates = distinct.map((cell) => readDate(cell, null));
   const order = agreed(dates.map((date) => (date.kind === 'read' ? date.order : null)));
   const unclear = distinct[dates.findIndex(({ kind }) => kind === 'ambiguous')];
@@ -58,16 +59,19 @@ function settleMeasures(
   if (grouped) open.separator = grouped;
 
   let unit = headerUnit(header, field);
+  const unitOf = memoize((word: string) => unitNamed(word, field));
+  const namedIn = (cell: string): ColumnStyle['unit'] =>
+    unitOf(/^[^a-wyz"]*\d ?([a-wyz]+|")/i.exec(cell)?.[1] ?? '');
+  const isBare = memoize((cell: string) =>
+    leavesOpen(cell, 'unit', { decimal: 'dot', groupsThousands: true }),
+  );
+  // "In" may start a remark, so the reader itself has to judge it.
   const bare = unit
     ? []
-    : unitless.filter((cell) =>
-        leavesOpen(cell, 'unit', { decimal: 'dot', groupsThousands: true }),
-      );
+    : unitless.filter((cell) => (namedIn(cell) ?? 'in') === 'in' && isBare(cell));
   if (bare.length > 0) {
     // A unit that only a few cells name marks those as the exceptions.
-    const named = cells.flatMap(
-      (cell) => unitNamed(/\d ?([a-wyz]+|")/i.exec(cell)?.[1] ?? '', field) ?? [],
-    );
+    const named = cells.flatMap((cell) => namedIn(cell) ?? []);
     unit = named.length > bare.length ? agreed(named) : null;
     if (!unit) open.unit = bare[0];
   }
@@ -83,8 +87,9 @@ export function settleColumns(
   // The app's own export pairs its delimiter with its separator. In another comma-separated sheet,
   // 1.250 reads as it would in the form.
   const assumed: NumberStyle = { decimal: null };
-  if (table.delimiter === ',' && (fields.includes('id') || notation.decimal === 'dot'))
+  if (table.delimiter === ',' && (fields.includes('id') || notation.decimal === 'dot')) {
     assumed.decimal = 'dot';
+  }
   if (table.delimiter === ';' && fields.includes('id')) assumed.decimal = 'comma';
 
   const columns = fields.map((field, index) => {
