@@ -57,11 +57,6 @@ export class DeletionLog {
     }
   }
 
-  async clear(): Promise<void> {
-    await this.file.remove();
-    this.stored = [{ specimens: [], photos: [] }];
-  }
-
   async save(deletions: Deletions): Promise<void> {
     const text = JSON.stringify(deletions);
     const isEmpty = deletions.specimens.length + deletions.photos.length === 0;

@@ -71,7 +71,7 @@ export class StoredDocuments {
       if (!kept.has(path)) await this.files.remove(path);
     }
     await this.files.clearCaches();
-    await this.log.clear();
+    await this.log.save({ specimens: [...this.log.specimens], photos: [] });
   }
 
   losses(): Losses {

@@ -74,6 +74,10 @@ export class Ledger {
     this.corruptions.push({ mark, records });
   }
 
+  corruptedIn(text) {
+    return this.corruptions.flatMap(({ mark, records }) => (text.includes(mark) ? records : []));
+  }
+
   /** The storage no longer owes these records, or with none given, any. `Safeguards` takes over. */
   lost(records) {
     const isLost = ({ id }) => records?.some((record) => record.id === id) ?? true;

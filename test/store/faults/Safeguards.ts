@@ -13,8 +13,10 @@ export class Safeguards {
     for (const { id, updatedAt } of specimens) this.copied.set(id, updatedAt);
   }
 
-  shown(specimens) {
-    for (const { id } of specimens) this.deletions.delete(id);
+  /** A key that was unread at a deletion may bring back the specimen, or a form with its photos. */
+  shown({ specimens, draft }) {
+    for (const { id } of specimens.list) this.deletions.delete(id);
+    Object.assign(this.deletions.get(draft?.form.id) ?? {}, { photos: [] });
   }
 
   lost(specimens) {
@@ -32,7 +34,7 @@ export class Safeguards {
     }
 
     const ids = new Set(after.specimens.list.map(({ id }) => id));
-    this.shown(after.specimens.list);
+    this.shown(after);
     const deletions = before.specimens.list
       .filter(({ id }) => !ids.has(id))
       .map(({ id, photos }) => ({ id, photos, isAcknowledged: false }));
@@ -53,7 +55,7 @@ export class Safeguards {
     this.photosOfLost.clear();
   }
 
-  /** What is wrong with an app that read everything, and shows and offers these specimens. */
+  /** What is wrong with an app that read everything, and offers these specimens. */
   audit(shown, offered, files, setAside) {
     const acknowledged = [...this.deletions.values()].filter((each) => each.isAcknowledged);
     const within = (list, id, version = '') =>

@@ -62,7 +62,7 @@ export class Trial {
     await this.app.dispatch(recoverDraft());
 
     const { storage, specimens, sessions } = this.app.getState();
-    this.safeguards.shown(specimens.list);
+    this.safeguards.shown(this.app.getState());
     this.require(storage.isOpen && specimens.isLoaded && sessions.isLoaded, 'The app did not open');
     this.checkPhotos();
     if (this.faulty.isKilled) await this.relaunch();
@@ -94,7 +94,7 @@ export class Trial {
   private async retry() {
     this.phone.storage.failReads = false;
     await this.acknowledge(this.app.dispatch(retryStorage()));
-    this.safeguards.shown(this.app.specimens());
+    this.safeguards.shown(this.app.getState());
   }
 
   private async clear(scope) {
@@ -107,7 +107,7 @@ export class Trial {
     }
     this.ledger.cleared(kinds, isCleared);
     if (scope === 'all') this.safeguards.cleared();
-    await this.acknowledge(isCleared);
+    await this.acknowledge(isCleared, this.safeguards.userChanged(before, this.app.getState()));
     if (!isCleared || scope !== 'all') return;
     const { storage, files } = this.phone;
     const left = [...storage.values.keys(), ...files.stored.keys(), ...files.texts.keys()];
@@ -126,8 +126,9 @@ export class Trial {
 
   private lose(choice, isAll) {
     this.faulty.isKilled = true;
-    const records = loseValues(this.phone.storage.values, choice, isAll);
+    const { text, records } = loseValues(this.phone.storage.values, choice, isAll);
     this.ledger.lost(isAll ? undefined : records);
+    this.ledger.lost(this.ledger.corruptedIn(text));
     this.safeguards.lost(records.filter(({ photos }) => photos));
   }
 

@@ -17,7 +17,7 @@ export function corruptValue(values, choice, mark) {
   return lost.filter((record) => record.id);
 }
 
-/** Takes one key away, or all of them, as AsyncStorage itself does. Gives the records in them. */
+/** Takes one key away, or all of them, as AsyncStorage itself does. Gives what they held. */
 export function loseValues(values, choice, isAll) {
   const keys = [...values.keys()];
   const lost = isAll
@@ -28,9 +28,11 @@ export function loseValues(values, choice, isAll) {
           choice,
         ),
       ];
-  return lost.flatMap((key) => {
-    const [text, kind] = [values.get(key), /specimens|sessions/.exec(key)?.[0]];
-    values.delete(key);
-    return kind ? parseRecords(kind, text).records : [];
+  const text = lost.map((key) => values.get(key)).join();
+  const records = lost.flatMap((key) => {
+    const kind = /specimens|sessions/.exec(key)?.[0];
+    return kind ? parseRecords(kind, values.get(key)).records : [];
   });
+  for (const key of lost) values.delete(key);
+  return { text, records };
 }
