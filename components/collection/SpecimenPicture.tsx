@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { StoredPhoto } from '@/components/collection/StoredPhoto';
-import { GemDrawing, gemTint } from '@/components/ui/GemDrawing';
+import { GemDrawing } from '@/components/ui/GemDrawing';
 import { thumbnailOf } from '@/utils/collection/photoPaths';
 import { drawingOf } from '@/utils/collection/specimenDrawing';
 import type { SpecimenSeed } from '@/utils/collection/specimenForm';
+import { gemTint } from '@/utils/drawing/stoneLayers';
 
 interface SpecimenPictureProps {
   specimen: SpecimenSeed;
