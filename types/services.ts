@@ -1,3 +1,4 @@
+import type { Printer } from './print';
 import type { Decimal } from './settings';
 
 export interface KeyValueStorage {
@@ -89,11 +90,6 @@ export interface FileExchange {
   createExportFolder(name: string): Promise<ExportFolder | null>;
   pickFile(kind: FileKind): Promise<PickedFile | null>;
   pickFolder(): Promise<PickedFolder | null>;
-}
-
-export interface Printer {
-  /** Opens the system's print dialog with a whole HTML document. A cancel resolves. */
-  print(html: string): Promise<void>;
 }
 
 export interface DeviceInfo {

@@ -6,6 +6,7 @@ import { SpecimenPicker } from '@/components/collection/SpecimenPicker';
 import { SpecimenRow } from '@/components/collection/SpecimenRow';
 import { SessionNotes } from '@/components/history/SessionNotes';
 import { SessionSnapshot } from '@/components/history/SessionSnapshot';
+import { PrintButton } from '@/components/print/PrintButton';
 import { Button } from '@/components/ui/Button';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import { MissingPage } from '@/components/ui/MissingPage';
@@ -14,6 +15,7 @@ import { goBack, openResults, openSpecimen } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector, useSpecimen } from '@/hooks/storeHooks';
 import { useDeleteSession } from '@/hooks/useDeleteSession';
 import { useLastDefined } from '@/hooks/useLastDefined';
+import { printSession } from '@/store/actions/printActions';
 import { rerun } from '@/store/actions/runActions';
 import { linkSession } from '@/store/actions/sessionActions';
 import { selectSession } from '@/store/selectors';
@@ -50,11 +52,14 @@ export default function SessionRoute(): ReactElement {
       subtitle={`${formatMoment(session.createdAt)} · Library ${session.libraryVersion}`}
       onBack={goBack}
       actions={
-        <DeleteButton
-          noun="session"
-          text="Its readings and results leave History. A linked specimen stays."
-          onDelete={handleDelete}
-        />
+        <>
+          <PrintButton job={() => printSession(session)} />
+          <DeleteButton
+            noun="session"
+            text="Its readings and results leave History. A linked specimen stays."
+            onDelete={handleDelete}
+          />
+        </>
       }
       footer={
         <>

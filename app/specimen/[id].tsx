@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 
 import { SessionRow } from '@/components/history/SessionRow';
+import { PrintButton } from '@/components/print/PrintButton';
 import { DeleteSpecimenButton } from '@/components/specimen/DeleteSpecimenButton';
 import { SpecimenActions } from '@/components/specimen/SpecimenActions';
 import { SpecimenProfile } from '@/components/specimen/SpecimenProfile';
@@ -14,6 +15,7 @@ import { MissingPage } from '@/components/ui/MissingPage';
 import { goBack, openSession, openSpecimenForm } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector, useSpecimen } from '@/hooks/storeHooks';
 import { useLastDefined } from '@/hooks/useLastDefined';
+import { printSpecimen } from '@/store/actions/printActions';
 import { duplicateSpecimen } from '@/store/actions/specimenActions';
 import { specimenTitle } from '@/utils/collection/identity';
 import { specimenSubtitle } from '@/utils/collection/specimenFacts';
@@ -49,6 +51,7 @@ export default function SpecimenRoute(): ReactElement {
             label="Duplicate"
             onPress={() => dispatch(duplicateSpecimen(specimen)).then(openSpecimenForm)}
           />
+          <PrintButton job={() => printSpecimen(specimen)} />
           <DeleteSpecimenButton id={id} />
         </>
       }

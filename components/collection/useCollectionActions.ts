@@ -4,6 +4,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import type { MenuItem } from '@/components/collection/ActionMenu';
+import { usePrintMenu } from '@/components/print/usePrintMenu';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useTask } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
@@ -32,6 +33,7 @@ export function useCollectionActions(): CollectionActions {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const undo = useUndoImport();
+  const printing = usePrintMenu();
   const canUndo = useAppSelector((state) => state.lastImport !== null);
   const { run, activity } = useTask(() => {
     showToast({ message: EXPORT_FAILED });
@@ -53,7 +55,8 @@ export function useCollectionActions(): CollectionActions {
         icon: FileSpreadsheet,
         onPress: () => exportSheet(specimens),
       },
+      ...printing.itemsOf(specimens),
     ],
-    activity,
+    activity: activity ?? printing.activity,
   };
 }

@@ -23,7 +23,7 @@ export function createMemoryServices() {
     encoder: createMemoryEncoder(files),
     files,
     exchange: new MemoryExchange(files),
-    printer: new MemoryPrinter(),
+    printer: new MemoryPrinter(files),
     device,
     systemSettingsOpened: 0,
     async openSystemSettings() {

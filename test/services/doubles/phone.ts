@@ -11,12 +11,15 @@ import { disk } from './disk';
 import { documentPicker, fileSystemModule } from './fileSystem';
 import { heldImages, imageFile, imageManipulatorModule } from './imageManipulator';
 import { imagePicker, imagePickerModule } from './imagePicker';
+import { assetModule, printDialog, printModule } from './print';
 import { localizationModule, sharingModule, system } from './system';
 
 const NATIVE_MODULES: Record<string, object> = {
   FileSystem: fileSystemModule,
   ExponentImagePicker: imagePickerModule,
   ExpoImageManipulator: imageManipulatorModule,
+  ExpoPrint: printModule,
+  ExpoAsset: assetModule,
   ExpoSharing: sharingModule,
   ExpoLocalization: localizationModule,
   ExpoCrypto: { randomUUID },
@@ -34,9 +37,18 @@ jest.mock('expo-constants', () => {
 });
 
 beforeEach(() => {
-  for (const part of [disk, documentPicker, imagePicker, system]) part.reset();
+  for (const part of [disk, documentPicker, imagePicker, printDialog, system]) part.reset();
   heldImages.clear();
   storedValues.clear();
 });
 
-export { disk, documentPicker, heldImages, imageFile, imagePicker, storedValues, system };
+export {
+  disk,
+  documentPicker,
+  heldImages,
+  imageFile,
+  imagePicker,
+  printDialog,
+  storedValues,
+  system,
+};
