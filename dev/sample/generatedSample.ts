@@ -2,9 +2,9 @@ import { seededRandom } from '@/bench/accuracy/random';
 import type { Random } from '@/bench/accuracy/random';
 import { OVER_THE_LIMIT } from '@/bench/accuracy/stone';
 import { MINERALS } from '@/constants/library';
-import { REFRACTOMETER_LIMIT } from '@/constants/readings';
+import { PARAM_RULES, REFRACTOMETER_LIMIT } from '@/constants/readings';
 import type { Commonness, GemColor, Mineral } from '@/types/mineral';
-import type { Readings } from '@/types/reading';
+import type { ParamInput, ParamKey, Readings } from '@/types/reading';
 import type { Specimen } from '@/types/specimen';
 import { identifiedAs } from '@/utils/collection/identity';
 import { photoPath } from '@/utils/collection/photoPaths';
@@ -68,6 +68,11 @@ function specimenOf({ mineral, color, daysAgo }: Stone, place: number, random: R
   };
 }
 
+/** Gold is denser than the form takes. */
+function enterable(key: ParamKey, value: number): ParamInput | null {
+  return value * 1000 <= PARAM_RULES[key].high ? single(value) : null;
+}
+
 function readingsOn({ mineral, color }: Stone, random: Random): Readings {
   const gap = rounded(random.between(mineral.birefringenceMin, mineral.birefringenceMax), 3);
   const low = rounded(random.between(mineral.riMin, mineral.riMax - gap), 3);
@@ -77,8 +82,8 @@ function readingsOn({ mineral, color }: Stone, random: Random): Readings {
   const sg = rounded(random.between(mineral.sgMin, mineral.sgMax), 2);
   return {
     ri: isOnScale ? ri : OVER_THE_LIMIT,
-    birefringence: hasTwoEdges ? single(gap) : null,
-    sg: chance(random, 0.6) ? single(sg) : null,
+    birefringence: hasTwoEdges ? enterable('birefringence', gap) : null,
+    sg: chance(random, 0.6) ? enterable('sg', sg) : null,
     color: chance(random, 0.7) ? color : null,
     opticCharacter: !mineral.isAggregate && chance(random, 0.3) ? mineral.opticCharacter : null,
   };
