@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { LucideIcon } from 'lucide-react-native';
@@ -21,14 +22,18 @@ interface ActionMenuProps {
 
 /** A short list of things to do. It closes as one is chosen. */
 export function ActionMenu({ title, groups, onClose }: ActionMenuProps): ReactElement {
+  // The choice waits for the dialog to go: iOS would take down a system sheet presented on it.
+  const chosen = useRef<() => void>(null);
+  useEffect(() => () => chosen.current?.(), []);
+
   const renderItem = ({ label, icon, onPress }: MenuItem): ReactElement => (
     <Tappable
       key={label}
       role="button"
       aria-label={label}
       onPress={() => {
+        chosen.current = onPress;
         onClose();
-        onPress();
       }}
       className="min-h-12 flex-row items-center gap-3 py-1.5 active:opacity-60"
     >
