@@ -9,10 +9,11 @@ import { ExportReminder } from '@/components/settings/ExportReminder';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Segmented } from '@/components/ui/Segmented';
 import { STATUS_LABELS } from '@/constants/vocabulary';
-import { useAppSelector } from '@/hooks/storeHooks';
+import { useAppSelector, useDecimal } from '@/hooks/storeHooks';
 import type { CollectionBrowser } from '@/hooks/useCollectionView';
 import type { CollectionTab, CollectionView } from '@/types/specimen';
 import { filterByTab } from '@/utils/collection/browseCollection';
+import { formatGrouped } from '@/utils/numbers/formatNumber';
 
 const TABS: CollectionTab[] = ['all', 'unknown', 'needs_testing'];
 
@@ -47,10 +48,11 @@ const SearchAndSort = memo(function SearchAndSort({
 export function CollectionControls({ browser }: { browser: CollectionBrowser }): ReactElement {
   const { view, found, shown, change, searchKey } = browser;
   const { list, isLoaded } = useAppSelector((state) => state.specimens);
+  const decimal = useDecimal();
   const tabs = TABS.map((value) => ({
     value,
     label: value === 'all' ? 'All' : STATUS_LABELS[value],
-    count: isLoaded ? filterByTab(found, value).length : undefined,
+    count: isLoaded ? formatGrouped(filterByTab(found, value).length, decimal) : undefined,
   }));
 
   return (

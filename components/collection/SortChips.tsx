@@ -24,7 +24,11 @@ export function SortChips({
   onChange,
 }: Sort & { onChange: (sort: Sort) => void }): ReactElement {
   return (
-    <View role="group" aria-label="Sort" className="-mr-4 flex-row flex-wrap gap-x-1">
+    <View
+      role="group"
+      aria-label="Sort"
+      className="-mr-4 flex-row flex-wrap gap-x-1 max-[359px]:gap-x-0.5"
+    >
       {(Object.keys(DIRECTIONS) as CollectionOrder[]).map((each) => {
         const isOn = each === order;
         const label = capitalize(each);

@@ -67,7 +67,7 @@ export function DetailFields(): ReactElement {
           placeholder="A year or a date"
           autoCorrect={false}
         />
-        <DraftTextField name="source" label="Source" placeholder="Dealer, show or self-collected" />
+        <DraftTextField name="source" label="Source" placeholder="Dealer, show or field trip" />
         <DraftTextField
           name="price"
           label="Price"

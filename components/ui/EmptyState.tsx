@@ -15,7 +15,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, text, action }: EmptyStateProps): ReactElement {
   return (
-    <View className="items-center gap-2 py-12">
+    <View className="items-center gap-2 py-10">
       <IconWell icon={icon} size={72} />
       <AppText role="heading" aria-level={2} size="heading" className="mt-3 text-center">
         {title}

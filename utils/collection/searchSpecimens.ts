@@ -47,6 +47,9 @@ export function prepareSearch(specimens: readonly Specimen[]): void {
 const LETTER = 'a-z\\u00c0-\\u052f';
 const ONE_LETTER = new RegExp(`^[${LETTER}]$`);
 
+/** The letter leads the pattern, so that the engine can skip to it. */
+const wordBeginning = (letter: string): string => `${letter}(?<![${LETTER}].)`;
+
 /** Keeps a long paste from being tried against the places in every way. */
 const MAX_PLACE_WORDS = 12;
 
@@ -54,7 +57,7 @@ const MAX_PLACE_WORDS = 12;
 function testFor(word: string): (text: string) => boolean {
   let source: string | undefined;
   if (/^\d/.test(word)) source = `(?:^|[^\\d.]|\\D\\.)0*${word.replace(/\./g, '\\.')}(?!\\.?\\d)`;
-  else if (ONE_LETTER.test(word)) source = `(?:^|[^${LETTER}])${word}(?![${LETTER}])`;
+  else if (ONE_LETTER.test(word)) source = `${wordBeginning(word)}(?![${LETTER}])`;
   else if (GEM_COLORS.some((color) => color === word)) source = `\\b${word}`;
   const pattern = source ? new RegExp(source) : null;
   return (text) => text.includes(word) && (pattern?.test(text) ?? true);
@@ -139,7 +142,7 @@ export function searchSpecimens(
   }
   const hits = withWords(specimens, words);
   if (hits.length === 0 && isWordBegun(specimens, query, words)) {
-    const begun = new RegExp(`(?:^|[^${LETTER}])${words[words.length - 1]}`);
+    const begun = new RegExp(wordBeginning(words[words.length - 1]));
     return withWords(specimens, words.slice(0, -1)).filter((each) => begun.test(searchText(each)));
   }
   return numberedFirst(inNamedPlaces(specimens, hits, words), query, words);
