@@ -147,6 +147,7 @@ test.each([
   ['Saphire', { mineralId: null, mineralName: 'Saphire' }],
   ['autunite', { mineralId: null, mineralName: 'Autunite' }],
   ['garnet', { mineralId: null, mineralName: 'Garnet' }],
+  ['Red garnet on matrix', { mineralId: null, mineralName: 'Garnet', color: 'red' }],
   ['Jade', { mineralId: null, mineralName: 'Jade' }],
   ['Ruby?', { mineralId: 'corundum', name: 'Ruby?', status: 'needs_testing' }],
   ['Pumpkin calcite', { mineralId: 'calcite', name: 'Pumpkin calcite' }],

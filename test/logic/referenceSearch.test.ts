@@ -28,6 +28,7 @@ test.each([
   ['Actinolite var. Nephrite', 'nephrite', null],
   ['Tanzanite (Zoisite)', 'zoisite', 'Tanzanite'],
   ["Gypsum (ram's horn)", 'gypsum', null],
+  ['Turquoise (dyed howlite)', 'howlite', 'Dyed howlite'],
   ['Phantom quartz', 'quartz', 'Phantom quartz'],
   ['rough diamond', 'diamond', null],
   ['emerald cut diamond', 'diamond', null],
@@ -162,6 +163,7 @@ test.each([
   ['Amethyst (with calcite)', ['Amethyst', 'calcite']],
   ['Desert rose (gypsum/baryte)', ['Desert rose (gypsum/baryte)']],
   ['Black and white agate', ['Black and white agate']],
+  ['Sapphire, 1.2 ct oval', ['Sapphire, 1.2 ct oval']],
   ['Garnet on matrix', ['Garnet on matrix']],
   ['Ruby, synthetic', ['Ruby, synthetic']],
 ])('"%s" lists %j', (text, names) => {

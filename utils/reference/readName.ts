@@ -60,8 +60,8 @@ function decisive(mentions: Mention[], { words, asideAt }: Phrase): Mention[] {
       at === all.length - 1 &&
       isSpecies(mention) &&
       (/^v(ar(iety)?)?$/.test(words[asideAt]) || !all.slice(0, at).some(isSpecies)),
-    // "Gypsum (ram's horn)"
-    ({ places }) => places[0] < asideAt,
+    // "Gypsum (ram's horn)", but "Turquoise (dyed howlite)"
+    ({ places }) => (words[asideAt] === 'dyed' ? places[0] >= asideAt : places[0] < asideAt),
   ];
   return rules.reduce((kept, rule) => {
     if (commonMeanings(kept).length > 0) return kept;

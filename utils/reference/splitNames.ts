@@ -9,7 +9,11 @@ const BRACKETED_LINK = new RegExp(`\\(((?:${LINK_WORDS})\\s[^()]*)\\)`, 'gi');
 
 const onlyDescribes = (text: string): boolean =>
   writtenWords(text).every(
-    (word) => isDescription(word) || GROWTH_WORDS.has(word) || DISCLAIMERS.has(word),
+    (word) =>
+      /^(\d|(x|cts?|g|[cm]m)$)/.test(word) ||
+      isDescription(word) ||
+      GROWTH_WORDS.has(word) ||
+      DISCLAIMERS.has(word),
   );
 
 /** Whether the second says more of the first: "Corundum, ruby", "Quartz, smoky", "Ruby/corundum". */

@@ -77,7 +77,7 @@ export const GROWTH_WORDS = setOf(
 );
 
 /** Words that take a name away from the material that it stands for alone. */
-export const DISCLAIMERS = setOf(`imitation simulated simulant faux fake false not like doublet
+export const DISCLAIMERS = setOf(`imitation simulated simulant faux fake nano false not like doublet
   triplet composite reconstituted hpht pseudo meta para proto clino ortho ferro ferri magnesio oxy
   fluoro chloro potassic chromo alumino fossil fossilized petrified agatized opalized dinosaur`);
 

@@ -33,7 +33,18 @@ function holdsAll(text: string, { mineralName, variety, color }: StoneIdentity):
   return !text.includes('?') && writtenWords(text).every((word) => held.includes(word));
 }
 
+/** A group keeps its bare name, so that "Red garnet on matrix" is listed with the garnets. */
 function asTyped(text: string): StoneIdentity | null {
+  const { names, isDoubtful } = readName(phraseOf(text));
+  const group = names.length > 1 && !isDoubtful && names[0].otherName;
+  if (group)
+    return {
+      mineralId: null,
+      mineralName: group,
+      variety: null,
+      color: names.find(({ color }) => color)?.color ?? null,
+    };
+
   const name = text
     .replace(/\s+\([^)]*\)|\?/g, '')
     .replace(/\s+/g, ' ')
