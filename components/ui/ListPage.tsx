@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
@@ -15,7 +15,7 @@ import { useBottomClearance } from '@/hooks/useBottomClearance';
 
 interface ListPageProps<T> extends ScreenProps, ScreenTitleProps {
   items: readonly T[];
-  keyOf: (item: T) => string;
+  keyOf: (item: T, index: number) => string;
   renderItem: (item: T) => ReactElement;
   /** Shown under the header when there are no items. */
   empty?: ReactNode;
@@ -65,6 +65,11 @@ export function ListPage<T>({
     Math.max(keyboard, frame.footer ? 0 : clearance) +
     (floating ? METRICS.floatingRoom : 0);
   const cell = columns > 1 ? 'grow p-1.5' : 'px-1.5 py-1';
+  // With a constant `renderItem`, a cell whose item stays is not redrawn.
+  const renderCell = useCallback(
+    ({ item }: { item: T }) => <View className={cell}>{renderItem(item)}</View>,
+    [cell, renderItem],
+  );
   return (
     <Screen {...frame} hasAside={Boolean(aside)} floating={floating}>
       <FlashList
@@ -75,7 +80,7 @@ export function ListPage<T>({
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         overrideProps={FIRST_BATCH}
         keyExtractor={keyOf}
-        renderItem={({ item }) => <View className={cell}>{renderItem(item)}</View>}
+        renderItem={renderCell}
         maintainVisibleContentPosition={FROM_THE_TOP}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: METRICS.gutter - CELL_PADDING, paddingBottom }}

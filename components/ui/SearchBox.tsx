@@ -1,4 +1,4 @@
-import { startTransition, useState } from 'react';
+import { memo, startTransition, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Search from 'lucide-react-native/icons/search';
@@ -17,7 +17,11 @@ interface SearchBoxProps {
 const LENS = <Search size={18} color={PALETTE.quiet} />;
 
 /** It holds its own text, so a key shows at once and the list follows when it can. */
-export function SearchBox({ label, onSearch, autoFocus }: SearchBoxProps): ReactElement {
+export const SearchBox = memo(function SearchBox({
+  label,
+  onSearch,
+  autoFocus,
+}: SearchBoxProps): ReactElement {
   const [value, setValue] = useState('');
   const handleChange = (text: string): void => {
     setValue(text);
@@ -44,4 +48,4 @@ export function SearchBox({ label, onSearch, autoFocus }: SearchBoxProps): React
       )}
     </View>
   );
-}
+});
