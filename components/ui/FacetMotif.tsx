@@ -11,9 +11,18 @@ const BRILLIANT =
 /** Not a class: Tailwind's transforms need its base layer, and break on phones without it. */
 const TILT = { transform: [{ rotate: '12deg' }] };
 
-export const FacetMotif = memo(function FacetMotif(): ReactElement {
+/** Raised, it ends above the controls at the top right. */
+export const FacetMotif = memo(function FacetMotif({
+  isRaised,
+}: {
+  isRaised: boolean;
+}): ReactElement {
   return (
-    <View aria-hidden className="pointer-events-none absolute -right-5 -top-5" style={TILT}>
+    <View
+      aria-hidden
+      className={`pointer-events-none absolute -right-5 ${isRaised ? '-top-[74px]' : '-top-5'}`}
+      style={TILT}
+    >
       <Svg width={112} height={96} viewBox="0 0 140 120">
         <Path
           d={BRILLIANT}

@@ -50,7 +50,7 @@ export function Screen({
         className="w-full max-w-content flex-1 self-center"
         style={{ marginTop: top, paddingLeft: left, paddingRight: right }}
       >
-        {!hasAside && !actions && <FacetMotif />}
+        <FacetMotif isRaised={Boolean(hasAside || actions)} />
         {onBack && (
           <View className="flex-row items-center px-2 pt-1">
             <IconButton label="Back" icon={ChevronLeft} size={26} onPress={onBack} />
