@@ -6,9 +6,13 @@ const { withNativeWind } = require('nativewind/metro');
 module.exports = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
-  // A module is evaluated when it is first used, so start-up pays only for Identify.
   config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+    transform: {
+      // A module is evaluated when it is first used, so start-up pays only for Identify.
+      inlineRequires: true,
+      // Expo's own import transform gives each export a getter, which adds 4% to the bytecode.
+      experimentalImportSupport: false,
+    },
   });
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),
