@@ -1,7 +1,10 @@
 import { expect, test } from './support/fixtures';
 import { restingBox } from './support/gestures';
 
+test.use({ viewport: { width: 320, height: 568 } });
+
 async function scrollDown(app, title) {
+  await restingBox(app.heading(title));
   await app.heading(title).hover();
   await app.page.mouse.wheel(0, 600);
   await expect(app.heading(title)).not.toBeInViewport();
@@ -31,7 +34,6 @@ for (const section of ['Identify', 'Reference']) {
 }
 
 test('a toast leaves the input that the next test asks for in sight', async ({ app, page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('/');
   await app.identify({ 'Specific Gravity': '4.00' });
   await app.holdCountdowns();
