@@ -4,9 +4,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { PALETTE } from '@/constants/tokens';
-
-const BRILLIANT =
-  'M36 8H104L134 42L70 116L6 42ZM6 42H134M36 8L46 42L70 8L94 42L104 8M46 42L70 116L94 42';
+import { GEM_OUTLINE } from '@/utils/drawing/gemOutline';
 
 /** Not a class: Tailwind's transforms need its base layer, and break on phones without it. */
 const TILT = { transform: [{ rotate: '12deg' }] };
@@ -25,7 +23,7 @@ export const FacetMotif = memo(function FacetMotif({
     >
       <Svg width={112} height={96} viewBox="0 0 140 120">
         <Path
-          d={BRILLIANT}
+          d={GEM_OUTLINE}
           fill="none"
           stroke={PALETTE.champagne}
           strokeOpacity={0.35}
