@@ -33,7 +33,7 @@ export interface ReadableFile {
   size(): Promise<number>;
   bytes(): Promise<Uint8Array>;
   /** The same bytes, a piece at a time. Each is valid only until the next is asked for. */
-  chunks(): AsyncIterable<Uint8Array>;
+  chunks(): AsyncIterableIterator<Uint8Array>;
 }
 
 /** Files under the document directory. A path is relative to it, such as `photos/<id>.jpg`. */

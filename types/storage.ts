@@ -52,7 +52,7 @@ const pageHintSchema = z.object({
   newestPages: z.array(z.number()),
 });
 
-/** Where to look first at launch. A hint that is wrong or missing costs only time. */
+/** Where to look first at launch, and how far at least. A hint may be wrong or missing. */
 export const pageHintsSchema = z.object({ specimens: pageHintSchema, sessions: pageHintSchema });
 
 export type PageHint = z.infer<typeof pageHintSchema>;

@@ -67,7 +67,7 @@ export class PagedRecords<K extends PagedKind> {
       this.written?.slice(0, NEWEST_COUNT).map(({ id }) => this.pageOf.get(id)),
     );
     return {
-      pageCount: keys.findLastIndex(({ hasValue }) => hasValue) + 1,
+      pageCount: keys.findLastIndex(({ condition }) => condition !== 'absent') + 1,
       newestPages: keys.flatMap((key, index) => (newest.has(key) ? index : [])),
     };
   }

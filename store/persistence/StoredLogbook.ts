@@ -72,7 +72,7 @@ export class StoredLogbook {
     await this.specimens.save(specimens.list, report);
     await this.sessions.save(sessions.list, (done) => report(specimens.list.length + done));
     await this.draft.saveOnly(draft && storableDraft(draft));
-    if (!this.mayHideRecords()) await this.saveHints();
+    await this.saveHints();
   }
 
   async removeSessions(): Promise<void> {
@@ -122,7 +122,7 @@ export class StoredLogbook {
   private async saveHints(): Promise<void> {
     const hints = { specimens: this.specimens.hint(), sessions: this.sessions.hint() };
     const isLarge = Math.max(hints.specimens.pageCount, hints.sessions.pageCount) > BATCH;
-    await this.hints.saveOnly(isLarge ? hints : null).catch(() => undefined);
+    await this.hints.saveOnly(isLarge ? hints : null);
   }
 
   private forgetDeletedSessions(sessions: readonly Session[]): void {

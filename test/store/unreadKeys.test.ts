@@ -6,6 +6,7 @@ import { image } from '@/test/standIns/memoryPhotos';
 import { createMemoryServices } from '@/test/standIns/memoryServices';
 
 import { contentsOf, launch } from './support/app';
+import { bareSession, exportFile, times } from './support/records';
 
 const KEYS = ['settings', 'catalog', 'draft', 'specimens:0', 'sessions:0'].map(
   (key) => `loupebook:${key}`,
@@ -141,4 +142,11 @@ test('a key that rejects once and then reads null stays unread, with its photos'
 
   storage.values.set('loupebook:specimens:0', page);
   expect((await launch(app.phone)).specimens()).toEqual(expect.arrayContaining([added, specimen]));
+});
+
+test('a page behind seven unread keys is still found when the page before them goes missing', async () => {
+  const app = await launchWithout(createMemoryServices(), 'sessions:[1-7]');
+  await app.restore(exportFile({ sessions: times(23, bareSession) }));
+  app.phone.storage.values.delete('loupebook:sessions:0');
+  expect((await launch(app.phone)).sessions()).toHaveLength(3);
 });

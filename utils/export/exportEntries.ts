@@ -26,7 +26,7 @@ export async function* exportEntries(
 ): AsyncGenerator<ExportEntry> {
   const total = await file.size();
   if (total > MAX_RESTORE_MB * 1e6) throw new FileRefusal('tooLarge');
-  const chunks = file.chunks()[Symbol.asyncIterator]();
+  const chunks = file.chunks();
   const json = new JsonReader(chunks, createRecordParser());
   const pace = createPacer();
   let room = MAX_VALUE_LENGTH;
