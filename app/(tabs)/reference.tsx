@@ -17,6 +17,7 @@ import { useNameIndex } from '@/hooks/useNameIndex';
 import { useTopRowsFirst } from '@/hooks/useTopRowsFirst';
 import { countFilters, NO_FILTERS } from '@/utils/reference/filterMinerals';
 import { searchMinerals } from '@/utils/reference/searchNames';
+import { isSameName } from '@/utils/reference/nameIndex';
 import type { MineralName } from '@/utils/reference/nameIndex';
 import { countOf } from '@/utils/text/wording';
 
@@ -36,7 +37,7 @@ export default function ReferenceRoute(): ReactElement {
   const [resets, setResets] = useState(0);
   const items = useMemo(() => searchMinerals(query, filters), [filters, query]);
 
-  const rows = useTopRowsFirst(items, query);
+  const rows = useTopRowsFirst(items, query, isSameName);
 
   const active = countFilters(filters);
   const filtersButton = useMemo(

@@ -10,6 +10,7 @@ import { candidateTitle, manMadeKind } from '@/utils/library/titles';
 import { colorsOfVariety } from '@/utils/library/varieties';
 import { formatRange } from '@/utils/readings/formatReading';
 import { mineralSpan } from '@/utils/readings/spans';
+import { isSameName } from '@/utils/reference/nameIndex';
 import type { MineralName } from '@/utils/reference/nameIndex';
 import { foldText } from '@/utils/text/foldText';
 import { capitalize, dotted } from '@/utils/text/wording';
@@ -26,7 +27,7 @@ function isSameRow(
   { item, ...rest }: MineralRowProps,
   { item: other, ...others }: MineralRowProps,
 ): boolean {
-  return shallowEqual(item, other) && shallowEqual(rest, others);
+  return isSameName(item, other) && shallowEqual(rest, others);
 }
 
 export const MineralRow = memo(function MineralRow({

@@ -34,6 +34,10 @@ export function standing(name: MineralName): number {
   return COMMONNESS_ORDER.indexOf(commonness) * 2 + Number(isSynthetic) + remoteness(name) / 4;
 }
 
+export function isSameName(a: MineralName, b: MineralName): boolean {
+  return (['mineral', 'variety', 'otherName', 'color'] as const).every((key) => a[key] === b[key]);
+}
+
 export function ownName(mineral: Mineral): MineralName {
   return { mineral, variety: null, otherName: null, color: null };
 }
