@@ -27,7 +27,7 @@ const renderRow = (item: MineralName): ReactElement => (
   <MineralRow item={item} onPress={handleOpen} />
 );
 
-const keyByPlace = (_: MineralName, place?: number): string => String(place);
+const keyByPlace = (_: MineralName, place: number): string => String(place);
 
 export default function ReferenceRoute(): ReactElement {
   useNameIndex();

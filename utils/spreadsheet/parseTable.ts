@@ -117,7 +117,7 @@ function headerOf(cell: string, unit: string, index: number): string {
 }
 
 function allRows(text: string, delimiter: string): TableRow[] {
-  const most = SHEET_LIMITS.rows + TOP_ROWS + 1;
+  const most = SHEET_LIMITS.rows + 2 * TOP_ROWS;
   const { rows, brokenAt } = splitRows(text, delimiter, most);
   if (!brokenAt) return rows;
   // Tab-separated files are also written with no quoting at all.
