@@ -52,6 +52,8 @@ test('a color beside a name is kept, and picks no variety of another color', () 
 
 test.each([
   ['saphire', 'corundum', 'Sapphire'],
+  ['saph', 'corundum', 'Sapphire'],
+  ['crysocolla', 'chrysocolla', null],
   ['blue saphire', 'corundum', 'Sapphire'],
   ['berl', 'beryl', null],
   ['emrald', 'beryl', 'Emerald'],

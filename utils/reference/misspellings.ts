@@ -37,17 +37,17 @@ export function respellings(word: string): string[] {
   const swapped = transpositions(word).filter((each) => byWord.has(each));
   if (swapped.length > 0) return swapped;
 
-  // A misspelling is usually right in its first letter, and otherwise in its length.
+  // A misspelling is usually right in its first letters, and otherwise in its length.
+  const startsAlike =
+    (letters: number) =>
+    (each: string): boolean =>
+      each.startsWith(word.slice(0, letters)) &&
+      (byWord.has(each) || each.length < word.length + 3);
+  const isAsLong = (each: string): boolean => Math.abs(each.length - word.length) < 2;
   spellings ??= [...new Set([...byWord.keys(), ...byJoined.keys()])];
-  const sameStart = nearest(
-    word,
-    spellings.filter(
-      (each) => each[0] === word[0] && (byWord.has(each) || each.length < word.length + 3),
-    ),
-  );
-  if (sameStart.length > 0) return sameStart;
-  return nearest(
-    word,
-    spellings.filter((each) => Math.abs(each.length - word.length) < 2),
-  );
+  for (const isCandidate of [startsAlike(2), startsAlike(1), isAsLong]) {
+    const found = nearest(word, spellings.filter(isCandidate));
+    if (found.length > 0) return found;
+  }
+  return [];
 }
