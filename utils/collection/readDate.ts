@@ -74,7 +74,8 @@ function monthNumber(text: string): number {
 export function isStoredDate(date: string): boolean {
   if (!/^(?:1[6-9]|20)\d\d(?:-\d\d){0,2}$/.test(date)) return false;
   const [year, month = 1, day = 1] = date.split('-').map(Number);
-  return new Date(Date.UTC(year, month - 1, day)).toISOString().startsWith(date);
+  // A day or a month that does not exist runs over into another month.
+  return new Date(Date.UTC(year, month - 1, day)).getUTCMonth() === month - 1;
 }
 
 function storedDate(year: string, month?: string, day?: string): string | null {

@@ -104,7 +104,7 @@ export function isRowOfUnits(cells: readonly string[]): boolean {
 }
 
 export function isKnownHeader(header: string): boolean {
-  if (!header || header.length > 60) return false;
+  if (!header || header.length > 60 || /^\W?\d/.test(header)) return false;
   const key = headerKey(header);
   return Object.values(HEADER_RULES).some((rules) => rules.some(([, rule]) => rule.test(key)));
 }

@@ -65,7 +65,9 @@ function headerScore({ cells }: TableRow): number {
 
 /** The delimiter that gives the most known headers, or else the most rows of one width. */
 function findDelimiter(text: string): string {
-  const tried = DELIMITERS.filter((each) => text.includes(each)).map((delimiter) => {
+  const present = DELIMITERS.filter((each) => text.includes(each));
+  if (present.length < 2) return present[0] ?? ',';
+  const tried = present.map((delimiter) => {
     const { rows } = splitRows(text, delimiter, TOP_ROWS);
     const split = rows.filter(({ cells }) => cells.length > 1);
     const alike = split.map(
@@ -79,7 +81,7 @@ function findDelimiter(text: string): string {
       rows: Math.max(0, ...alike),
     };
   });
-  return tried.sort((a, b) => b.headers - a.headers || b.rows - a.rows)[0]?.delimiter ?? ',';
+  return tried.sort((a, b) => b.headers - a.headers || b.rows - a.rows)[0].delimiter;
 }
 
 /** Where the table starts, under any title, and whether it starts with a header. */
