@@ -1,11 +1,6 @@
 import { MINERALS_BY_ID } from '@/constants/library';
-import {
-  applyIdentification,
-  chooseCandidate,
-  rerun,
-  saveRun,
-  widenRun,
-} from '@/store/actions/runActions';
+import { applyIdentification } from '@/store/actions/outcomeActions';
+import { chooseCandidate, rerun, saveRun, widenRun } from '@/store/actions/runActions';
 import { deleteSession, linkSession, saveSession } from '@/store/actions/sessionActions';
 import { changeSettings } from '@/store/actions/storageActions';
 import { selectRun } from '@/store/selectors';
