@@ -6,12 +6,33 @@ const globals = require('globals');
 const LAYERS = ['app', 'components', 'hooks', 'store', 'utils', 'constants', 'types'];
 const SHIPPED = [...LAYERS, 'services', 'index.tsx', 'LoupebookApp.tsx'];
 
-const zones = [
-  ...LAYERS.slice(1).map((target, index) => ({
+/** The same inside utils/. */
+const SUBJECTS = [
+  'print',
+  'spreadsheet',
+  'export',
+  'storage',
+  'collection',
+  'sessions',
+  'matching',
+  'reference',
+  'readings',
+  'drawing',
+  'library',
+  'numbers',
+  'text',
+].map((folder) => `utils/${folder}`);
+
+const oneWay = (folders) =>
+  folders.slice(1).map((target, index) => ({
     target,
-    from: LAYERS.slice(0, index + 1),
-    message: `Imports run one way: ${LAYERS.join(' → ')}.`,
-  })),
+    from: folders.slice(0, index + 1),
+    message: `Imports run one way: ${folders.join(' → ')}.`,
+  }));
+
+const zones = [
+  ...oneWay(LAYERS),
+  ...oneWay(SUBJECTS),
   {
     target: [...LAYERS, 'LoupebookApp.tsx'],
     from: 'services',
