@@ -12,8 +12,6 @@ import { timestamp } from '@/utils/text/dates';
 import { saveSession } from './sessionActions';
 import type { SavingThunk } from './storageActions';
 
-export { finishRun, identifySpecimen } from './identifyActions';
-
 export function saveRun(id: string): SavingThunk {
   return async (dispatch, getState) => {
     const run = selectRun(getState(), id);
