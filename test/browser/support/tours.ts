@@ -48,6 +48,9 @@ const TOURS = {
     await app.button('Red').click();
     await stop('Identify in error', app.button('Swap'));
     await app.button('Swap').click();
+    await app.button('More tests').click();
+    await app.button('Doubling').click();
+    await stop('more tests', app.field('Note'));
     await app.identify({});
     await stop('Results', app.candidates.nth(5));
     await app.candidates.first().click();
@@ -94,7 +97,7 @@ const TOURS = {
     await app.button(/Identified mineral/).click();
     await stop('mineral picker', app.minerals.first());
     await enter({ 'Search name or variety': 'qqqq' });
-    await stop('no such mineral', app.heading('No such mineral'));
+    await stop('no such mineral', app.button(/^Use ‘qqqq’ as typed/));
     await app.dialogButton('Back').click();
     await app.button('Back').click();
     await stop('discard dialog', app.button('Keep editing'));
