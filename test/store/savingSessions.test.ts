@@ -91,11 +91,11 @@ describe('using an identification', () => {
 
   afterEach(() => jest.restoreAllMocks());
 
-  test('stores the session and the mineral, and never confirms authenticity', async () => {
+  test('from one reading stores the session and the mineral, and confirms nothing', async () => {
     const next = await launch(app.phone);
     expect(next.sessions()).toMatchObject([{ specimenId: run.specimenId }]);
     expect(next.specimens()).toMatchObject([
-      { mineralId: 'corundum', status: 'identified', authenticityConfirmed: false },
+      { mineralId: 'corundum', status: 'needs_testing', authenticityConfirmed: false },
     ]);
   });
 
