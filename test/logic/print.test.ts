@@ -149,6 +149,22 @@ test.each([
   expect(specimenWords({ ...RUBY, originNotes }, METRIC).locality).toBe(locality);
 });
 
+test.each([
+  ['Ratnapura, Sri Lanka. Bought from the cutter.', '', 'Ratnapura, Sri Lanka'],
+  ['Mogok, U Tin, March 2019', '', 'Mogok'],
+  ['Mogok, Myanmar, 2019', 'U Tin', 'Mogok, Myanmar'],
+  ['Muzo, Colombia (Andes Gems, $300)', '', 'Muzo, Colombia'],
+  ['Brazil, a gift from Ana', '', 'Brazil'],
+  ['Tucson show 2019', '', ''],
+  ...[
+    '1900 level, No. 2 Mine, Smith Co., Tennessee',
+    'Mt. Malosa (Zomba), Malawi',
+    'Show Low, Mineral County',
+  ].map((place) => [place, '', place]),
+])('"%s" puts no seller, price or date on a label', (originNotes, source, locality) => {
+  expect(specimenWords({ ...RUBY, originNotes, source }, METRIC).locality).toBe(locality);
+});
+
 test('no document holds a price, a source or notes, or refers to anything outside itself', () => {
   for (const html of documentsOf({ ...RUBY, price: 'secret', source: 'secret', notes: 'secret' })) {
     expect(html).not.toMatch(/secret|href=|@import|<script|(src="|url\()(?!data:)/);

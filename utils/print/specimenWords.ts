@@ -3,6 +3,8 @@ import type { Specimen } from '@/types/specimen';
 import { associatesLine, identityTitle, specimenTitle } from '@/utils/collection/identity';
 import { formatSize, formatWeight } from '@/utils/collection/measures';
 
+import { localityOf } from './locality';
+
 interface SpecimenWords {
   title: string;
   /** The minerals that the title does not already give. */
@@ -10,20 +12,6 @@ interface SpecimenWords {
   locality: string;
   size: string | null;
   weight: string | null;
-}
-
-const LONGEST_LOCALITY = 200;
-
-/** The first line of the origin notes, which a comma continues. Later lines are remarks. */
-function localityOf(originNotes: string): string {
-  const [line] = originNotes
-    .trim()
-    .replace(/,[ \t]*[\r\n]+/g, ', ')
-    .split(/[\r\n]/, 1);
-  const letters = Array.from(line);
-  return letters.length > LONGEST_LOCALITY
-    ? `${letters.slice(0, LONGEST_LOCALITY).join('')}…`
-    : line;
 }
 
 /** How the documents describe a specimen. */
@@ -34,7 +22,7 @@ export function specimenWords(specimen: Specimen, notation: Notation): SpecimenW
   return {
     title,
     minerals: [identity !== title && identity, associatesLine(specimen)].filter(Boolean).join(' '),
-    locality: localityOf(specimen.originNotes),
+    locality: localityOf(specimen),
     size: formatSize(specimen, notation),
     weight: carat === null ? null : formatWeight(carat, weightUnit, notation.decimal),
   };
