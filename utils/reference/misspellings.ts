@@ -16,6 +16,9 @@ function transpositions(word: string): string[] {
   );
 }
 
+/** Doubling the wrong letter, as in "cerrusite", also counts as two. */
+const undoubled = (word: string): string => word.replace(/(.)\1/g, '$1');
+
 function nearest(word: string, candidates: string[]): string[] {
   // Most names end in -ite, so that ending earns no tolerance: cubanite is not nearly kyanite.
   const threshold = (TOLERANCE * word.replace(/ite$/, '').length) / word.length;
@@ -45,6 +48,9 @@ export function respellings(word: string): string[] {
       (byWord.has(each) || each.length < word.length + 3);
   const isAsLong = (each: string): boolean => Math.abs(each.length - word.length) < 2;
   spellings ??= [...new Set([...byWord.keys(), ...byJoined.keys()])];
+  const single = undoubled(word);
+  const doubled = spellings.filter((each) => each[0] === word[0] && undoubled(each) === single);
+  if (doubled.length > 0) return doubled;
   for (const isCandidate of [startsAlike(2), startsAlike(1), isAsLong]) {
     const found = nearest(word, spellings.filter(isCandidate));
     if (found.length > 0) return found;

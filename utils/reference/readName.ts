@@ -131,3 +131,8 @@ export function resolveName(text: string): MineralName | null {
   const { names, isDoubtful } = readName(phraseOf(text));
   return names.length === 1 && !isDoubtful ? names[0] : null;
 }
+
+/** The other name by which a material was found, unless it is a whole group's: Elbaite, not Garnet. */
+export function synonymOf({ mineral, otherName }: MineralName): string | null {
+  return otherName && resolveName(otherName)?.mineral === mineral ? otherName : null;
+}

@@ -2,9 +2,12 @@ import { nameIndex, writtenWords } from './nameIndex';
 import { phraseOf, readName, resolveName } from './readName';
 import { DISCLAIMERS, GROWTH_WORDS, isDescription } from './words';
 
-const LINK_WORDS = 'and|on|in|with|w/|enclosing';
+const LINK_WORDS = 'and|on|in|with|w/|w\\.|enclosing';
 /** A mark or a word between two names, unless it stands in brackets. */
-const LINK = new RegExp(`((?:[,/;&+\\n]|\\s(?:${LINK_WORDS})(?=\\s))+)(?![^(]{0,200}\\))`, 'i');
+const LINK = new RegExp(
+  `((?:\\sw/|[,/;&+\\n]|\\s(?:${LINK_WORDS})(?=\\s))+)(?![^(]{0,200}\\))`,
+  'i',
+);
 const BRACKETED_LINK = new RegExp(`\\(((?:${LINK_WORDS})\\s[^()]*)\\)`, 'gi');
 
 const onlyDescribes = (text: string): boolean =>

@@ -15,6 +15,7 @@ const RESPELLINGS: [RegExp, string][] = [
     '',
   ],
   [/colour/g, 'color'],
+  [/\bqtz\b/g, 'quartz'],
   [/\bsmokey\b/g, 'smoky'],
   [/\b(tiger|cat|hawk|bull|falcon)s?eye/g, '$1 eye'],
   [/\b(lab(oratory)?|man)[\s-]*(grown|created|made)\b/g, SYNTHETIC],
@@ -79,7 +80,8 @@ export const GROWTH_WORDS = setOf(
 /** Words that take a name away from the material that it stands for alone. */
 export const DISCLAIMERS = setOf(`imitation simulated simulant faux fake nano false not like doublet
   triplet composite reconstituted hpht pseudo meta para proto clino ortho ferro ferri magnesio oxy
-  fluoro chloro potassic chromo alumino fossil fossilized petrified agatized opalized dinosaur`);
+  fluoro chloro potassic chromo chromio alumino calcio mangani vanadio
+  fossil fossilized petrified agatized opalized dinosaur`);
 
 /** Minerals and rocks whose names are also everyday words, or begin the names of others. */
 export const PLAIN_MATERIALS = setOf(`gold silver copper platinum iron lead tin zinc nickel cobalt
