@@ -5,6 +5,7 @@ import { foldedWords, foldText } from '@/utils/text/foldText';
 
 import { catalogKey } from './catalogNumbers';
 import { specimenTitle } from './identity';
+import { libraryWords, synonymsOf } from './libraryWords';
 import { perSpecimen } from './perSpecimen';
 import { placesOf } from './places';
 
@@ -18,7 +19,7 @@ function namesOf(specimen: Specimen): string {
     specimenTitle(specimen),
     `${hue} ${mineralName ?? ''}`,
     `${hue} ${kind}`,
-    mineral?.otherNames,
+    mineral && synonymsOf(mineral),
     catalogNumber,
     formerNumbers,
   ].join('\n');
@@ -145,5 +146,10 @@ export function searchSpecimens(
     const begun = new RegExp(wordBeginning(words[words.length - 1]));
     return withWords(specimens, words.slice(0, -1)).filter((each) => begun.test(searchText(each)));
   }
-  return numberedFirst(inNamedPlaces(specimens, hits, words), query, words);
+  if (hits.length > 0) return numberedFirst(inNamedPlaces(specimens, hits, words), query, words);
+
+  const meant = libraryWords(words);
+  return String(meant) === String(words)
+    ? []
+    : inNamedPlaces(specimens, withWords(specimens, meant), meant);
 }
