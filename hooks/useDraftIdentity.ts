@@ -1,19 +1,24 @@
 import { useState } from 'react';
 
 import { useDraftField, useEditDraft } from '@/hooks/draftHooks';
-import type { GemColor, Mineral } from '@/types/mineral';
+import { useAppStore } from '@/hooks/storeHooks';
+import type { GemColor } from '@/types/mineral';
 import type { StoneIdentity } from '@/types/specimen';
 import { changesIdentity, pickedIdentity, recolor } from '@/utils/collection/identity';
+import type { MineralName } from '@/utils/reference/nameIndex';
+import { synonymOf } from '@/utils/reference/readName';
 
 interface IdentityChange {
   stone: StoneIdentity;
   /** The part that the form filled in by itself, as red for Ruby. Only that follows a later choice. */
   derived: 'color' | 'variety' | null;
+  /** What the user called the mineral, as Elbaite for Tourmaline. It fills an empty name. */
+  synonym?: string | null;
 }
 
 export interface DraftIdentity {
   stone: StoneIdentity;
-  pick: (mineral: Mineral, variety: string | null, color: GemColor | null) => void;
+  pick: (name: MineralName) => void;
   /** Sets a mineral that the library lacks, or with null none. */
   setMineralName: (name: string | null) => void;
   setVariety: (variety: string | null) => void;
@@ -25,6 +30,7 @@ export interface DraftIdentity {
 /** The open form's mineral, variety and color. */
 export function useDraftIdentity(): DraftIdentity {
   const edit = useEditDraft();
+  const store = useAppStore();
   const status = useDraftField('status');
   const isConfirmed = useDraftField('authenticityConfirmed');
   const stone: StoneIdentity = {
@@ -34,6 +40,7 @@ export function useDraftIdentity(): DraftIdentity {
     color: useDraftField('color'),
   };
   const [derived, setDerived] = useState<IdentityChange['derived']>(null);
+  const [givenName, setGivenName] = useState('');
   const [held, setHeld] = useState<IdentityChange | null>(null);
   const chosen = derived ? { ...stone, [derived]: null } : stone;
 
@@ -46,6 +53,11 @@ export function useDraftIdentity(): DraftIdentity {
       status: isNamed ? 'identified' : status,
       authenticityConfirmed: isConfirmed && !changesIdentity(stone, change.stone),
     });
+    const name = store.getState().draft?.form.name;
+    if (change.synonym !== undefined && (!name || name === givenName)) {
+      edit({ name: change.synonym ?? '' });
+      setGivenName(change.synonym ?? '');
+    }
     setDerived(change.derived);
     setHeld(null);
   };
@@ -54,12 +66,20 @@ export function useDraftIdentity(): DraftIdentity {
 
   return {
     stone,
-    pick(mineral, variety, typedColor) {
-      const color = typedColor ?? chosen.color;
-      request({ stone: pickedIdentity(mineral, variety, color), derived: color ? null : 'color' });
+    pick(picked) {
+      const color = picked.color ?? chosen.color;
+      request({
+        stone: pickedIdentity(picked.mineral, picked.variety, color),
+        derived: color ? null : 'color',
+        synonym: synonymOf(picked),
+      });
     },
     setMineralName: (mineralName) =>
-      request({ stone: { ...chosen, mineralId: null, mineralName, variety: null }, derived: null }),
+      request({
+        stone: { ...chosen, mineralId: null, mineralName, variety: null },
+        derived: null,
+        synonym: null,
+      }),
     setVariety: (variety) => request({ stone: { ...stone, variety }, derived: null }),
     setColor: (color) =>
       request({ stone: recolor(chosen, color), derived: chosen.variety ? null : 'variety' }),

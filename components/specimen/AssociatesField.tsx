@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { InlineError } from '@/components/ui/InlineError';
 import { useDraftField, useEditDraft, useFieldProblem } from '@/hooks/draftHooks';
+import { synonymOf } from '@/utils/reference/readName';
 import { foldText } from '@/utils/text/foldText';
 import { capitalize } from '@/utils/text/wording';
 
@@ -48,7 +49,7 @@ export function AssociatesField(): ReactElement {
       {problem && <InlineError message={problem.message} />}
       {isPicking && (
         <MineralPicker
-          onPick={({ mineral, variety }) => handleAdd(variety ?? mineral.name)}
+          onPick={(name) => handleAdd(name.variety ?? synonymOf(name) ?? name.mineral.name)}
           onType={handleAdd}
           onClose={() => setIsPicking(false)}
         />

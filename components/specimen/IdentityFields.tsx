@@ -36,13 +36,15 @@ export function IdentityFields(): ReactElement {
   const statusFrame = useRef<View>(null);
   const statusProblem = useFieldProblem('status', statusFrame);
   const stoneForm = useDraftField('stoneForm');
+  const weightUnit = useDraftField('weightUnit');
+  const associates = useDraftField('associates');
   const { stone, pending, pick, setMineralName, setVariety, setColor } = useDraftIdentity();
   const title = identityTitle(stone);
   const offer = offerVariety(stone);
 
-  const handlePick = ({ mineral, variety, color }: MineralName): void => {
+  const handlePick = (name: MineralName): void => {
     setIsPicking(false);
-    pick(mineral, variety, color);
+    pick(name);
   };
   const handleType = (name: string): void => {
     setIsPicking(false);
@@ -55,7 +57,9 @@ export function IdentityFields(): ReactElement {
       <ListRow
         title={title ?? 'Choose a mineral'}
         detail={title ? 'Identified mineral' : 'Identified mineral, if you know it'}
-        picture={<GemDrawing {...drawingOf({ ...stone, stoneForm })} size={40} />}
+        picture={
+          <GemDrawing {...drawingOf({ ...stone, stoneForm, weightUnit, associates })} size={40} />
+        }
         control={
           title && (
             <IconButton

@@ -1,4 +1,5 @@
 import {
+  associatesLine,
   changesIdentity,
   identifiedAs,
   identityTitle,
@@ -102,6 +103,9 @@ test.each([
   [{ ...pick('nephrite', null), stoneForm: 'carving' }, 'bead', null],
   [{ ...pick('opal', null), stoneForm: 'faceted' }, 'oval', null],
   [{ ...pick('quartz', null), carat: 480 }, 'prisms', null],
+  [{ ...pick('quartz', null), carat: 20, weightUnit: 'g' }, 'prisms', null],
+  [{ ...pick('quartz', null), associates: ['Pyrite'] }, 'prisms', null],
+  [pick('wulfenite', null), 'prisms', null],
   [pick('galena', null), 'cubes', null],
   [CUBANITE, 'rough', null],
 ])('drawing %# claims only what is known', (fields, shape, color) => {
@@ -110,4 +114,10 @@ test.each([
     shape,
     color,
   ]);
+});
+
+test('associates are listed in lower case, but for the symbols of elements', () => {
+  expect(associatesLine({ associates: ['QUARTZ', 'Stilbite-Ca', 'Monazite-(Ce)'] })).toBe(
+    'with quartz, stilbite-Ca, monazite-(Ce)',
+  );
 });

@@ -104,3 +104,14 @@ test('leaving while a photo is being prepared asks, and the next form does not g
   expect(heading('Photos')).toBeVisible();
   expect([...phone.files.stored.values()].join()).not.toContain('crown');
 });
+
+test('a mineral that is picked by another name keeps it, unless the user has named the stone', async () => {
+  await openNewSpecimen();
+  await pickMineral(/Identified mineral/, 'elbaite', /^Tourmaline/);
+  expect(field('Name')).toHaveDisplayValue('Elbaite');
+  await tap('Clear mineral');
+  expect(field('Name')).toHaveDisplayValue('');
+  await fill({ Name: 'Blue cap' });
+  await pickMineral(/Identified mineral/, 'elbaite', /^Tourmaline/);
+  expect(field('Name')).toHaveDisplayValue('Blue cap');
+});

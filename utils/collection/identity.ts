@@ -77,9 +77,12 @@ export function identityTitle({ mineralName, variety }: StoneIdentity): string |
   return mineralName && candidateTitle({ name: mineralName, variety });
 }
 
-/** "with quartz, pyrite" */
+/** "with quartz, monazite-(Ce)": an element's symbol keeps its capital. */
 export function associatesLine({ associates }: Pick<SpecimenFacts, 'associates'>): string | null {
-  return associates.length > 0 ? `with ${associates.join(', ').toLowerCase()}` : null;
+  const names = associates.map((name) =>
+    name.replace(/^.*?(?=-\(?[A-Z][a-z]?\)?$|$)/s, (words) => words.toLowerCase()),
+  );
+  return names.length > 0 ? `with ${names.join(', ')}` : null;
 }
 
 /** What the user is told before a confirmed specimen becomes something else. */
