@@ -8,6 +8,7 @@ import { useUndoImport } from '@/hooks/useUndoImport';
 import { applyImport, pickSheet, previewImport } from '@/store/actions/sheetActions';
 import type { ImportChoices, ImportPreview } from '@/store/actions/sheetActions';
 import type { OnProgress } from '@/types/progress';
+import type { KnownChoice } from '@/types/spreadsheet';
 import { withField } from '@/utils/spreadsheet/columns';
 import type { ColumnStyle, SheetField } from '@/utils/spreadsheet/columns';
 import { guessFields } from '@/utils/spreadsheet/guessFields';
@@ -28,7 +29,7 @@ export interface SheetImport extends TaskState {
   pick: () => void;
   setField: (at: number, field: SheetField) => void;
   answer: (places: number[], answer: Partial<ColumnStyle>) => void;
-  setUpdatesKnown: (updatesKnown: boolean) => void;
+  setKnown: (known: KnownChoice) => void;
   confirm: () => void;
 }
 
@@ -69,7 +70,7 @@ export function useSheetImport(onImported: () => void): SheetImport {
       if (!file) return null;
       const table = parseTable(await readSheetFile(file));
       if (table.rows.length === 0) throw new SheetRefusal('This sheet has no rows of specimens.');
-      latest.current = { fields: guessFields(table), answers: {}, updatesKnown: null };
+      latest.current = { fields: guessFields(table), answers: {}, known: null };
       return show({ fileName: file.name, table }, latest.current, onProgress);
     });
   };
@@ -116,6 +117,6 @@ export function useSheetImport(onImported: () => void): SheetImport {
       choose(({ answers }) => ({
         answers: places.reduce((all, at) => ({ ...all, [at]: { ...all[at], ...answer } }), answers),
       })),
-    setUpdatesKnown: (updatesKnown) => choose(() => ({ updatesKnown })),
+    setKnown: (known) => choose(() => ({ known })),
   };
 }

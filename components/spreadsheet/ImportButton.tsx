@@ -25,7 +25,7 @@ export function ImportButton({ flow }: { flow: SheetImport }): ReactElement {
   const { columns, plan, choices } = sheet;
   const unanswered =
     openQuestions(columns).filter((question) => !isAnswered(question)).length +
-    Number(plan.differing.length > 0 && choices.updatesKnown === null);
+    Number(plan.differing.length > 0 && choices.known === null);
   return (
     <Button
       label={

@@ -6,24 +6,31 @@ import { QuestionCard } from '@/components/spreadsheet/QuestionCard';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useDecimal } from '@/hooks/storeHooks';
-import type { SpecimenUpdate } from '@/types/spreadsheet';
+import type { KnownChoice } from '@/types/spreadsheet';
 import { specimenTitle } from '@/utils/collection/identity';
 import { describeUpdate } from '@/utils/spreadsheet/importWording';
+import type { ImportPlan } from '@/utils/spreadsheet/planImport';
 import { countOf } from '@/utils/text/wording';
 
 interface KnownRowsCardProps {
-  differing: readonly SpecimenUpdate[];
-  updatesKnown: boolean | null;
-  onChoose: (updatesKnown: boolean) => void;
+  plan: ImportPlan;
+  chosen: KnownChoice | null;
+  onChoose: (choice: KnownChoice) => void;
 }
+
+const CHOICES: { answer: KnownChoice; label: string }[] = [
+  { answer: 'update', label: 'Update' },
+  { answer: 'skip', label: 'Skip' },
+  { answer: 'add', label: 'Keep both' },
+];
 
 const FIRST_SHOWN = 3;
 const MORE_SHOWN = 20;
 
 /** Shows how rows differ from the specimens that they stand for, and asks whether to update those. */
 export function KnownRowsCard({
-  differing,
-  updatesKnown,
+  plan: { differing, mayBeOthers },
+  chosen,
   onChoose,
 }: KnownRowsCardProps): ReactElement {
   const decimal = useDecimal();
@@ -33,10 +40,9 @@ export function KnownRowsCard({
     <QuestionCard
       subject="Already in your collection"
       text={`The sheet differs for ${countOf(differing.length, 'specimen')}. Update or skip?`}
-      options={[true, false].map((answer) => ({
-        label: answer ? 'Update' : 'Skip',
-        answer,
-        isChosen: answer === updatesKnown,
+      options={CHOICES.filter(({ answer }) => mayBeOthers || answer !== 'add').map((choice) => ({
+        ...choice,
+        isChosen: choice.answer === chosen,
       }))}
       onAnswer={onChoose}
     >
@@ -58,6 +64,7 @@ export function KnownRowsCard({
       )}
       <AppText size="meta" tone="quiet">
         An update keeps photos, sessions and whatever the sheet lacks.
+        {mayBeOthers && ' If these are other stones with the same numbers, keep both.'}
       </AppText>
     </QuestionCard>
   );

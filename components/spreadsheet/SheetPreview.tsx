@@ -55,11 +55,7 @@ export function SheetPreview({ sheet, flow }: SheetPreviewProps): ReactElement {
         />
       ))}
       {differing.length > 0 && (
-        <KnownRowsCard
-          differing={differing}
-          updatesKnown={choices.updatesKnown}
-          onChoose={flow.setUpdatesKnown}
-        />
+        <KnownRowsCard plan={plan} chosen={choices.known} onChoose={flow.setKnown} />
       )}
       {added.length > 0 && (
         <Card title={added.length > SHOWN_SPECIMENS ? 'The first specimens' : 'As they will look'}>

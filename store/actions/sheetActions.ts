@@ -5,7 +5,7 @@ import { importMade, importUndone } from '@/store/slices/lastImportSlice';
 import type { OnProgress } from '@/types/progress';
 import type { ReadableFile } from '@/types/services';
 import type { Specimen } from '@/types/specimen';
-import type { ImportChange } from '@/types/spreadsheet';
+import type { ImportChange, KnownChoice } from '@/types/spreadsheet';
 import { latestReadings } from '@/utils/sessions/latestReadings';
 import type { Column, ColumnStyle, SheetField } from '@/utils/spreadsheet/columns';
 import { withKnownDateOrder } from '@/utils/spreadsheet/knownDateOrder';
@@ -27,7 +27,7 @@ export interface ImportChoices {
   /** By column. */
   answers: Readonly<Record<number, Partial<ColumnStyle>>>;
   /** Null until it is chosen. */
-  updatesKnown: boolean | null;
+  known: KnownChoice | null;
 }
 
 export interface ImportPreview {
@@ -78,7 +78,7 @@ export function previewImport(
       rows,
       columns,
       { specimens: state.specimens.list, retired: selectRetiredNumbers(state) },
-      { updatesKnown: choices.updatesKnown === true, now: timestamp() },
+      { known: choices.known ?? 'skip', now: timestamp() },
     );
     return { choices, columns, plan };
   };

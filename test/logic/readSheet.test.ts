@@ -75,6 +75,9 @@ test.each([
   ['empty rows', unparse([[], CLEAN[0], ['', ' '], ...CLEAN.slice(1), ['', '', '']])],
   ['empty columns', unparse(CLEAN.map((row) => ['', ...row, '']))],
   ['the header again, and a total', unparse([...CLEAN, CLEAN[0], ['Total', '', '', '', '996 g']])],
+  ['a total in words', unparse([...CLEAN, ['Total: 3 specimens', '', '', '', '996 g']])],
+  ['headings', unparse([CLEAN[0], ['HALIDES'], CLEAN[1], ['Silicates:'], ...CLEAN.slice(2)])],
+  ['numbers filled down ahead', unparse([...CLEAN, ['M-4', ''], ['M-5', '']])],
 ])('a file with %s reads as a clean one', (_, text) => {
   expect(read(text)).toEqual(read(unparse(CLEAN)));
 });
@@ -84,6 +87,8 @@ test.each([
   ['#,Specimen Title,Species 1,Species 2', 'catalogNumber,name,mineral,mineral'],
   ['Stone,Carats,Price/ct,Cost,Value', 'mineral,weight,extra,price,extra'],
   ['Name,Mine,Country,Bought from,Crystal size', 'name,originNotes,originNotes,source,extra'],
+  ['Mineral/Rock,Locality 1,Mine/Locality', 'mineral,originNotes,originNotes'],
+  ['Name,Storage Box #,Source/Dealer,Notes/Comments', 'name,storagePlace,source,notes'],
   ['Name,Length,Width,Height', 'name,lengthMm,widthMm,depthMm'],
   ['Name,Height,Width,Depth,Mindat ID', 'name,lengthMm,widthMm,depthMm,extra'],
 ])('the headers %s are guessed', (headers, fields) => {

@@ -63,6 +63,8 @@ test('a number that is already in use shows what differs, and waits for Update o
   expect(button('Answer 1 question to import')).toBeDisabled();
   await tap('Skip');
   expect(button('Nothing to import')).toBeDisabled();
+  await tap('Keep both');
+  expect(button('Import 1 specimen')).toBeEnabled();
   await tap('Update');
   await tap('Update 1 specimen');
   expect(stored(phone, 'specimens')).toMatchObject([{ ...mine, storagePlace: 'Box 2' }]);

@@ -46,14 +46,14 @@ async function appWith(records, settings = {}) {
   return app;
 }
 
-async function planOf(app, text, updatesKnown = true) {
+async function planOf(app, text, known = 'update') {
   const table = parseTable(text);
-  const choices = { fields: guessFields(table), answers: {}, updatesKnown };
+  const choices = { fields: guessFields(table), answers: {}, known };
   return (await app.dispatch(previewImport(table, choices))).plan;
 }
 
-async function importText(app, text, updatesKnown = true) {
-  await app.dispatch(applyImport(await planOf(app, text, updatesKnown)));
+async function importText(app, text, known = 'update') {
+  await app.dispatch(applyImport(await planOf(app, text, known)));
 }
 
 async function exported(app) {
@@ -97,7 +97,7 @@ test('an update keeps photos, added notes and all that the sheet lacks; a skip k
   const before = app.specimens();
   const text = SHEET.replace('96 g,3,glassy', '97 g,5,dull');
 
-  await importText(app, text, false);
+  await importText(app, text, 'skip');
   expect(app.specimens()).toEqual(before);
   await importText(app, text);
   expect(before[1].photos).toHaveLength(1);
@@ -283,4 +283,19 @@ test('importing an export changes nothing, whatever the specimens hold', async (
     ),
     { seed: 14, numRuns: 60 },
   );
+});
+
+test('a row that shares only its number with a specimen can be kept beside it, once', async () => {
+  const app = await appWith([{ ...RUBY, catalogNumber: 'M-1' }]);
+  const [ruby] = app.specimens();
+  await importText(app, SHEET, 'add');
+  expect(numbered(app, 'M-1')).toBe(ruby);
+  expect(numbered(app, 'M-3')).toMatchObject({
+    mineralId: 'fluorite',
+    notes: 'Lustre: glassy\nNo: M-1',
+  });
+  expect(await planOf(app, SHEET, 'add')).toMatchObject({ added: [], unchangedCount: 2 });
+
+  const edit = edited(await exported(app), { Name: 'Renamed' });
+  expect(await planOf(app, edit, 'add')).toMatchObject({ added: [], mayBeOthers: false });
 });

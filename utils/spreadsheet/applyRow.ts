@@ -4,6 +4,7 @@ import { changesIdentity } from '@/utils/collection/identity';
 import { BLANK_SPECIMEN } from '@/utils/collection/specimenForm';
 import type { SpecimenSeed } from '@/utils/collection/specimenForm';
 
+import { isOwnExport, plainColumn } from './columns';
 import type { Column, SheetField } from './columns';
 import type { Values } from './readCell';
 import { noteLine, rowReader } from './readRow';
@@ -21,7 +22,9 @@ const GROUPS: [SheetField, Key[]][] = [
   ),
 ];
 
-const readExported = rowReader(SPECIMEN_COLUMNS.map((column) => ({ ...column, decimal: 'dot' })));
+const readExported = rowReader(
+  [...SPECIMEN_COLUMNS, plainColumn('', 'id')].map((column) => ({ ...column, decimal: 'dot' })),
+);
 
 /** The specimen as its own exported row would read. A row that reads the same has not been edited. */
 function readBack(stored: Specimen): SpecimenSeed {
@@ -62,10 +65,10 @@ function withNoted(notes: string, noted: readonly NotedCell[], stored: Specimen)
  * lacks stays. An empty cell clears its field only in the app's own export, where it once was full.
  */
 export function applyRow(stored: Specimen, row: SheetRow, columns: readonly Column[]): Specimen {
-  const isOwnExport = columns.some(({ field }) => field === 'id');
+  const isOwn = isOwnExport(columns);
   const isCleared = (field: SheetField): boolean => {
     const cells = columns.flatMap((column, at) => (column.field === field ? [row.cells[at]] : []));
-    return isOwnExport && cells.length > 0 && !cells.some(Boolean) && field !== 'status';
+    return isOwn && cells.length > 0 && !cells.some(Boolean) && field !== 'status';
   };
   const stated = { ...row.stated };
   const noted = [...row.noted];
@@ -86,7 +89,7 @@ export function applyRow(stored: Specimen, row: SheetRow, columns: readonly Colu
     stated.variety ??= stored.variety;
   }
   // Notes that were added to in the app still hold what the sheet says.
-  if (!isOwnExport && `${stored.notes}\n`.startsWith(`${stated.notes}\n`)) delete stated.notes;
+  if (!isOwn && `${stored.notes}\n`.startsWith(`${stated.notes}\n`)) delete stated.notes;
 
   const wanted = { ...BLANK_SPECIMEN, ...stated };
   const changes: Values = {};

@@ -53,6 +53,10 @@ export function plainColumn(header: string, field: SheetField): Column {
   return { header, field, unit: null, decimal: null, order: null, open: {} };
 }
 
+export function isOwnExport(columns: readonly Column[]): boolean {
+  return columns.some(({ field }) => field === 'id');
+}
+
 /** The fields that several columns can fill together: a mine and a country, five species. */
 const SHARED_FIELDS: SheetField[] = [
   'mineral',

@@ -59,7 +59,10 @@ export function guessFields(table: Table): SheetField[] {
     );
   }
 
-  assign('reading', (index) => !isFree('id') && READING_HEADERS.includes(table.headers[index]));
+  assign(
+    'reading',
+    (index) => !isFree('id') && READING_HEADERS.some((header) => headerKey(header) === keys[index]),
+  );
   assign(
     'catalogNumber',
     (index) =>

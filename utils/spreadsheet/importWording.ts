@@ -95,7 +95,7 @@ export function remarksOn(table: Table, plan: ImportPlan): string[] {
     plan.renumberedCount > 0 &&
       `${countOf(plan.renumberedCount, 'row')} with a repeated catalog number will get the next free one, and keep the old one in the notes.`,
     others.length > 0 &&
-      `${countOf(others.length, 'title or total row')} will be left out: ${examples(others)}.`,
+      `${countOf(others.length, 'row')} with no specimen, such as a title or a total, will be left out: ${examples(others)}.`,
   ].filter((remark) => remark !== false);
 }
 

@@ -3,6 +3,7 @@ import { parse } from 'papaparse';
 import { resolveName } from '@/utils/reference/readName';
 
 import { isKnownHeader, isRowOfUnits } from './headers';
+import { findOtherRows } from './otherRows';
 import { SHEET_LIMITS, SheetRefusal } from './sheetFile';
 import { unguardText } from './textGuard';
 
@@ -16,7 +17,7 @@ export interface Table {
   delimiter: string;
   headers: string[];
   rows: TableRow[];
-  /** Rows with text that are no specimens: titles, totals, and the header again. */
+  /** Rows with text that are no specimens: titles, headings, totals and unused numbers. */
   otherRows: TableRow[];
 }
 
@@ -27,8 +28,6 @@ const TOP_ROWS = 20;
 
 /** A line drawn with dashes is as empty as a blank one. */
 const FILLED = /[^\s_=*~`–—-]/;
-
-const TOTAL = /^(sub|grand )?totals?:?$/i;
 
 const filledCount = ({ cells }: TableRow): number => cells.filter(Boolean).length;
 
@@ -158,16 +157,17 @@ export function parseTable(fileText: string): Table {
     );
   }
 
-  const isOther = ({ cells }: TableRow): boolean =>
-    TOTAL.test(cells.find(Boolean) ?? '') ||
-    (hasHeader && header.every((cell, index) => cell === cells[index]));
+  const isOther = findOtherRows(
+    header,
+    body.map(({ cells }) => cells),
+  );
   return {
     delimiter,
     headers: Array.from({ length: width }, (_, index) =>
       headerOf(header[index] ?? '', units[index] ?? '', index),
     ),
-    rows: body.filter((row) => !isOther(row)),
-    otherRows: [...found.slice(0, at), ...body.filter(isOther)],
+    rows: body.filter((_, index) => !isOther[index]),
+    otherRows: [...found.slice(0, at), ...body.filter((_, index) => isOther[index])],
   };
 }
 

@@ -1,5 +1,5 @@
 import type { Specimen } from '@/types/specimen';
-import type { ImportChange, SpecimenUpdate } from '@/types/spreadsheet';
+import type { ImportChange, KnownChoice, SpecimenUpdate } from '@/types/spreadsheet';
 import type { NumberRange } from '@/types/storage';
 import { catalogKey, continueSeries } from '@/utils/collection/catalogNumbers';
 import { specimenProblems } from '@/utils/collection/specimenRules';
@@ -25,6 +25,8 @@ export interface RefusedRow {
 export interface ImportPlan extends ImportChange {
   /** The rows that differ from their specimens, whether or not those are to be updated. */
   differing: SpecimenUpdate[];
+  /** Some of those share only a number with their specimen, and may be other stones. */
+  mayBeOthers: boolean;
   unchangedCount: number;
   /** How many new rows have a number that is already taken, and so get another. */
   renumberedCount: number;
@@ -64,12 +66,13 @@ export function planImport(
   rows: readonly SheetRow[],
   columns: readonly Column[],
   { specimens, retired }: Collection,
-  { updatesKnown, now }: { updatesKnown: boolean; now: string },
+  { known, now }: { known: KnownChoice; now: string },
 ): ImportPlan {
   const refused: RefusedRow[] = [];
   const fresh: MatchedRow[] = [];
   const edits = new Set<RowUpdate>();
   let unchangedCount = 0;
+  let mayBeOthers = false;
   for (const matched of matchRows(rows, specimens)) {
     const { row, stored } = matched;
     const after = stored && applyRow(stored, row, columns);
@@ -77,7 +80,12 @@ export function planImport(
     if (!stored || !after) fresh.push(matched);
     else if (after === stored) unchangedCount += 1;
     else if (reason) refused.push({ number: row.number, reason });
-    else edits.add({ row, before: stored, after: { ...after, updatedAt: now } });
+    else {
+      edits.add({ row, before: stored, after: { ...after, updatedAt: now } });
+      const mayBeOther = stored.id !== matched.id && stored.id !== row.specimen.id;
+      mayBeOthers ||= mayBeOther;
+      if (mayBeOther && known === 'add') fresh.push(matched);
+    }
   }
   for (const edit of clashing([...edits], specimens)) {
     edits.delete(edit);
@@ -87,7 +95,7 @@ export function planImport(
     });
   }
 
-  const updated = updatesKnown ? [...edits] : [];
+  const updated = known === 'update' ? [...edits] : [];
   const afterOf = new Map(updated.map(({ before, after }) => [before, after]));
   const standing = specimens.map((each) => afterOf.get(each) ?? each);
   const taken = new Set(fresh.length > 0 ? standing.map(numberOf) : []);
@@ -132,6 +140,7 @@ export function planImport(
     added,
     updated: updated.map(({ before, after }) => ({ before, after })),
     differing: [...edits],
+    mayBeOthers,
     unchangedCount,
     renumberedCount,
     noted,

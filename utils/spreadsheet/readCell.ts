@@ -27,6 +27,21 @@ const given = (values: Values, rest: string = ''): Read<{ values: Values }> => (
   rest,
 });
 
+/** Excel and its like count days from this one. */
+const DAY_ZERO = Date.UTC(1899, 11, 30);
+
+/** A date that a program wrote as a count of days, a number (`1,995`) or with zeros (`2019-02-00`). */
+function asWrittenDate(cell: string): string {
+  const days = /^([2-5]\d)[., ]?(\d{3})(?:[.,]\d+)?$/.exec(cell);
+  if (days) {
+    const date = new Date(DAY_ZERO + Number(days[1] + days[2]) * 86_400_000);
+    if (date < new Date()) return date.toISOString().slice(0, 10);
+  }
+  return cell
+    .replace(/^([12])[.,\s]?(\d{3})(?:[.,]0+)?$/, '$1$2')
+    .replace(/^(\d{4}(?:-\d\d)??)(?:-00)+$/, '$1');
+}
+
 /** What one cell gives, by the form's own readers. Text fields take it as it is. */
 export function readCell(
   cell: string,
@@ -52,7 +67,7 @@ export function readCell(
     return given(Object.fromEntries(read.mm.map((mm, at) => [keys[at], mm])), read.rest);
   }
   if (field === 'acquiredOn') {
-    const read = readDate(cell, style.order);
+    const read = readDate(asWrittenDate(cell), style.order);
     return read.kind === 'read' ? given({ acquiredOn: read.date }, read.rest) : read;
   }
   if (field in WORD_READERS) {

@@ -1,12 +1,13 @@
 import { MINERALS_BY_ID } from '@/constants/library';
 import { MAX_ASSOCIATES, MAX_MINERAL_NAME, TEXT_LIMITS } from '@/constants/limits';
-import { SYNTHETIC } from '@/utils/reference/words';
 
+import { isOwnExport } from './columns';
 import type { Column, SheetField } from './columns';
 import type { Values } from './readCell';
+import { makingInCell, makingInName } from './readMaking';
 import { mineralReader, readAssociates } from './readMinerals';
 import type { ReadMinerals } from './readMinerals';
-import { readYesOrNo } from './readWords';
+import { isPlaceholder } from './readWords';
 
 interface RowIdentity {
   stated: Values;
@@ -15,8 +16,6 @@ interface RowIdentity {
   /** The columns whose cells say more than was taken. */
   left: number[];
 }
-
-const GROWN = /^(is.?)?(synthetic|man.?made|lab(oratory)?.?(grown|created|made))\??$/i;
 
 function impliedBy({ identity: { color }, isUnsure }: ReadMinerals): Values {
   return { color, status: isUnsure ? 'needs_testing' : 'identified' };
@@ -41,30 +40,29 @@ export function identityReader(
   const placesOf = (...fields: SheetField[]): number[] =>
     columns.flatMap(({ field }, at) => (fields.includes(field) ? at : []));
   const places = [placesOf('mineral'), placesOf('variety'), placesOf('associates')];
-  const isOwnExport = placesOf('id').length > 0;
-  const remarks = isOwnExport ? [] : placesOf('extra', 'originNotes');
+  const isOwn = isOwnExport(columns);
+  const remarks = isOwn ? [] : placesOf('extra', 'originNotes', 'notes', 'stoneForm');
 
   const reader = mineralReader();
 
   return (cells, name) => {
     const [minerals, varieties, lists] = places.map((each) => each.filter((at) => cells[at]));
-    const isGrown = remarks.some(
-      (at) =>
-        GROWN.test(cells[at]) ||
-        (GROWN.test(columns[at].header) && readYesOrNo(cells[at] ?? '')?.value),
-    );
-    const growth = isGrown ? SYNTHETIC : '';
+    const making =
+      remarks.map((at) => cells[at] && makingInCell(columns[at].header, cells[at])).find(Boolean) ??
+      (name && !isOwn ? makingInName(name) : '');
     const main = minerals.shift() ?? varieties.shift();
     const [varietyAt, ...left] = varieties;
     const row: RowIdentity = { stated: {}, implied: {}, left };
-    const listed = [...minerals, ...lists];
+    const listed: number[] = [];
+    for (const at of [...minerals, ...lists])
+      (!isOwn && isPlaceholder(cells[at]) ? left : listed).push(at);
     const associates = listed.flatMap((at) => readAssociates(cells[at]));
 
     if (main !== undefined) {
       const [mineral, variety = ''] = [cells[main], cells[varietyAt]];
-      let read = reader.inCells(mineral, variety, growth);
-      if (read && !read.identity.mineralId && name && !variety && !isOwnExport) {
-        read = narrowed(read, reader.inName(name, growth));
+      let read = reader.inCells(mineral, variety, making);
+      if (read && !read.identity.mineralId && name && !variety && !isOwn) {
+        read = narrowed(read, reader.inName(name, making));
       }
       if (variety && (!read || read.hasVarietyLeft)) left.push(varietyAt);
       const fuller = read ? read.fullerName : mineral;
@@ -76,13 +74,13 @@ export function identityReader(
         row.stated = { mineralId, mineralName, variety: read.identity.variety };
         row.implied = {
           ...impliedBy(read),
-          ...(isOwnExport && { color: null }),
+          ...(isOwn && { color: null }),
           ...(becomesName && { name: fuller }),
         };
         associates.unshift(...read.associates);
       }
     } else if (name && places[0].length === 0) {
-      const read = reader.inName(name, growth);
+      const read = reader.inName(name, making);
       if (read) {
         row.implied = {
           ...read.identity,

@@ -10,6 +10,8 @@ import { looksLikeMineral, wordsOf } from '@/utils/reference/words';
 import { memoize } from '@/utils/text/memoize';
 import { capitalize } from '@/utils/text/wording';
 
+import { makingInName } from './readMaking';
+
 export interface ReadMinerals {
   identity: StoneIdentity;
   associates: string[];
@@ -65,17 +67,23 @@ export function readAssociates(cell: string): string[] {
   return splitNames(cell.replace(/,(?![^(]{0,80}\))/g, ';')).map(capitalize);
 }
 
+/** "Synthetic emerald" for an emerald that was grown. Glass needs no such word. */
+function withMaking(name: string, making: string): string {
+  if (!making || makingInName(name) || resolveName(name)?.mineral.isSynthetic) return name;
+  return `${making} ${name.charAt(0).toLowerCase()}${name.slice(1)}`;
+}
+
 /** One name and its variety. A name that the library lacks stays as it was typed. */
 function readOne(
   first: string,
   variety: string,
-  growth: string,
+  making: string,
 ): Omit<ReadMinerals, 'associates'> | null {
-  const name = `${growth} ${first}`.trim();
+  const name = withMaking(first, making);
   const found = resolveWithVariety(name, variety);
   const identity = found
     ? pickedIdentity(found.mineral, found.variety, found.color)
-    : asTyped(first);
+    : asTyped(name);
   if (!identity) return null;
 
   // A variety that the library lacks is kept too, unless it is the name of something else.
@@ -105,24 +113,24 @@ function namesMineral(text: string): boolean {
   );
 }
 
-/** `growth` is "synthetic" when another cell of the row says so, and otherwise empty. */
+/** `making` is a word such as "synthetic" when another cell of the row says so, and otherwise empty. */
 interface MineralReader {
-  inCells: (mineral: string, variety: string, growth: string) => ReadMinerals | null;
+  inCells: (mineral: string, variety: string, making: string) => ReadMinerals | null;
   /** A specimen's name need not be about minerals at all. */
-  inName: (name: string, growth: string) => ReadMinerals | null;
+  inName: (name: string, making: string) => ReadMinerals | null;
 }
 
 /** A reader for one sheet. It remembers, since a collection has the same names over and over. */
 export function mineralReader(): MineralReader {
   const [one, isMineral] = [memoize(readOne), memoize(namesMineral)];
-  const inCells: MineralReader['inCells'] = (mineral, variety, growth) => {
+  const inCells: MineralReader['inCells'] = (mineral, variety, making) => {
     if (NO_MINERAL.test(mineral) || mineral.length > MAX_LIST_LENGTH) return null;
     const [first = '', ...others] = splitNames(mineral);
-    const read = one(first, variety, growth);
+    const read = one(first, variety, making);
     return read && { ...read, associates: others.map(capitalize) };
   };
-  const inName: MineralReader['inName'] = (name, growth) => {
-    const read = inCells(name, '', growth);
+  const inName: MineralReader['inName'] = (name, making) => {
+    const read = inCells(name, '', making);
     if (!read || !(read.identity.mineralId ?? isMineral(read.identity.mineralName ?? '')))
       return null;
     return {

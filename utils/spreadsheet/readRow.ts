@@ -5,12 +5,14 @@ import type { CheckedKey } from '@/utils/collection/specimenRules';
 import { memoize } from '@/utils/text/memoize';
 import { capitalize } from '@/utils/text/wording';
 
+import { isOwnExport } from './columns';
 import type { Column, SheetField } from './columns';
 import { unitNamed } from './headers';
 import type { TableRow } from './parseTable';
 import { readCell } from './readCell';
 import type { Values } from './readCell';
 import { identityReader } from './readIdentity';
+import { isPlaceholder } from './readWords';
 import { rowUnit } from './settleColumns';
 
 /** A cell that goes to the notes, under its header. */
@@ -41,14 +43,19 @@ const SOURCES: Partial<Record<CheckedKey, SheetField[]>> = {
 
 const IDENTITY_FIELDS: SheetField[] = ['mineral', 'variety', 'associates'];
 
-const CONTAINER = /^(room|cabinet|drawer|shelf|tray|box|case|flat|bin)/i;
+/** The text that goes on a label, or makes a place. "N/A" is none. */
+const LABEL_FIELDS: SheetField[] = ['catalogNumber', 'originNotes', 'storagePlace'];
+
+const DASH = /^[–—-]+$/;
+
+const CONTAINER = /^(?:storage.?|display.?)?(room|cabinet|drawer|shelf|tray|box|case|flat|bin)/i;
 
 export const noteLine = ({ header, text }: Pick<NotedCell, 'header' | 'text'>): string =>
   `${header}: ${text}`;
 
 /** A "3" under "Drawer" is Drawer 3. */
 function placeName(header: string, cell: string): string {
-  const container = /^([a-z]|[a-z]?\d+[a-z]?)$/i.test(cell) && CONTAINER.exec(header)?.[0];
+  const container = /^([a-z]|[a-z]?\d+[a-z]?)$/i.test(cell) && CONTAINER.exec(header)?.[1];
   return container ? `${capitalize(container.toLowerCase())} ${cell}` : cell;
 }
 
@@ -59,6 +66,7 @@ export function rowReader(columns: readonly Column[]): (row: TableRow) => SheetR
     memoize((cell: string) => readCell(cell, column.field, column)),
   );
   const readIdentity = identityReader(columns);
+  const isVerbatim = isOwnExport(columns);
 
   /** Adds a cell to what is stated. Gives the reason why it goes to the notes, if it does. */
   const take = (
@@ -73,6 +81,7 @@ export function rowReader(columns: readonly Column[]): (row: TableRow) => SheetR
       return field === column.field ? 'noField' : 'unreadable';
     if (field === 'unit')
       return (unitNamed(cell, 'weight') ?? unitNamed(cell, 'size')) ? null : 'unreadable';
+    if (!isVerbatim && LABEL_FIELDS.includes(field) && isPlaceholder(cell)) return 'unreadable';
     if (field === 'originNotes' || field === 'storagePlace') {
       const part = field === 'storagePlace' ? placeName(column.header, cell) : cell;
       stated[field] = stated[field] ? `${stated[field]}, ${part}` : part;
@@ -80,7 +89,7 @@ export function rowReader(columns: readonly Column[]): (row: TableRow) => SheetR
     }
     const unit = rowUnit(cells, allFields, field);
     const read = unit ? readCell(cell, field, { ...column, unit }) : readers[at](cell);
-    if (read.kind !== 'read') return /^[–—-]+$/.test(cell) ? null : 'unreadable';
+    if (read.kind !== 'read') return 'unreadable';
     if (Object.keys(read.values).some((key) => key in stated)) return 'noField';
     Object.assign(stated, read.values);
     return read.rest ? 'saysMore' : null;
@@ -95,11 +104,13 @@ export function rowReader(columns: readonly Column[]): (row: TableRow) => SheetR
     const identity = readIdentity(cells, stated.name);
     Object.assign(stated, identity.stated);
 
-    for (const at of identity.left)
-      reasons[at] = identity.stated.mineralName ? 'saysMore' : 'unreadable';
+    for (const at of identity.left) {
+      reasons[at] =
+        identity.stated.mineralName && !isPlaceholder(cells[at]) ? 'saysMore' : 'unreadable';
+    }
 
     const noted = reasons.flatMap((reason, at) =>
-      !reason
+      !reason || (reason === 'unreadable' && DASH.test(cells[at]))
         ? []
         : {
             reason,

@@ -33,7 +33,7 @@ export function readSheet(
     rows,
     columns,
     { specimens: [], retired: [] },
-    { updatesKnown: false, now },
+    { known: 'skip', now },
   );
   return { columns, specimens: added, refused };
 }

@@ -43,6 +43,11 @@ export function readStatus(cell: string): ReadWord<SpecimenStatus> | null {
   ]);
 }
 
+/** What people write in a cell that they have nothing for. */
+export function isPlaceholder(cell: string): boolean {
+  return /^(unknown|none|null|#?n\/a|tb[dc]|[?–—-]+)$/i.test(cell);
+}
+
 export function readYesOrNo(cell: string): ReadWord<boolean> | null {
   return firstFitting(cell, [
     [true, /^(yes|y|true|1|x|✓)$/],
