@@ -20,6 +20,7 @@ import type { InputKey } from '@/types/reading';
 import { specimenTitle } from '@/utils/collection/identity';
 import { identifiedId, planOutcome } from '@/utils/collection/outcome';
 import { verdictOf } from '@/utils/sessions/verdict';
+import { dotted } from '@/utils/text/wording';
 
 export default function ResultsRoute(): ReactElement {
   const dispatch = useAppDispatch();
@@ -46,7 +47,10 @@ export default function ResultsRoute(): ReactElement {
   return (
     <ScrollPage
       title="Results"
-      subtitle={specimen && `For ${specimenTitle(specimen)} · #${specimen.catalogNumber}`}
+      subtitle={dotted([
+        specimen && `For ${specimenTitle(specimen)} · #${specimen.catalogNumber}`,
+        run.label,
+      ])}
       onBack={goBack}
       footer={<RunActions run={run} outcome={outcome} />}
     >

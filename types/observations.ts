@@ -1,5 +1,5 @@
-/** What a stone must have for a test: to pass light, to show shadow edges, to have a color. */
-export type TestNeed = 'light' | 'edges' | 'hue';
+/** What a stone must have for a test: light through it, sharp shadow edges, two of them, or a color. */
+export type TestNeed = 'light' | 'edges' | 'twoRays' | 'hue';
 
 interface Observation {
   name: string;
@@ -86,7 +86,7 @@ const TABLE = {
     name: 'Optic sign',
     howTo: 'Turn the stone on the refractometer. It is positive when the higher edge moves more.',
     values: { positive: 'Positive', negative: 'Negative' },
-    needs: ['edges'],
+    needs: ['edges', 'twoRays'],
   },
   pleochroism: {
     name: 'Pleochroism',

@@ -21,6 +21,8 @@ const paramInputSchema = record({
   max: figure,
   /** What made a range that the user did not type. A typed RI range is usually two shadow edges. */
   source: z.enum(['overLimit', 'spot', 'weights', 'widened']).optional(),
+  /** An RI on a hundredth that was typed to three decimals, and so is no spot reading. */
+  isExact: z.boolean().optional(),
   /** The two weighings behind an SG. */
   weights: weightsSchema.optional(),
 }).refine(({ mode, value, min, max }) =>

@@ -51,6 +51,8 @@ export const sessionSchema = readingsSchema.extend({
   topMatchPct: z.number().nullable(),
   /** The top candidate is the user's own choice. */
   isChosen: z.boolean().default(false),
+  /** It judged an earlier session's readings again, and took none of its own. */
+  isRerun: z.boolean().default(false),
   libraryVersion: z.string().max(80),
 });
 
@@ -67,6 +69,8 @@ export interface Assessment {
   shortlist: string[];
   /** Those that the verdict names: the likeliest, its rivals too when open, or none. */
   named: string[];
+  /** The likeliest material's twins of the other origin, where the evidence leaves that open. */
+  twins: string[];
   /** An input that is worth taking again. It comes before the next test. */
   retake: InputKey | null;
   nextTest: InputKey | null;

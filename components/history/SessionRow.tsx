@@ -11,7 +11,11 @@ import { Tappable } from '@/components/ui/Tappable';
 import { useDecimal, useSpecimen } from '@/hooks/storeHooks';
 import type { Session } from '@/types/session';
 import { specimenTitle } from '@/utils/collection/identity';
-import { summarizeReadings } from '@/utils/readings/formatReading';
+import {
+  observationFacts,
+  summarizeFacts,
+  summarizeReadings,
+} from '@/utils/readings/formatReading';
 import { sessionConclusion } from '@/utils/sessions/verdict';
 import { formatMoment } from '@/utils/text/dates';
 import { dotted } from '@/utils/text/wording';
@@ -47,8 +51,12 @@ export function SessionRow({ session, ...press }: SessionRowProps): ReactElement
         >
           <AppText size="subhead">{headline}</AppText>
         </ScoreLine>
-        <AppText size="meta" weight="semi">
-          {dotted([readings, session.widenings > 0 && 'Widened'])}
+        <AppText size="meta" weight="semi" numberOfLines={4}>
+          {dotted([
+            readings,
+            session.widenings > 0 && 'Widened',
+            summarizeFacts(observationFacts(session)),
+          ])}
         </AppText>
         <View className="flex-row flex-wrap items-center gap-x-2">
           {standing && <Badge look={isSettled ? 'good' : 'neutral'} label={standing} />}

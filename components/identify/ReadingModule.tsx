@@ -52,12 +52,12 @@ export function ReadingModule({ param }: { param: ParamKey }): ReactElement {
 
   return (
     <View className={`${CARD_FRAME} px-3 pt-1.5`}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 pb-1.5">
+      <View className="flex-row flex-wrap items-center justify-between pb-1.5">
         <AppText role="heading" aria-level={2} size="subhead">
           {name}
         </AppText>
         {isEarlier && (
-          <View className="grow">
+          <View className="grow px-2">
             <Badge look="accent" label="Earlier" />
           </View>
         )}

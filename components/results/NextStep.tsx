@@ -49,10 +49,12 @@ export function NextStep({ run, onTest }: NextStepProps): ReactElement | null {
     );
   }
   if (confidence === 'firm' || confidence === 'none') return null;
+  const { sg, observations } = run.readings;
+  const unset = observations?.isMounted && !sg ? ' Out of its setting, its SG might.' : '';
   return (
     <Notice
       look="info"
-      text="No test left here would settle it. Open each candidate for what else to look for."
+      text={`No test left here would settle it.${unset} Open each candidate for what else to look for.`}
     />
   );
 }

@@ -32,7 +32,7 @@ export function OutcomeLine({ run, outcome }: OutcomeLineProps): ReactElement {
         weight="semi"
         tone="quiet"
         accessibilityLiveRegion="polite"
-        className="shrink grow basis-32 py-1"
+        className="shrink grow basis-32 py-2"
       >
         {describeOutcome(outcome)}
       </AppText>

@@ -62,6 +62,20 @@ function replaceForm(next: (cleared: IdentifyForm) => IdentifyForm): AppThunk {
   };
 }
 
+/** Fills the form's blanks from its specimen: now, and again once all its sessions are loaded. */
+function fillFromSpecimen(): AppThunk {
+  return (dispatch, getState, { persistence }) => {
+    const fill = (): void => {
+      const state = getState();
+      dispatch(
+        identifyEdited(withEarlier(formOf(state), knownOf(state, state.identify.specimenId))),
+      );
+    };
+    fill();
+    if (!getState().sessions.isLoaded) void persistence.load().then(fill);
+  };
+}
+
 export function putBackForm(form: IdentifyForm): AppThunk {
   return (dispatch, getState) => {
     const specimenId = selectSpecimen(getState(), form.specimenId)?.id ?? null;
@@ -95,11 +109,9 @@ export function setMounted(isMounted: boolean): AppThunk {
 /** What was typed stays. The earlier values of the last specimen give way to this one's. */
 export function linkIdentify(specimenId: string | null): AppThunk {
   return (dispatch, getState) => {
-    const state = getState();
-    if (state.identify.specimenId === specimenId) return;
-    dispatch(
-      identifyEdited({ ...withEarlier(formOf(state), knownOf(state, specimenId)), specimenId }),
-    );
+    if (getState().identify.specimenId === specimenId) return;
+    dispatch(identifyEdited({ specimenId }));
+    dispatch(fillFromSpecimen());
   };
 }
 
@@ -111,17 +123,10 @@ export function clearEarlier(): AppThunk {
 /** Starts from what is known of the specimen, unless the form is already at work on it. */
 export function identifySpecimen(specimenId: string): AppThunk {
   return (dispatch, getState) => {
-    const state = getState();
-    if (
-      state.identify.specimenId !== specimenId ||
-      !holdsMoreThan(state.identify, BLANK_IDENTIFY)
-    ) {
-      dispatch(
-        replaceForm((cleared) => ({
-          ...withEarlier(cleared, knownOf(state, specimenId)),
-          specimenId,
-        })),
-      );
+    const { identify } = getState();
+    if (identify.specimenId !== specimenId || !holdsMoreThan(identify, BLANK_IDENTIFY)) {
+      dispatch(replaceForm((cleared) => ({ ...cleared, specimenId })));
+      dispatch(fillFromSpecimen());
     }
     dispatch(identifyEdited({ isFromCollection: true }));
   };

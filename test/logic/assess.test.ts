@@ -5,6 +5,7 @@ import { OBSERVATION_KEYS, OBSERVATIONS, valuesOf } from '@/types/observations';
 import { speciesOf } from '@/utils/library/species';
 import { assess } from '@/utils/matching/assess';
 import { matchScorer } from '@/utils/matching/matchScore';
+import { checkParam } from '@/utils/readings/checkParam';
 import { judgeRun } from '@/utils/sessions/judgeRun';
 import { verdictHeadline, verdictOf } from '@/utils/sessions/verdict';
 
@@ -16,6 +17,7 @@ import {
   readings,
   SEEDED,
   spot,
+  typed,
 } from './builders';
 
 const judge = (given, skipped) => assess(readings(given), MINERALS, skipped);
@@ -90,6 +92,32 @@ describe('the verdict', () => {
     expect([assessment.shortlist[0], assessment.retake]).toEqual([first, retake]);
   });
 
+  test.each([
+    [
+      'two readings that both only just allow quartz',
+      { ...QUARTZ, ri: range(1.54, 1.549), sg: 2.6, color: 'purple' },
+    ],
+    [
+      'a chalky glow, which a heated sapphire can show too',
+      { ...CORUNDUM, color: 'blue', shortWave: 'strong' },
+    ],
+  ])('is not firm on %s', (_, given) => {
+    expect(judge(given).confidence).not.toBe('firm');
+  });
+
+  test.each(['red', 'pink', 'yellow', 'blue'])(
+    'never settles on solid corundum over a join in %s',
+    (color) => {
+      expect(judge({ ...CORUNDUM, color, loupe: ['join'] }).named).toContain('corundum-doublet');
+    },
+  );
+
+  test('takes an RI typed to three decimals for a facet reading', () => {
+    const firstAt = (ri) => libraryRow(judge({ ri, color: 'red' }).shortlist[0]);
+    expect(firstAt(checkParam('ri', typed('1.60'), 'dot').input).isAggregate).toBe(true);
+    expect(firstAt(checkParam('ri', typed('1.600'), 'dot').input).isAggregate).toBe(false);
+  });
+
   test('is none when one reading fits nothing that the others do, and names it', () => {
     expect(judge({ ...QUARTZ, ri: 1.544, sg: 3.65, color: 'purple' })).toMatchObject({
       confidence: 'none',
@@ -129,6 +157,11 @@ describe('its words', () => {
     [{ ...CORUNDUM, color: 'red' }, 'Corundum, ruby', 'Natural or synthetic.'],
     [
       { ri: range(1.577, 1.583), color: 'green' },
+      'Emerald or green beryl',
+      'Natural or synthetic.',
+    ],
+    [
+      { ri: range(1.57, 1.576), sg: 2.69, color: 'green' },
       'Emerald or green beryl',
       'Natural or synthetic.',
     ],

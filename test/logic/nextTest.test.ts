@@ -29,6 +29,8 @@ test.each([
   ['a stone over the limit', ['birefringence', 'opticCharacter', 'opticSign'], { ri: 1.93 }],
   ['an opaque stone', ['polariscope', 'pleochroism'], { ri: spot(1.6), transparency: 'opaque' }],
   ['a colorless stone', ['pleochroism'], { ri: 1.62, color: 'colorless' }],
+  ['a stone with one edge read', ['opticSign'], { ri: 1.762, color: 'red' }],
+  ['a plain brilliant', ['phenomenon'], { ri: OVER_THE_LIMIT, color: 'colorless' }],
   ['an ore', ['ri', 'polariscope'], { sg: 7.5 }],
 ])('%s is never asked for %j', (_, tests, given) => {
   const suggested = suggestions(given);

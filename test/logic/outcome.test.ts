@@ -75,3 +75,22 @@ test('a known natural gives way to its synthetic on the signs of one', () => {
   );
   expect(mineralId).toBe('synthetic-corundum');
 });
+
+test('a firm verdict never completes a specimen of the other origin', () => {
+  const flux = { ri: range(1.561, 1.564), sg: 2.65, color: 'green' };
+  expect(outcomeOf(flux, known('beryl', 'needs_testing'))[0]).toBe('synthetic-emerald-flux');
+
+  const inert = {
+    ri: 1.722,
+    sg: 3.6,
+    color: 'blue',
+    polariscope: 'single',
+    longWave: 'inert',
+    shortWave: 'inert',
+  };
+  expect(outcomeOf(inert, known('synthetic-spinel', 'needs_testing'))).toEqual([
+    'synthetic-spinel',
+    null,
+    'needs_testing',
+  ]);
+});

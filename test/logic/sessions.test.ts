@@ -24,11 +24,16 @@ test('a stone’s latest readings take each input from the newest session that h
   expect(latestReadings([])).toBeNull();
 });
 
+test('a re-run of old readings does not make them the latest', () => {
+  const sessions = [{ ...readings({ ri: 1.7 }), isRerun: true }, readings({ ri: 1.76 })];
+  expect(latestReadings(sessions).ri.value).toBe(1.76);
+});
+
 describe('searching History', () => {
   const saved = (id, given, fields) =>
     sessionOfRun(judgeRun({ id, readings: readings(given), ...fields }), '');
   const sessions = [
-    saved('a', { ri: 2.417 }, { label: 'Müller estate', specimenId: 'ring' }),
+    saved('a', { ri: 2.417, loupe: ['bubbles'] }, { label: 'Müller estate', specimenId: 'ring' }),
     saved('b', { ri: 1.762, sg: 4, color: 'red' }, { note: 'Lines at 694 nm' }),
   ];
   const specimens = [specimen({ id: 'ring', name: 'Solitaire', catalogNumber: 'JM-7' })];
@@ -36,6 +41,7 @@ describe('searching History', () => {
   test.each([
     ['', 'ab'],
     ['muller', 'a'],
+    ['bubbles', 'a'],
     ['RUBY 694', 'b'],
     ['#jm-7 solitaire', 'a'],
     ['1.76', 'b'],

@@ -21,7 +21,7 @@ test('More tests is folded, and says what is set when it is closed again', async
   await see('Loupe', 'Join');
   await setSwitch('Mounted', true);
   await tap('More tests');
-  expect(text('Polariscope: double · Loupe: bubbles, join · Stone: mounted')).toBeVisible();
+  expect(text('Polariscope: double · Loupe: bubbles, join · Setting: mounted')).toBeVisible();
 });
 
 test('the next test opens its input, and its answer moves the verdict', async () => {

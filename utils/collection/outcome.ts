@@ -2,7 +2,6 @@ import { MINERALS_BY_ID } from '@/constants/library';
 import { STATUS_LABELS } from '@/constants/vocabulary';
 import type { Run } from '@/types/session';
 import type { Specimen, StoneIdentity } from '@/types/specimen';
-import { speciesOf } from '@/utils/library/species';
 import { missFinder } from '@/utils/matching/fit';
 import { chosenCandidate } from '@/utils/sessions/sessionOfRun';
 
@@ -34,13 +33,9 @@ function stillFits(
   if (!known) return mineralName !== null;
   const missesOf = missFinder(readings);
   const likeliest = MINERALS_BY_ID.get(assessment.shortlist[0]);
+  if (assessment.confidence === 'firm' && likeliest?.syntheticOf === mineralId) return false;
   const shared = likeliest ? missesOf(likeliest) : [];
   return missesOf(known).every((key) => shared.includes(key));
-}
-
-function isSameSpecies(...ids: (string | null)[]): boolean {
-  const [one, other] = ids.map((id) => MINERALS_BY_ID.get(id));
-  return Boolean(one && other && speciesOf(one) === speciesOf(other));
 }
 
 /** The one rule for mineral and status, for a new specimen and for a linked one. */
@@ -54,11 +49,12 @@ export function planOutcome(run: Run, before: Standing = NEW_STONE): Outcome {
     color: before.color ?? run.readings.color,
   };
   const candidate = chosenCandidate(run);
-  const { confidence } = run.assessment;
+  const { confidence, twins } = run.assessment;
   const isChosen = run.chosenId !== null;
 
   if (candidate && !isChosen && stillFits(before, run)) {
-    const isBorneOut = confidence === 'firm' && isSameSpecies(mineralId, candidate.mineralId);
+    const isBorneOut =
+      confidence === 'firm' && [candidate.mineralId, ...twins].some((id) => id === mineralId);
     return { kind: 'keeps', stone: isBorneOut ? { ...kept, status: 'identified' } : kept };
   }
   const isSettled = isChosen || confidence === 'firm';

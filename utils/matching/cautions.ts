@@ -1,34 +1,45 @@
+import { OBSERVATIONS } from '@/types/observations';
+import type { Readings } from '@/types/reading';
 import { inputWords } from '@/utils/readings/inputs';
+import { describeSeen } from '@/utils/readings/observations';
 import { listOf } from '@/utils/text/wording';
 
 import type { Contender } from './contenders';
 import { sumOf } from './density';
+import type { Weighed } from './likelihood';
+import { checkObservations } from './reasons';
 
-/** The share of the odds at which a twin, or glass, must be mentioned. */
+/** The share of the odds at which glass, or a synthetic twin, must be mentioned. */
 const WORTH_A_WORD = 0.02;
 
-/** Whether a twin of the other origin has at least this much of the named material's odds. */
-export function hasRivalTwin({ members: [own, ...twins] }: Contender, share: number): boolean {
-  return twins.some(
-    ({ mineral, odds }) =>
-      mineral.isSynthetic !== own.mineral.isSynthetic && odds >= share * own.odds,
-  );
+/** The part of a synthetic's odds at which its natural twin is still a rival. */
+const RIVAL_NATURAL = 0.08;
+
+/** The twins of the other origin that the evidence does not set apart from the named material. */
+export function rivalTwins({ members: [own, ...twins] }: Contender): Weighed[] {
+  const { isSynthetic } = own.mineral;
+  const least = own.odds * (isSynthetic ? RIVAL_NATURAL : WORTH_A_WORD);
+  return twins.filter(({ mineral, odds }) => mineral.isSynthetic !== isSynthetic && odds >= least);
 }
 
 /** Owns up to what the likeliest material misses. */
-export function missCautions(lead: Contender | undefined): string[] {
+export function missCautions(lead: Contender | undefined, readings: Readings): string[] {
   if (!lead?.misses.length) return [];
-  return [`${lead.mineral.name} fits all but the ${listOf(lead.misses.map(inputWords))}.`];
+  const checked = checkObservations(readings, lead.mineral);
+  const words = lead.misses.map((key) => {
+    const signs = checked.find((each) => each.key === key && OBSERVATIONS[key].isList);
+    return signs?.unexpected
+      ? describeSeen(signs.key, signs.unexpected).toLowerCase()
+      : inputWords(key);
+  });
+  return [`${lead.mineral.name} fits all but the ${listOf(words)}.`];
 }
 
 /** What must be said of the named materials' origin. Nothing ever calls a stone natural. */
 export function originCautions(named: readonly Contender[]): string[] {
-  const inDoubt = named
-    .filter((each) => hasRivalTwin(each, WORTH_A_WORD))
-    .map(({ mineral }) => mineral);
+  const inDoubt = named.filter((each) => rivalTwins(each).length > 0).map(({ mineral }) => mineral);
   const naturals = inDoubt.filter(({ isSynthetic }) => !isSynthetic).map(({ name }) => name);
-  if (naturals.length === 0)
-    return inDoubt.length > 0 ? ['Its natural twin is not ruled out.'] : [];
+  if (naturals.length === 0) return inDoubt.length > 0 ? ['A natural stone is not ruled out.'] : [];
   return [
     named.length === 1 ? 'Natural or synthetic.' : `${listOf(naturals)}: natural or synthetic.`,
   ];

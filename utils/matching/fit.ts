@@ -6,6 +6,7 @@ import { observationsOf } from '@/utils/readings/observations';
 import {
   gapBetween,
   isOpenEnded,
+  mayBeSpot,
   measurementsOf,
   mineralSpan,
   showsTwoEdges,
@@ -32,8 +33,7 @@ export function missOf({ key, input, span }: Measurement, mineral: Mineral): num
   if (showsTwoEdges(input)) {
     return Math.max(0, range.low - span.low, span.high - range.high) / EDGE_ALLOWANCE;
   }
-  const mayBeSpot = input.mode === 'single' && span.low % 10 === 0;
-  return gap / (mayBeSpot ? SPOT_MARGIN : EDGE_ALLOWANCE);
+  return gap / (mayBeSpot(input) ? SPOT_MARGIN : EDGE_ALLOWANCE);
 }
 
 /** Makes the function that lists the inputs which a material misses by more than error explains. */

@@ -79,9 +79,11 @@ export function weighMinerals(readings: Readings, minerals: readonly Mineral[]):
     const twin = mineral.syntheticOf && minerals.find(({ id }) => id === mineral.syntheticOf);
     if (!twin) return { mineral, odds, standing: odds };
     const twinOdds = oddsOf(twin);
+    // Figures that the natural can show too tell only for a synthetic that is as common.
+    const byReadings = mineral.commonness === twin.commonness ? TELLING_READINGS : TELLING_SIGN;
     const isTold = signs.some(
       ({ key, chanceOf }) =>
-        chanceOf(mineral) >= (isMeasured(key) ? TELLING_READINGS : TELLING_SIGN) * chanceOf(twin),
+        chanceOf(mineral) >= (isMeasured(key) ? byReadings : TELLING_SIGN) * chanceOf(twin),
     );
     const passes = isTold && odds >= CLEAR_LEAD * twinOdds;
     return { mineral, odds, standing: passes ? odds : Math.min(odds, twinOdds) };

@@ -1,7 +1,7 @@
 import type { Mineral } from '@/types/mineral';
 import type { Readings, Span } from '@/types/reading';
 import { aggregateShare } from '@/utils/library/testResults';
-import { inputSpan, isOpenEnded, mineralSpan } from '@/utils/readings/spans';
+import { inputSpan, isOpenEnded, mayBeSpot, mineralSpan } from '@/utils/readings/spans';
 import type { Measurement } from '@/utils/readings/spans';
 
 import {
@@ -124,9 +124,9 @@ function riDensity({ input, span }: Measurement, mineral: Mineral, readings: Rea
     ? oneValueDensity(span, mineral, FACET_ERROR, 1 / 3) *
       (readings.birefringence ? 1 : ONE_EDGE_SHARE)
     : readingDensity('ri', span, range);
-  // Every spot reading ends on a hundredth; one facet reading in ten does.
-  const mayBeSpot = span.low % 10 === 0 && !readings.birefringence;
-  return (1 - spotShare) * onFacet + (mayBeSpot ? 10 * bySpot() : 0);
+  // One facet reading in ten ends on a hundredth.
+  const isRound = mayBeSpot(input) && !readings.birefringence;
+  return (1 - spotShare) * onFacet + (isRound ? 10 * bySpot() : 0);
 }
 
 /** The density of one instrument reading for a material, given what else was entered. */

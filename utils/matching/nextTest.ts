@@ -22,13 +22,18 @@ const SAMPLE_POINTS = [0.2, 0.5, 0.8];
 
 /** What this stone allows, going by what was entered and otherwise by its likeliest material. */
 function allowances(readings: Readings, likeliest: Mineral): Record<TestNeed, boolean> {
-  const { ri, color, observations } = readings;
+  const { ri, birefringence, color, opticCharacter, observations } = readings;
   const transparency =
     observations?.transparency ?? testResults('transparency', likeliest, color)?.[0];
   const isReadable =
     ri !== null && ri.source !== 'spot' && inputSpan(ri).high <= REFRACTOMETER_LIMIT;
   return {
     light: transparency !== 'opaque',
+    twoRays:
+      ri?.mode === 'range' ||
+      (birefringence !== null && inputSpan(birefringence).high > 0) ||
+      (opticCharacter ?? 'isotropic') !== 'isotropic' ||
+      observations?.polariscope === 'double',
     hue: color !== 'colorless' && color !== 'white',
     edges: isReadable && !likeliest.isAggregate && observations?.polariscope !== 'aggregate',
   };
@@ -39,8 +44,10 @@ function canBeMade(key: InputKey, readings: Readings, likeliest: Mineral): boole
   if (key === 'ri') return !likeliest.isRiUnmeasurable;
   if (key === 'sg') return !readings.observations?.isMounted;
   if (key === 'birefringence') return has.edges && readings.opticCharacter !== 'isotropic';
-  const hasNoSign = key === 'opticSign' && likeliest.opticCharacter === 'isotropic';
-  return !hasNoSign && (OBSERVATIONS[key].needs ?? []).every((need) => has[need]);
+  const { values, isList, needs = [] } = OBSERVATIONS[key];
+  // There is no chip for a phenomenon, or a sign, that is not there.
+  const [usual] = testResults(key, likeliest, readings.color) ?? valuesOf(key);
+  return (isList || usual in values) && needs.every((need) => has[need]);
 }
 
 /** For each material, the relative chance of each outcome that a reading could have. */

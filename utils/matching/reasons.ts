@@ -6,7 +6,13 @@ import type { Decimal } from '@/types/settings';
 import { formatSpan, formatThousandths } from '@/utils/readings/formatReading';
 import { inputName, inputWords, isMatched, isMeasured, needsEdges } from '@/utils/readings/inputs';
 import { describeResults, describeSeen, observationsOf } from '@/utils/readings/observations';
-import { gapBetween, isOverLimit, measurementsOf, mineralSpan } from '@/utils/readings/spans';
+import {
+  gapBetween,
+  isOverLimit,
+  measurementsOf,
+  mineralSpan,
+  showsTwoEdges,
+} from '@/utils/readings/spans';
 import type { Measurement } from '@/utils/readings/spans';
 import { capitalize, dotted, listOf } from '@/utils/text/wording';
 
@@ -63,6 +69,9 @@ export function explainMatch(readings: Readings, mineral: Mineral, decimal: Deci
     if (miss) misses.push(`${PARAM_RULES[measurement.key].shortName} ${miss}`);
     else fitting.push(measurement.key);
   }
+  const isEdgesOnly =
+    showsTwoEdges(readings.ri) && !readings.birefringence && !readings.opticCharacter;
+  if (isEdgesOnly && mineral.opticCharacter === 'isotropic') misses.push('Shows one edge, not two');
   for (const { key, unexpected } of checkObservations(readings, mineral)) {
     if (unexpected?.length) misses.push(describeUnexpected(key, unexpected));
     else if (unexpected) fitting.push(key);

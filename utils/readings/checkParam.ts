@@ -72,7 +72,7 @@ function checkField(
 
 function accept(
   { mode, source, weights }: ParamEntry,
-  figures: Pick<ParamInput, EntryField>,
+  figures: Pick<ParamInput, EntryField | 'isExact'>,
 ): ParamCheck {
   return {
     status: 'valid',
@@ -110,7 +110,8 @@ export function checkParam(key: ParamKey, entry: ParamEntry, decimal: Decimal): 
   if (entry.mode === 'range') return checkRange(key, entry, decimal);
   const check = checkField(key, entry, 'value', decimal);
   if (check.status !== 'valid') return check;
-  return accept(entry, { value: check.value, min: null, max: null });
+  const isExact = key === 'ri' && check.decimals === 3 && toThousandths(check.value) % 10 === 0;
+  return accept(entry, { value: check.value, min: null, max: null, ...(isExact && { isExact }) });
 }
 
 /** The problem to show now. Text that is on its way to a valid value has none until it is left. */

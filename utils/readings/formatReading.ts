@@ -56,7 +56,7 @@ export function observationFacts(readings: Observed): Fact[] {
     return seen ? [{ label: OBSERVATIONS[key].name, value: describeSeen(key, seen) }] : [];
   });
   return readings.observations?.isMounted
-    ? [...facts, { label: 'Stone', value: 'Mounted' }]
+    ? [...facts, { label: 'Setting', value: 'Mounted' }]
     : facts;
 }
 
@@ -78,7 +78,7 @@ export function readingFacts(readings: Readings, decimal: Decimal): Fact[] {
   ];
 }
 
-/** "Polariscope: double · Stone: mounted" */
+/** "Polariscope: double · Setting: mounted" */
 export function summarizeFacts(facts: readonly Fact[]): string {
   return dotted(facts.map(({ label, value }) => `${label}: ${value.toLowerCase()}`));
 }

@@ -8,7 +8,7 @@ import { birefringenceEntry } from './benchHelpers';
 import { BLANK_PARAM, entryText, rangeEntry, singleEntry } from './entries';
 import { INPUT_KEYS, inputWords, isMatched, isMeasured, withInput } from './inputs';
 import { seenIn, withMounted } from './observations';
-import { measurementsOf } from './spans';
+import { mayBeSpot, measurementsOf } from './spans';
 
 const FORM_KEYS: readonly FormKey[] = [...INPUT_KEYS, 'isMounted', 'label', 'note'];
 
@@ -56,7 +56,9 @@ export function formFromReadings(readings: Readings, decimal: Decimal): Identify
       mode === 'single'
         ? singleEntry(key, span.low, decimal)
         : rangeEntry(key, span, decimal, source);
-    form[key] = { ...entry, weights };
+    // A third decimal would claim a precision that was never typed.
+    const value = key === 'ri' && mayBeSpot(input) ? entry.value.slice(0, -1) : entry.value;
+    form[key] = { ...entry, value, weights };
     if (weights) {
       const [air, water] = [weights.air, weights.water].map((each) =>
         formatNumber(each, decimal, 2, 6),
@@ -106,8 +108,11 @@ export function withEarlier(form: IdentifyForm, known: IdentifyForm): IdentifyFo
 
 /** "RI, color and more tests", or empty. */
 export function describeEarlier(earlier: readonly FormKey[]): string {
-  const named = INPUT_KEYS.filter((key) => isMatched(key) && earlier.includes(key)).map(inputWords);
-  return listOf(named.length < earlier.length ? [...named, 'more tests'] : named);
+  const words = earlier.map((key) => {
+    if (key === 'label' || key === 'note') return key;
+    return key !== 'isMounted' && isMatched(key) ? inputWords(key) : 'more tests';
+  });
+  return listOf([...new Set(words)]);
 }
 
 /** Whether the form holds something that the user entered and `next` does not have. */

@@ -40,6 +40,11 @@ export function isOpenEnded(ri: ParamInput | null): boolean {
   return ri?.mode === 'range' && inputSpan(ri).high >= PARAM_RULES.ri.high;
 }
 
+/** Every spot reading ends on a hundredth, whether or not it was entered as one. */
+export function mayBeSpot(ri: ParamInput): boolean {
+  return ri.mode === 'single' && !ri.isExact && inputSpan(ri).low % 10 === 0;
+}
+
 /** The least distance, in thousandths, at which two shadow edges are surely two. */
 const DISTINCT_EDGES = 4;
 

@@ -1,5 +1,6 @@
 import type { Session } from '@/types/session';
 import type { Specimen } from '@/types/specimen';
+import { observationFacts, summarizeFacts } from '@/utils/readings/formatReading';
 import { measurementsOf } from '@/utils/readings/spans';
 import { foldText } from '@/utils/text/foldText';
 
@@ -18,13 +19,11 @@ function textOf<T extends Session | Specimen>(
   return text;
 }
 
-const sessionParts = ({ label, note, topTitle, verdict, color }: Session): unknown[] => [
-  label,
-  note,
-  topTitle,
-  verdict?.titles,
-  color,
-];
+function sessionParts(session: Session): unknown[] {
+  const { label, note, topTitle, verdict, color, observations } = session;
+  const seen = observations && summarizeFacts(observationFacts(session));
+  return [label, note, topTitle, verdict?.titles, color, seen];
+}
 
 const specimenParts = ({ name, mineralName, variety, catalogNumber }: Specimen): unknown[] => [
   name,
@@ -42,7 +41,7 @@ function hasReading(session: Session, word: string): boolean {
   );
 }
 
-/** The sessions that hold every word: in their label, note, verdict, readings or specimen. */
+/** The sessions that hold every word: in their label, note, verdict, inputs or specimen. */
 export function searchSessions(
   sessions: readonly Session[],
   query: string,

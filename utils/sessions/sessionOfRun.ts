@@ -54,6 +54,7 @@ export function sessionOfRun(run: Run, now: string): Session {
     note,
     verdict: verdictOf(run),
     isChosen: run.chosenId !== null,
+    isRerun: run.isRerun,
     widenings,
     ...sessionOutcome(run.candidates, chosenCandidate(run)?.mineralId ?? null),
     libraryVersion: LIBRARY_VERSION,
