@@ -12,6 +12,7 @@ import { inventoryDocument } from '@/utils/print/inventoryDocument';
 import { labelsDocument } from '@/utils/print/labelsDocument';
 import { recordDocument } from '@/utils/print/recordDocument';
 import { sessionRecord, stoneRecord } from '@/utils/print/stoneRecord';
+import { latestTakenFirst } from '@/utils/sessions/latestReadings';
 import { timestamp } from '@/utils/text/dates';
 
 export type PrintThunk = AppThunk<Promise<void>>;
@@ -30,7 +31,7 @@ function printBuilt(
 }
 
 function sessionsOf({ sessions }: AppState, specimen: Specimen | null): Session[] {
-  return specimen ? sessions.list.filter(({ specimenId }) => specimenId === specimen.id) : [];
+  return latestTakenFirst(sessions.list.filter(({ specimenId }) => specimenId === specimen?.id));
 }
 
 /** As on screen, a photo that cannot be read counts as none. */

@@ -9,6 +9,7 @@ import { readingFacts } from '@/utils/readings/formatReading';
 import type { Fact } from '@/utils/readings/formatReading';
 import { NO_READINGS } from '@/utils/readings/inputs';
 import { latestReadings } from '@/utils/sessions/latestReadings';
+import { readingsOf } from '@/utils/sessions/sessionOfRun';
 import { formatDay } from '@/utils/text/dates';
 import { capitalize, dotted } from '@/utils/text/wording';
 
@@ -94,7 +95,9 @@ export function sessionRecord(
   notation: Notation,
 ): StoneRecord {
   const record = stoneRecord(specimen, [session], notation);
-  if (latest.id === session.id) return record;
+  // A re-run repeats the readings of a session, which may be the latest.
+  const [own, last] = [session, latest].map((each) => JSON.stringify(readingsOf(each)));
+  if (latest.id === session.id || (session.isRerun && own === last)) return record;
   const retested = `The stone was tested again on ${formatDay(latest.createdAt)}. That test is not on this record.`;
   return {
     ...record,
