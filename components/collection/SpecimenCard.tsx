@@ -44,9 +44,8 @@ export const SpecimenCard = memo(function SpecimenCard({
       className={`grow overflow-hidden rounded-card border active:opacity-70 ${isSelected ? 'border-bronze bg-cream' : 'border-line bg-card'}`}
     >
       <SpecimenPicture specimen={specimen} className="aspect-[7/5] w-full" />
-      <View className="-mt-2.5 grow px-3 pb-2.5">
-        <StatusBadge status={status} />
-        <AppText weight="strong" numberOfLines={2} className="mt-1">
+      <View className="grow px-3 pb-2.5 pt-[15px]">
+        <AppText weight="strong" numberOfLines={2}>
           {title}
         </AppText>
         <AppText size="meta" tone="quiet" numberOfLines={2}>
@@ -57,6 +56,9 @@ export const SpecimenCard = memo(function SpecimenCard({
             {storagePlace}
           </AppText>
         )}
+        <View className="absolute -top-2.5 left-3 right-3">
+          <StatusBadge status={status} />
+        </View>
       </View>
       {isSelecting && (
         <View

@@ -100,7 +100,7 @@ export function ReadingModule({ param }: { param: ParamKey }): ReactElement {
       ) : (
         <View className="-mr-2 min-h-3 flex-row flex-wrap items-center justify-end">
           {showHints && (
-            <AppText size="meta" tone="quiet" className="shrink grow py-2 pr-1">
+            <AppText size="meta" tone="quiet" className="shrink grow basis-28 py-1.5 pr-1">
               {localize(`Typical ${typicalText}`, decimal)}
               {param === 'birefringence' && ' · Leave blank if not measurable'}
             </AppText>

@@ -41,7 +41,7 @@ export function CandidateRow({
   const { mineralId, matchPct, kind } = candidate;
   const title = candidateTitle(candidate);
   const figures = candidate.figures ? formatFigures(candidate.figures, decimal) : [];
-  const spoken = [title, kind, `${matchPct}%`, ...figures, reasons?.fits, reasons?.misses, mark];
+  const spoken = [title, kind, mark, `${matchPct}%`, ...figures, reasons?.fits, reasons?.misses];
 
   return (
     <View ref={ref} className={`${CARD_FRAME} flex-row`}>

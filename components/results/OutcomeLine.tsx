@@ -32,7 +32,8 @@ export function OutcomeLine({ run, outcome }: OutcomeLineProps): ReactElement {
         weight="semi"
         tone="quiet"
         accessibilityLiveRegion="polite"
-        className="shrink grow basis-32 py-2"
+        numberOfLines={3}
+        className="min-w-0 shrink grow basis-32 py-2"
       >
         {describeOutcome(outcome)}
       </AppText>

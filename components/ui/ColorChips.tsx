@@ -41,7 +41,7 @@ export function ColorChips({
               aria-pressed={isSelected}
               accessibilityState={{ selected: isSelected }}
               onPress={() => onPress(color)}
-              className={`min-h-11 min-w-[14.5%] grow items-center justify-center rounded-control border pt-1 active:opacity-70 ${isSelected ? 'border-bronze bg-champagne' : 'border-transparent'}`}
+              className={`min-h-11 min-w-[14.5%] grow items-center justify-center rounded-control border pt-1 active:opacity-70 min-[360px]:min-w-[16.5%] ${isSelected ? 'border-bronze bg-champagne' : 'border-transparent'}`}
             >
               <View
                 className="mx-[11px] h-5 w-5 rounded-full border border-ink/20"

@@ -25,11 +25,11 @@ export function Notice({ look, text, actions = [] }: Message): ReactElement {
       role={isNews ? 'alert' : undefined}
       className={`flex-row flex-wrap items-center justify-end rounded-control px-1 ${box}`}
     >
-      <View className="shrink grow basis-56 flex-row gap-2 px-2 py-3">
+      <View className="min-w-0 shrink grow basis-56 flex-row gap-2 px-2 py-3">
         <View>
           <Icon size={20} color={color} />
         </View>
-        <AppText className="shrink">{text}</AppText>
+        <AppText className="min-w-0 shrink">{text}</AppText>
       </View>
       <View className="max-w-full flex-row flex-wrap justify-end">
         {actions.map((action) => (
