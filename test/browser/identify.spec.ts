@@ -31,7 +31,7 @@ test('Next test leads to its field, with the readings kept', async ({ app, page 
 test('Next test scrolls to an input that is out of sight', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('/');
-  await app.identify();
+  await app.identify({ 'Refractive Index': '1.762' });
   await app.button(/Next test: Optic character/).click();
   await expect(app.button('Uniaxial')).toBeInViewport({ ratio: 1 });
 });

@@ -16,7 +16,10 @@ function readWords() {
 
 async function inspect(page) {
   const lines = await page.evaluate(readWords);
-  return lines.filter((line) => line !== version && /\.\d|(\b|\d)mm\b|millimet/i.test(line));
+  // Under the comma setting a dot groups the thousands of a total.
+  return lines.filter(
+    (line) => line !== version && /\.(?!\d{3},\d)\d|(\b|\d)mm\b|millimet/i.test(line),
+  );
 }
 
 for (const tour of TOUR_NAMES) {

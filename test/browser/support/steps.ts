@@ -26,7 +26,7 @@ export function driveApp(page) {
     text: (text) => page.getByText(text, { exact: true }).and(inSight),
     alert: (text) => page.getByRole('alert').filter({ hasText: text }),
     candidates: byRole('button')(/, \d+%, /),
-    minerals: byRole('button')(/ RI \d/),
+    minerals: byRole('button')(/ RI (\d|not measurable)/),
     sessions: byRole('button')(/\d{4}, \d\d:\d\d/),
     specimens: byRole('button')(/, (Unknown|Needs Testing|Identified)$/),
 

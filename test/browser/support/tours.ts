@@ -76,6 +76,7 @@ const TOURS = {
     await stop('filters', app.dialogButton('Reset'));
     await enter({ 'RI Min': '1.70', 'RI Max': '9.5' });
     await stop('filters in error', app.alert(/./));
+    await enter({ 'RI Max': '1.80' });
     await app.button(/^Show \d+/).click();
     await enter({ 'Search name or variety': 'qqqq'.repeat(20) });
     await stop('no minerals', app.heading('No minerals match these filters'));
