@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { useAppDispatch } from '@/hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useTask } from '@/hooks/useTask';
 import type { TaskState } from '@/hooks/useTask';
 import { useToast } from '@/hooks/useToast';
@@ -86,6 +86,11 @@ export function useSheetImport(onImported: () => void): SheetImport {
     latest.current = choices;
     run(READING, (onProgress) => show(sheet, choices, onProgress));
   };
+
+  // A toast's Undo can change the collection under an open preview.
+  const specimens = useAppSelector((state) => state.specimens.list);
+  const previewAgain = useEffectEvent(() => choose(() => ({})));
+  useEffect(() => previewAgain(), [specimens]);
 
   const confirm = (): void => {
     if (!sheet || sheet.choices !== latest.current) return;

@@ -114,3 +114,16 @@ test('an export opens the share sheet, and says so when it fails', async () => {
   await exportSheet();
   expect(text('Export failed – check free storage')).toBeOnTheScreen();
 });
+
+test('a preview follows an undo that is made while it is open', async () => {
+  const file = { name: 'minerals.csv', text: 'No,Name\n1,Quartz' };
+  const phone = await openSheet(file);
+  await tap('Import 1 specimen');
+  phone.exchange.nextFile = file;
+  await tap('More actions');
+  await tap('Import a spreadsheet');
+  await pass(500);
+  expect(button('Nothing to import')).toBeDisabled();
+  await tap('Undo');
+  expect(button('Import 1 specimen')).toBeEnabled();
+});

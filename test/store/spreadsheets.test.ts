@@ -299,3 +299,14 @@ test('a row that shares only its number with a specimen can be kept beside it, o
   const edit = edited(await exported(app), { Name: 'Renamed' });
   expect(await planOf(app, edit, 'add')).toMatchObject({ added: [], mayBeOthers: false });
 });
+
+test('a mineral that came from a name follows it, and one that was set apart from it stays', async () => {
+  const app = await appWith([{ ...RUBY, name: 'Red spinel' }]);
+  await importText(app, 'No,Name\n1,Rhodocrosite\n2,Amethyst');
+  await importText(app, 'No,Name\n1,Rhodochrosite\n2,Quartz\n7,Oval spinel');
+  expect(['1', '2', '0007'].map((number) => numbered(app, number))).toMatchObject([
+    { mineralId: 'rhodochrosite' },
+    { mineralId: 'quartz', variety: null },
+    { name: 'Oval spinel', mineralId: 'corundum' },
+  ]);
+});

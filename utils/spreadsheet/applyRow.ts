@@ -32,6 +32,13 @@ function readBack(stored: Specimen): SpecimenSeed {
   return { ...BLANK_SPECIMEN, ...readExported({ number: 0, cells }).stated };
 }
 
+const readNameAlone = rowReader([plainColumn('', 'name')]);
+
+/** Whether a specimen's mineral is just what its name says, and so goes with that name. */
+function isNamedOnly({ name, mineralName }: Specimen): boolean {
+  return readNameAlone({ number: 0, cells: [name] }).specimen.mineralName === mineralName;
+}
+
 /** A value without what a spreadsheet program changes unasked: 0007 to 7, $1200 to $1,200.00. */
 function comparable(values: Values, key: Key): string {
   const text = String(values[key]);
@@ -85,7 +92,10 @@ export function applyRow(stored: Specimen, row: SheetRow, columns: readonly Colu
       });
     stated.catalogNumber = stored.catalogNumber;
   }
-  if (stated.mineralName === stored.mineralName && !isCleared('variety')) {
+  const { name, mineralId, mineralName, variety } = row.specimen;
+  if (mineralName && !stated.mineralName && name !== stored.name && isNamedOnly(stored)) {
+    Object.assign(stated, { mineralId, mineralName, variety });
+  } else if (stated.mineralName === stored.mineralName && !isCleared('variety')) {
     stated.variety ??= stored.variety;
   }
   // Notes that were added to in the app still hold what the sheet says.
