@@ -50,7 +50,11 @@ function planFor(
       isEmpty(state) &&
       persistence.hasDefaultSettings() &&
       !shallowEqual(contents.settings ?? state.settings, state.settings);
-    return { ...planRestore(contents, selectLogbook(state), supply, mode), hasSettings };
+    return {
+      ...planRestore(contents, selectLogbook(state), supply, mode),
+      hasSettings,
+      rejectedCount: contents.rejected.length,
+    };
   };
 }
 

@@ -96,3 +96,11 @@ describe('a damaged photo', () => {
     expect(stored.get(photos[0])).toBe(WHOLE);
   });
 });
+
+test('the outcome counts the records that were left out', async () => {
+  const app = await launch();
+  const file = exportFile({ specimens: [bareSpecimen(1), bareSpecimen(2, { carat: 'heavy' })] });
+  expect(describeRestored(await app.restore(file))).toBe(
+    'Restored 1 specimen. Left out 1 faulty record.',
+  );
+});

@@ -15,6 +15,8 @@ export interface Statement {
 /** A plan, with whether it takes the export's settings too. */
 export interface RestoreSummary extends RestorePlan {
   hasSettings: boolean;
+  /** How many of the export's records are unfit to restore. */
+  rejectedCount: number;
 }
 
 const NAMED_IN_A_SENTENCE = 5;
@@ -81,7 +83,13 @@ export function describeOffer(
 ): Statement[] {
   const { exportedAt, specimens, sessions, rejected } = found.contents;
   const { passedOver } = found;
-  const held = listOf(counted({ specimen: specimens.length, session: sessions.length }));
+  const held = listOf(
+    counted({
+      specimen: specimens.length,
+      session: sessions.length,
+      'faulty record': rejected.length,
+    }),
+  );
   const added = listOf([...additions(plan), ...(plan.hasSettings ? ['its settings'] : [])]);
   const newer = newerEdits(plan);
   const listed = (items: string[], text: string): Statement => ({
@@ -90,7 +98,7 @@ export function describeOffer(
   });
   return [
     {
-      text: `${capitalize(subject)}${exportedAt ? ` from ${formatMoment(exportedAt)}` : ''} holds ${held || 'no records that can be restored'}.`,
+      text: `${capitalize(subject)}${exportedAt ? ` from ${formatMoment(exportedAt)}` : ''} holds ${held || 'no records'}.`,
     },
     {
       text: sentences([
@@ -123,6 +131,7 @@ export function describeRestored(plan: RestoreSummary): string {
     added && `Restored ${added}.`,
     updated && `Updated ${updated}.`,
     !added && !updated && 'Nothing was restored.',
+    plan.rejectedCount && `Left out ${countOf(plan.rejectedCount, 'faulty record')}.`,
     plan.renumbered.length && `Renumbered ${firstFew(numberChanges(plan))}.`,
     photoProblems(plan),
   ]);
