@@ -52,7 +52,7 @@ export const SpecimenCard = memo(function SpecimenCard({
           {caption}
         </AppText>
         {storagePlace !== '' && (
-          <AppText size="meta" weight="semi" tone="bronze" numberOfLines={1} ellipsizeMode="middle">
+          <AppText size="meta" weight="semi" tone="bronze" numberOfLines={2}>
             {storagePlace}
           </AppText>
         )}
