@@ -9,6 +9,7 @@ import { FactGrid } from '@/components/ui/FactGrid';
 import { GemDrawing } from '@/components/ui/GemDrawing';
 import { KindBadge } from '@/components/ui/KindBadge';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { TextCard } from '@/components/ui/TextCard';
 import { MINERALS_BY_ID } from '@/constants/library';
 import { openMineral } from '@/hooks/navigation';
@@ -20,8 +21,10 @@ import { formatWeight, otherWeightUnit } from '@/utils/collection/measures';
 import { drawingOf } from '@/utils/collection/specimenDrawing';
 import { acquisitionFacts, catalogFacts, measurementFacts } from '@/utils/collection/specimenFacts';
 import { manMadeKind } from '@/utils/library/titles';
+import { missFinder } from '@/utils/matching/fit';
 import { readingFacts } from '@/utils/readings/formatReading';
-import { latestReadings } from '@/utils/sessions/latestReadings';
+import { inputWords } from '@/utils/readings/inputs';
+import { latestReadings, latestTakenFirst } from '@/utils/sessions/latestReadings';
 import { formatDay } from '@/utils/text/dates';
 
 interface SpecimenProfileProps {
@@ -35,6 +38,7 @@ export function SpecimenProfile({ specimen, sessions }: SpecimenProfileProps): R
   const { mineralId, carat, weightUnit } = specimen;
   const readings = latestReadings(sessions);
   const mineral = MINERALS_BY_ID.get(mineralId);
+  const misses = mineral && readings ? missFinder(readings)(mineral).map(inputWords) : [];
   return (
     <>
       <PhotoPager key={specimen.photos.join()} specimen={specimen} />
@@ -55,6 +59,12 @@ export function SpecimenProfile({ specimen, sessions }: SpecimenProfileProps): R
           onPress={() => openMineral(mineralId)}
         />
       )}
+      {misses.length > 0 && (
+        <Notice
+          look="info"
+          text={`${specimen.mineralName} does not fit the latest ${listOf(misses)}.`}
+        />
+      )}
       <FactGrid
         title="Measurements"
         pill={
@@ -65,7 +75,7 @@ export function SpecimenProfile({ specimen, sessions }: SpecimenProfileProps): R
       {readings && (
         <FactGrid
           title="Latest readings"
-          pill={formatDay(sessions[0].createdAt)}
+          pill={formatDay(latestTakenFirst(sessions)[0].createdAt)}
           facts={readingFacts(readings, settings.decimal)}
         />
       )}

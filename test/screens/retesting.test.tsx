@@ -53,6 +53,12 @@ test('a known quartz, re-tested on thin evidence, keeps its mineral, variety and
   expect(specimen()).toMatchObject(known);
 });
 
+test('a mineral that an open verdict rules out stays, and its page says that it does not fit', async () => {
+  const specimen = await retest(CONFIRMED, { [RI]: '1.544' });
+  expect(specimen()).toMatchObject(CONFIRMED);
+  expect(text('Corundum does not fit the latest RI.')).toBeVisible();
+});
+
 test('replacing a mineral asks first, confirmed or not', async () => {
   const specimen = await retest({ ...CONFIRMED, authenticityConfirmed: false }, DIAMOND);
   expect(heading('Change its mineral?')).toBeVisible();
