@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 import { ExpoRoot } from 'expo-router';
 
 import { AppProviders } from '@/components/shell/AppProviders';
+import { preloadFonts } from '@/hooks/fonts';
 import { createAppStore } from '@/store/createAppStore';
 import type { Services } from '@/types/services';
+
+preloadFonts();
 
 const routes = require.context('./app');
 

@@ -1,11 +1,7 @@
 import { useEffect } from 'react';
-import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
-import { Manrope_600SemiBold } from '@expo-google-fonts/manrope/600SemiBold';
-import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
-import { useFonts } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 
-import { FONT_FAMILIES } from '@/constants/tokens';
+import { useFontsSettled } from '@/hooks/fonts';
 import { openSpecimenForm } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { recoverDraft } from '@/store/actions/photoActions';
@@ -17,12 +13,8 @@ import { loadRecords } from '@/store/actions/storageActions';
  */
 export function useLaunch(): boolean {
   const dispatch = useAppDispatch();
-  const [hasFonts, fontError] = useFonts({
-    [FONT_FAMILIES.regular]: Manrope_500Medium,
-    [FONT_FAMILIES.semi]: Manrope_600SemiBold,
-    [FONT_FAMILIES.strong]: Manrope_700Bold,
-  });
-  const isReady = useAppSelector((state) => state.storage.isOpen) && (hasFonts || !!fontError);
+  const hasFonts = useFontsSettled();
+  const isReady = useAppSelector((state) => state.storage.isOpen) && hasFonts;
 
   useEffect(() => {
     if (!isReady) return;

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -15,6 +16,8 @@ import { useAppSelector } from '@/hooks/storeHooks';
 import { useBulkEdit } from '@/hooks/useBulkEdit';
 import { useCollectionView } from '@/hooks/useCollectionView';
 import { useSelection } from '@/hooks/useSelection';
+import { keyByPlace, useTopRowsFirst } from '@/hooks/useTopRowsFirst';
+import type { Specimen } from '@/types/specimen';
 
 /** The window width that each column needs, at the normal text size. */
 const COLUMN_WIDTH = 160;
@@ -33,6 +36,14 @@ export default function CollectionRoute(): ReactElement {
 
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, METRICS.contentWidth) / Math.max(1, fontScale - 0.3);
+  const columns = Math.max(1, Math.floor(room / COLUMN_WIDTH));
+  const cards = useTopRowsFirst(shown, view.query, columns);
+  const renderCard = useCallback(
+    (specimen: Specimen) => (
+      <SpecimenCard specimen={specimen} isSelected={ids?.has(specimen.id)} onToggle={toggle} />
+    ),
+    [ids, toggle],
+  );
 
   const footer = activity ? (
     <View className="grow">
@@ -56,13 +67,11 @@ export default function CollectionRoute(): ReactElement {
           />
         )
       }
-      items={shown}
+      items={cards}
       scrollKey={browser.scrollKey}
-      columns={Math.max(1, Math.floor(room / COLUMN_WIDTH))}
-      keyOf={({ id }) => id}
-      renderItem={(specimen) => (
-        <SpecimenCard specimen={specimen} isSelected={ids?.has(specimen.id)} onToggle={toggle} />
-      )}
+      columns={columns}
+      keyOf={keyByPlace}
+      renderItem={renderCard}
       empty={
         <CollectionEmpty
           tab={view.tab}

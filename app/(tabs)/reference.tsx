@@ -14,7 +14,7 @@ import { ListPage } from '@/components/ui/ListPage';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { openMineral } from '@/hooks/navigation';
 import { useNameIndex } from '@/hooks/useNameIndex';
-import { useTopRowsFirst } from '@/hooks/useTopRowsFirst';
+import { keyByPlace, useTopRowsFirst } from '@/hooks/useTopRowsFirst';
 import { countFilters, NO_FILTERS } from '@/utils/reference/filterMinerals';
 import { searchMinerals } from '@/utils/reference/searchNames';
 import { isSameName } from '@/utils/reference/nameIndex';
@@ -27,7 +27,8 @@ const renderRow = (item: MineralName): ReactElement => (
   <MineralRow item={item} onPress={handleOpen} />
 );
 
-const keyByPlace = (_: MineralName, place: number): string => String(place);
+/** About what fits between the search box and the keyboard. */
+const TOP_ROWS = 4;
 
 export default function ReferenceRoute(): ReactElement {
   useNameIndex();
@@ -37,7 +38,7 @@ export default function ReferenceRoute(): ReactElement {
   const [resets, setResets] = useState(0);
   const items = useMemo(() => searchMinerals(query, filters), [filters, query]);
 
-  const rows = useTopRowsFirst(items, query, isSameName);
+  const rows = useTopRowsFirst(items, query, TOP_ROWS, isSameName);
 
   const active = countFilters(filters);
   const filtersButton = useMemo(
