@@ -24,8 +24,8 @@ async function tour(page: Page): Promise<Buffer[]> {
 
   await page.getByRole('textbox', { name: 'Refractive Index' }).fill('1.762');
   await page.getByRole('textbox', { name: 'Specific Gravity' }).fill('4.00');
-  await shoot();
   await tap('Red');
+  await shoot();
   await tap('Identify');
   await shoot();
   await tap('Save session');
