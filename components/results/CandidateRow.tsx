@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { MatchBar } from '@/components/results/MatchBar';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
-import { CARD_FRAME } from '@/components/ui/Card';
 import { GemDrawing } from '@/components/ui/GemDrawing';
 import { KindBadge } from '@/components/ui/KindBadge';
 import { ScoreLine } from '@/components/ui/ScoreLine';
@@ -41,10 +40,13 @@ export function CandidateRow({
   const { mineralId, matchPct, kind } = candidate;
   const title = candidateTitle(candidate);
   const figures = candidate.figures ? formatFigures(candidate.figures, decimal) : [];
-  const spoken = [title, kind, mark, `${matchPct}%`, ...figures, reasons?.fits, reasons?.misses];
+  const spoken = [title, kind, `${matchPct}%`, ...figures, reasons?.fits, reasons?.misses, mark];
 
   return (
-    <View ref={ref} className={`${CARD_FRAME} flex-row`}>
+    <View
+      ref={ref}
+      className={`flex-row rounded-card border bg-card ${mark ? 'mt-2 border-forest' : 'border-line'}`}
+    >
       <Tappable
         role="button"
         aria-label={spoken.filter(Boolean).join(', ')}
@@ -59,7 +61,6 @@ export function CandidateRow({
                 {title}
               </AppText>
               <KindBadge kind={kind} />
-              {mark && <Badge look="solid" label={mark} />}
             </View>
           </ScoreLine>
           <MatchBar matchPct={matchPct} />
@@ -82,6 +83,11 @@ export function CandidateRow({
         </View>
       </Tappable>
       {children}
+      {mark && (
+        <View aria-hidden className="absolute -top-3 left-16">
+          <Badge look="solid" label={mark} />
+        </View>
+      )}
     </View>
   );
 }

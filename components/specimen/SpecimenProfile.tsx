@@ -26,6 +26,7 @@ import { readingFacts } from '@/utils/readings/formatReading';
 import { inputWords } from '@/utils/readings/inputs';
 import { latestReadings, latestTakenFirst } from '@/utils/sessions/latestReadings';
 import { formatDay } from '@/utils/text/dates';
+import { listOf } from '@/utils/text/wording';
 
 interface SpecimenProfileProps {
   specimen: Specimen;

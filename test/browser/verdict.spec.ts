@@ -39,7 +39,7 @@ test('the first candidate shows under a full verdict and its next step', async (
 test('the verdict leads to the row of a likeliest stone that is far down', async ({ app }) => {
   await enterAmethyst(app, { Birefringence: '0.009', 'Specific Gravity': '2.69' });
   await app.identify({});
-  const row = app.button(/^Quartz, amethyst, Likeliest, /);
+  const row = app.button(/^Quartz, amethyst.*Likeliest$/);
   await expect(row).toBeAttached();
   await expect(row).not.toBeInViewport();
   await app.button(/^Quartz is row \d+/).click();

@@ -135,7 +135,7 @@ describe('advice', () => {
     await tap('Purple');
     await identify({ [RI]: '1.548', Birefringence: '0.009', [SG]: '2.69' });
     expect(button(/^Quartz is row \d+ \(SG 0\.01 high\)/)).toBeVisible();
-    expect(button(/^Quartz, amethyst, Likeliest, /)).toBeVisible();
+    expect(button(/^Quartz, amethyst, .*Likeliest$/)).toBeVisible();
   });
 
   test('a reading that nothing fits is asked for again, or can be left as it is', async () => {
