@@ -113,9 +113,10 @@ describe('the verdict', () => {
   );
 
   test('takes an RI typed to three decimals for a facet reading', () => {
-    const firstAt = (ri) => libraryRow(judge({ ri, color: 'red' }).shortlist[0]);
-    expect(firstAt(checkParam('ri', typed('1.60'), 'dot').input).isAggregate).toBe(true);
-    expect(firstAt(checkParam('ri', typed('1.600'), 'dot').input).isAggregate).toBe(false);
+    const namedAt = (text) =>
+      judge({ ri: checkParam('ri', typed(text), 'dot').input, color: 'blue' }).named;
+    expect(namedAt('1.75')).toContain('corundum');
+    expect(namedAt('1.750')).not.toContain('corundum');
   });
 
   test('is none when one reading fits nothing that the others do, and names it', () => {

@@ -45,6 +45,7 @@ export function isFirm(lead: Contender, readings: Readings): boolean {
 }
 
 export function leadsClearly([lead, ...rivals]: readonly Contender[]): boolean {
+  if (rivals.length === 0) return true;
   const fitting = rivals.filter(fitsAll);
   // Odds alone do not talk down what the user saw, while a rival explains it.
   if (!lead.misses.every(isMeasured) && fitting.length > 0) return false;
