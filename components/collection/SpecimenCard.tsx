@@ -44,21 +44,22 @@ export const SpecimenCard = memo(function SpecimenCard({
       className={`grow overflow-hidden rounded-card border active:opacity-70 ${isSelected ? 'border-bronze bg-cream' : 'border-line bg-card'}`}
     >
       <SpecimenPicture specimen={specimen} className="aspect-[7/5] w-full" />
-      <View className="grow px-3 pb-2.5 pt-[15px]">
-        <AppText weight="strong" numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText size="meta" tone="quiet" numberOfLines={2}>
-          {caption}
-        </AppText>
-        {storagePlace !== '' && (
-          <AppText size="meta" weight="semi" tone="bronze" numberOfLines={2}>
-            {storagePlace}
+      {/* The status stands first and is read last. */}
+      <View className="-mt-2.5 grow flex-col-reverse justify-end gap-1 px-3 pb-2.5">
+        <View>
+          <AppText weight="strong" numberOfLines={2}>
+            {title}
           </AppText>
-        )}
-        <View className="absolute -top-2.5 left-3 right-3">
-          <StatusBadge status={status} />
+          <AppText size="meta" tone="quiet" numberOfLines={2}>
+            {caption}
+          </AppText>
+          {storagePlace !== '' && (
+            <AppText size="meta" weight="semi" tone="bronze" numberOfLines={2}>
+              {storagePlace}
+            </AppText>
+          )}
         </View>
+        <StatusBadge status={status} />
       </View>
       {isSelecting && (
         <View

@@ -60,7 +60,7 @@ export function SessionRow({ session, ...press }: SessionRowProps): ReactElement
         </AppText>
         <View className="flex-row flex-wrap items-center gap-x-2">
           {standing && <Badge look={isSettled ? 'good' : 'neutral'} label={standing} />}
-          <AppText size="meta" tone="quiet" numberOfLines={2} className="shrink grow basis-32">
+          <AppText size="meta" tone="quiet" numberOfLines={2} className="shrink">
             {dotted([
               formatMoment(session.createdAt),
               session.label,

@@ -43,48 +43,49 @@ export function CandidateRow({
   const spoken = [title, kind, `${matchPct}%`, ...figures, reasons?.fits, reasons?.misses, mark];
 
   return (
-    <View
-      ref={ref}
-      className={`flex-row rounded-card border bg-card ${mark ? 'mt-2 border-forest' : 'border-line'}`}
-    >
-      <Tappable
-        role="button"
-        aria-label={spoken.filter(Boolean).join(', ')}
-        onPress={() => onPress()}
-        className={`flex-1 flex-row gap-3 py-3 pl-3 active:opacity-60 ${children ? 'pr-0' : 'pr-4'}`}
+    <View ref={ref} collapsable={false} className="flex-col-reverse">
+      <View
+        className={`flex-row rounded-card border bg-card ${mark ? 'border-forest' : 'border-line'}`}
       >
-        <GemDrawing mineralId={mineralId} color={color} size={40} />
-        <View className="flex-1 gap-1">
-          <ScoreLine score={<AppText size="subhead">{matchPct}%</AppText>}>
-            <View className="flex-row flex-wrap items-center gap-x-2">
-              <AppText size="subhead" className="shrink">
-                {title}
-              </AppText>
-              <KindBadge kind={kind} />
+        <Tappable
+          role="button"
+          aria-label={spoken.filter(Boolean).join(', ')}
+          onPress={() => onPress()}
+          className={`flex-1 flex-row gap-3 py-3 pl-3 active:opacity-60 ${children ? 'pr-0' : 'pr-4'}`}
+        >
+          <GemDrawing mineralId={mineralId} color={color} size={40} />
+          <View className="flex-1 gap-1">
+            <ScoreLine score={<AppText size="subhead">{matchPct}%</AppText>}>
+              <View className="flex-row flex-wrap items-center gap-x-2">
+                <AppText size="subhead" className="shrink">
+                  {title}
+                </AppText>
+                <KindBadge kind={kind} />
+              </View>
+            </ScoreLine>
+            <MatchBar matchPct={matchPct} />
+            <View className="flex-row flex-wrap gap-x-3">
+              {figures.map((figure) => (
+                <AppText key={figure} size="meta" tone="quiet">
+                  {figure}
+                </AppText>
+              ))}
             </View>
-          </ScoreLine>
-          <MatchBar matchPct={matchPct} />
-          <View className="flex-row flex-wrap gap-x-3">
-            {figures.map((figure) => (
-              <AppText key={figure} size="meta" tone="quiet">
-                {figure}
+            {reasons && (
+              <AppText size="meta" weight="semi" tone="good">
+                {reasons.fits}
+                <AppText size="meta" weight="semi" tone="bad">
+                  {reasons.fits && reasons.misses ? '\n' : ''}
+                  {reasons.misses}
+                </AppText>
               </AppText>
-            ))}
+            )}
           </View>
-          {reasons && (
-            <AppText size="meta" weight="semi" tone="good">
-              {reasons.fits}
-              <AppText size="meta" weight="semi" tone="bad">
-                {reasons.fits && reasons.misses ? '\n' : ''}
-                {reasons.misses}
-              </AppText>
-            </AppText>
-          )}
-        </View>
-      </Tappable>
-      {children}
+        </Tappable>
+        {children}
+      </View>
       {mark && (
-        <View aria-hidden className="absolute -top-3 left-16">
+        <View aria-hidden className="-mb-2.5 ml-16">
           <Badge look="solid" label={mark} />
         </View>
       )}

@@ -25,7 +25,7 @@ export function LikeliestLine({ run, row }: LikeliestLineProps): ReactElement | 
       role="button"
       accessibilityHint="Scrolls to its row"
       onPress={() => reveal(row.current)}
-      className="-mb-2 min-h-11 flex-row items-center gap-2 active:opacity-70"
+      className="-mb-2 min-h-11 flex-row items-center gap-2 py-1 active:opacity-70"
     >
       <AppText size="meta" weight="semi" tone="champagne" className="flex-1">
         {reason}

@@ -33,7 +33,7 @@ export function OutcomeLine({ run, outcome }: OutcomeLineProps): ReactElement {
         tone="quiet"
         accessibilityLiveRegion="polite"
         numberOfLines={3}
-        className="min-w-0 shrink grow basis-32 py-2"
+        className="min-w-0 shrink grow basis-40 py-2"
       >
         {describeOutcome(outcome)}
       </AppText>
