@@ -7,7 +7,7 @@ import { assess } from '@/utils/matching/assess';
 import { matchScorer } from '@/utils/matching/matchScore';
 import { checkParam } from '@/utils/readings/checkParam';
 import { judgeRun } from '@/utils/sessions/judgeRun';
-import { verdictHeadline, verdictOf } from '@/utils/sessions/verdict';
+import { retakeWords, verdictHeadline, verdictOf } from '@/utils/sessions/verdict';
 
 import {
   fixtureMineral,
@@ -146,6 +146,11 @@ describe('the verdict', () => {
     expect(candidates.at(-1).mineralId).toBe('quartz');
   });
 
+  test('puts the likeliest first among its equals in the list', () => {
+    const { assessment, candidates } = runOf({ ...QUARTZ, color: 'yellow', opticSign: 'negative' });
+    expect(candidates[0].mineralId).toBe(assessment.shortlist[0]);
+  });
+
   test('works on minerals that have only the base fields', () => {
     const minerals = [fixtureMineral('near'), fixtureMineral('far', { sgMin: 4, sgMax: 4.1 })];
     const given = readings({ ...QUARTZ, sg: 2.65, color: 'purple', longWave: 'weak', loupe: [] });
@@ -172,6 +177,19 @@ describe('its words', () => {
   ])('for %j are "%s"', (given, headline, detail) => {
     const verdict = verdictOf(runOf(given));
     expect([verdictHeadline(verdict), verdict.detail]).toEqual([headline, detail]);
+  });
+
+  test.each([
+    [0.004, 'Rotate for the full birefringence'],
+    [0.06, 'Take the birefringence again'],
+  ])('for a tourmaline read at %d are "%s"', (birefringence, words) => {
+    const run = runOf({
+      ri: range(1.624, 1.644),
+      birefringence,
+      sg: 3.06,
+      opticCharacter: 'uniaxial',
+    });
+    expect(retakeWords(run, run.assessment.retake)).toBe(words);
   });
 
   test('mention glass while every reading allows it', () => {

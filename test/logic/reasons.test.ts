@@ -1,5 +1,6 @@
 import { scoresOnMeasurement } from '@/utils/matching/matchScore';
 import { describeExpected, explainMatch } from '@/utils/matching/reasons';
+import { benchFacts } from '@/utils/readings/benchFacts';
 
 import { fixtureMineral, libraryRow, range, readings } from './builders';
 
@@ -64,4 +65,14 @@ test.each([
   ['peridot', 'color', null, 'Green'],
 ])('%s would show, for %s in %s, "%s"', (id, key, color, outcome) => {
   expect(describeExpected(key, libraryRow(id), { color }, 'comma')).toBe(outcome);
+});
+
+test('a material’s further tests are given by color where they differ, and left out where empty', () => {
+  const factsOf = (id) =>
+    Object.fromEntries(benchFacts(libraryRow(id)).map(({ label, value }) => [label, value]));
+  expect(factsOf('corundum')).toMatchObject({
+    Polariscope: 'Double',
+    'Long-wave UV': expect.stringMatching(/^Red: strong/m),
+  });
+  expect(Object.keys(factsOf('pyrite'))).toEqual(['Transparency', 'Long-wave UV', 'Short-wave UV']);
 });

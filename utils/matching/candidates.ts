@@ -19,7 +19,10 @@ export function describeResult(result: ResultItem, color: GemColor | null): Cand
   return { ...result, name, variety, kind: manMadeKind(mineral), figures };
 }
 
-/** The ranked list. Materials in `keptIds` that the cap would cut take its last places. */
+/**
+ * The ranked list. Materials in `keptIds` that the cap would cut take its last places, and the
+ * first of them, the likeliest, leads its equals.
+ */
 export function findCandidates(
   readings: Readings,
   widenings: number,
@@ -34,9 +37,10 @@ export function findCandidates(
   );
   const spare = ranked.filter(({ mineralId }) => !keptIds.includes(mineralId));
   const dropped = spare.slice(spare.length - added.length);
-  return [...ranked.filter((result) => !dropped.includes(result)), ...added].map((result) =>
-    describeResult(result, readings.color),
-  );
+  const leads = ({ mineralId }: ResultItem): number => Number(mineralId === keptIds[0]);
+  return [...ranked.filter((result) => !dropped.includes(result)), ...added]
+    .sort((a, b) => b.matchPct - a.matchPct || leads(b) - leads(a))
+    .map((result) => describeResult(result, readings.color));
 }
 
 /** Rearranges a ranked list. The sort is stable, so ties stay in Match % order. */

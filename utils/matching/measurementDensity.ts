@@ -27,6 +27,8 @@ const QUOTED_SHARE = 0.3;
 const QUOTED_SPREAD = 0.08;
 /** The chance that the facet shows less than the full birefringence. */
 const PARTIAL_SHARE = 0.05;
+/** How far the edges are believed against a birefringence that is not their distance. */
+const MISCOUNTED_SHARE = 0.2;
 /** The chance that poor contact hides the edge of a stone that is under the limit. */
 const HIDDEN_EDGE = 0.004;
 /** The chance that an RI is entered for a material that gives none. */
@@ -71,9 +73,11 @@ function typedRangeDensity(reading: Span, mineral: Mineral, readings: Readings):
   const room = Math.max(0, widthOf(range) - distance) / 2;
   const middles = { low: centreOf(range) - room, high: centreOf(range) + room };
   // Two edges lie one birefringence apart: the entered one, or else the material's.
+  const ownApart = birefringenceDensity(pointAt(distance), mineral, readings);
   const apart = readings.birefringence
-    ? density(pointAt(distance), inputSpan(readings.birefringence), FACET_ERROR)
-    : birefringenceDensity(pointAt(distance), mineral, readings) * showsOptics(mineral, readings);
+    ? density(pointAt(distance), inputSpan(readings.birefringence), FACET_ERROR) +
+      MISCOUNTED_SHARE * ownApart
+    : ownApart * showsOptics(mineral, readings);
   return (
     readingDensity('ri', pointAt(centreOf(reading)), middles) * apart +
     QUOTED_SHARE * quotedDensity(reading, range) +

@@ -7,6 +7,9 @@ import { capitalize } from '@/utils/text/wording';
 import type { Fact } from './formatReading';
 import { describeResults } from './observations';
 
+/** The largest group of colors is not spelled out when it has more than this. */
+const NAMED_COLORS = 4;
+
 /** One line for each result that the material has, with its colors where they differ. */
 function resultLines(key: ExtraTestKey, mineral: Mineral): string[] {
   const colorsBy = new Map<string, GemColor[]>();
@@ -15,11 +18,12 @@ function resultLines(key: ExtraTestKey, mineral: Mineral): string[] {
     const words = results ? describeResults(key, results) : '';
     colorsBy.set(words, [...(colorsBy.get(words) ?? []), color]);
   }
-  return [...colorsBy]
-    .filter(([words]) => words)
-    .map(([words, colors]) =>
-      colorsBy.size === 1 ? words : capitalize(`${colors.join(', ')}: ${words.toLowerCase()}`),
-    );
+  const groups = [...colorsBy].sort(([, a], [, b]) => a.length - b.length);
+  return groups.flatMap(([words, colors], place) => {
+    if (!words || groups.length === 1) return words || [];
+    const isTheRest = place === groups.length - 1 && colors.length > NAMED_COLORS;
+    return capitalize(`${isTheRest ? 'other colors' : colors.join(', ')}: ${words.toLowerCase()}`);
+  });
 }
 
 /** What a material shows in the further tests, leaving out those that have nothing to say. */

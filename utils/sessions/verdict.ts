@@ -5,7 +5,8 @@ import type { Candidate, Confidence, Run, Session, Verdict } from '@/types/sessi
 import type { Decimal } from '@/types/settings';
 import { candidateTitle } from '@/utils/library/titles';
 import { explainMatch } from '@/utils/matching/reasons';
-import { inputWords } from '@/utils/readings/inputs';
+import { inputWords, isMeasured } from '@/utils/readings/inputs';
+import { inputSpan, mineralSpan } from '@/utils/readings/spans';
 import { listOf } from '@/utils/text/wording';
 
 const CONFIDENCE_LABELS: Record<Confidence, string> = {
@@ -22,14 +23,15 @@ export const CONFIDENCE_WORDS: Record<Confidence, string> = {
   none: 'No verdict',
 };
 
-const RETAKES: Partial<Record<InputKey, string>> = {
-  ri: 'Take the RI again',
-  birefringence: 'Rotate for the full birefringence',
-  sg: 'Take the SG again',
-};
-
-export function retakeWords(key: InputKey): string {
-  return RETAKES[key] ?? `Check the ${inputWords(key)} again`;
+export function retakeWords({ readings, assessment }: Run, key: InputKey): string {
+  const { birefringence } = readings;
+  const likeliest = MINERALS_BY_ID.get(assessment.shortlist[0]);
+  const fallsShort =
+    birefringence &&
+    likeliest &&
+    inputSpan(birefringence).high < mineralSpan(likeliest, 'birefringence').low;
+  if (key === 'birefringence' && fallsShort) return 'Rotate for the full birefringence';
+  return `${isMeasured(key) ? 'Take' : 'Check'} the ${inputWords(key)} again`;
 }
 
 /** "Corundum, ruby" where the color defines a variety, "Emerald or green beryl" where it does not. */
@@ -61,9 +63,7 @@ export function whyNotFirst(run: Run, decimal: Decimal): string {
   if (!mineral || likeliest === run.candidates[0]) return '';
   const place = `${likeliest.name} is row ${run.candidates.indexOf(likeliest) + 1}`;
   const { misses } = explainMatch({ ...run.readings, observations: undefined }, mineral, decimal);
-  return likeliest.matchPct < run.candidates[0].matchPct
-    ? `${place} (${misses}), but likelier on the whole than those above.`
-    : `${place}, level on Match % with those above.`;
+  return `${place} (${misses}), but likelier on the whole than those above.`;
 }
 
 export function verdictHeadline({ titles }: Verdict): string {
