@@ -73,12 +73,14 @@ function earnedOdds(members: readonly Weighed[]): number {
 function inTheRunning(readings: Readings, minerals: readonly Mineral[]): Mineral[] {
   const oddsOf = likelihoodScorer(readings);
   let least = 0;
-  const odds = minerals.map((mineral) => {
+  // Everyday materials go first. They set a bar that most of the others miss at their first reading.
+  const ordered = [...minerals.filter((mineral) => !isRare(mineral)), ...minerals.filter(isRare)];
+  const odds = ordered.map((mineral) => {
     const own = oddsOf(mineral, least);
     least = Math.max(least, own / LONGEST_ODDS);
     return own;
   });
-  return minerals.filter((_, index) => odds[index] >= least);
+  return ordered.filter((_, index) => odds[index] >= least);
 }
 
 /** The optic character and sign, which are read from the same two shadow edges as the RI. */

@@ -41,10 +41,13 @@ export interface Weighed {
 }
 
 function evidenceOf(readings: Readings): Evidence[] {
-  const evidence = measurementsOf(readings).map((each): Evidence => ({
-    key: each.key,
-    chanceOf: (mineral) => measurementDensity(each, mineral, readings),
-  }));
+  // SG is the quickest to weigh and rules out the most, and RI is the slowest.
+  const evidence = measurementsOf(readings)
+    .reverse()
+    .map((each): Evidence => ({
+      key: each.key,
+      chanceOf: (mineral) => measurementDensity(each, mineral, readings),
+    }));
   for (const { key, seen } of observationsOf(readings)) {
     evidence.push({
       key,

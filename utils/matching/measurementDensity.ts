@@ -94,12 +94,16 @@ function oneValueDensity(
 ): number {
   const { low, high } = mineralSpan(mineral, 'ri');
   const apart = Math.min(high - low, centreOf(mineralSpan(mineral, 'birefringence')));
-  const shiftedBy = (shift: number): number =>
-    readingDensity('ri', reading, { low: low + shift, high: high - apart + shift }, error);
-  if (apart === 0) return shiftedBy(0);
-  return (
-    meanShare * shiftedBy(apart / 2) + ((1 - meanShare) / 2) * (shiftedBy(0) + shiftedBy(apart))
+  const mean = readingDensity(
+    'ri',
+    reading,
+    { low: low + apart / 2, high: high - apart / 2 },
+    error,
   );
+  if (apart === 0) return mean;
+  const lower = readingDensity('ri', reading, { low, high: high - apart }, error);
+  const upper = readingDensity('ri', reading, { low: low + apart, high }, error);
+  return meanShare * mean + ((1 - meanShare) / 2) * (lower + upper);
 }
 
 /** A spot blurs the two edges into one value, anywhere between them but most often midway. */
@@ -119,8 +123,7 @@ function riDensity({ input, span }: Measurement, mineral: Mineral, readings: Rea
 
   const massive = aggregateShare(mineral, readings.color);
   const spotShare = massive * SPOT_SHARE.aggregate + (1 - massive) * SPOT_SHARE.crystal;
-  const bySpot = (): number => spotShare * spotDensity(centreOf(span), mineral);
-  if (input.source === 'spot') return bySpot();
+  if (input.source === 'spot') return spotShare * spotDensity(centreOf(span), mineral);
   if (widthOf(span) > 0) return typedRangeDensity(span, mineral, readings);
 
   const hasTwoEdges = mineral.opticCharacter !== 'isotropic' && massive < 1;
@@ -130,7 +133,10 @@ function riDensity({ input, span }: Measurement, mineral: Mineral, readings: Rea
     : readingDensity('ri', span, range);
   // One facet reading in ten ends on a hundredth.
   const isRound = mayBeSpot(input) && !readings.birefringence;
-  return (1 - spotShare) * onFacet + (isRound ? 10 * bySpot() : 0);
+  return (
+    (1 - spotShare) * onFacet +
+    (isRound ? 10 * spotShare * spotDensity(centreOf(span), mineral) : 0)
+  );
 }
 
 /** The density of one instrument reading for a material, given what else was entered. */

@@ -33,7 +33,7 @@ export function rankMinerals(readings: Readings, minerals: readonly Mineral[]): 
 
   const ri = readings.ri && inputSpan(readings.ri);
   return weighMinerals(readings, listable)
-    .map((row) => ({ ...row, matchPct: score(row.mineral) }))
+    .map(({ mineral, odds, standing }) => ({ mineral, odds, standing, matchPct: score(mineral) }))
     .sort((a, b) => b.matchPct - a.matchPct || likeliestFirst(a, b))
     .slice(0, MAX_RESULTS)
     .map(({ mineral, matchPct }) => ({
