@@ -23,7 +23,8 @@ export function OutcomeLine({ run, outcome }: OutcomeLineProps): ReactElement {
     ({ mineralId }) => outcome.kind === 'keeps' && mineralId === outcome.stone.mineralId,
   );
   const offered = isOffered ? (known ?? chosenCandidate(run)) : undefined;
-  const label = offered ? `Accept ${offered.name}` : run.chosenId && 'Undo choice';
+  const accepted = outcome.kind === 'links' ? offered?.name : 'as Identified';
+  const label = offered ? `Accept ${accepted}` : run.chosenId && 'Undo choice';
 
   return (
     <View className="-mb-2 -mt-2.5 min-h-11 w-full flex-row flex-wrap content-center items-center justify-end">

@@ -37,7 +37,7 @@ test('a stone is photographed, identified and deleted', async ({ app, page }) =>
   await test.step('identify it and use the result', async () => {
     await app.button('Identify this specimen').click();
     await app.identify();
-    await app.button('Accept Corundum').click();
+    await app.button('Accept as Identified').click();
     await app.button('Use this identification').click();
     await expect(app.heading('Red oval')).toBeVisible();
     await expect(app.text('Identified')).toBeVisible();
