@@ -10,7 +10,7 @@ import { findExport } from '@/utils/export/findExport';
 import type { FoundExport } from '@/utils/export/findExport';
 import { takePhotoStock } from '@/utils/export/photoStock';
 import type { PhotoStock } from '@/utils/export/photoStock';
-import { planRestore } from '@/utils/export/planRestore';
+import { planRestore, planSpecimens } from '@/utils/export/planRestore';
 import type { PhotoSupply, RestoreMode } from '@/utils/export/planRestore';
 import { NO_CONTENTS } from '@/utils/export/readExport';
 import type { RestoreSummary } from '@/utils/export/restoreWording';
@@ -98,9 +98,12 @@ function bringPhotos(
   mode: RestoreMode,
   onProgress?: OnProgress,
 ): AppThunk<Promise<PhotoSupply>> {
-  return async (dispatch, _getState, { photoImporter, files }) => {
+  return async (_dispatch, getState, { photoImporter, files }) => {
     const stock = await takePhotoStock(files, found.photos);
-    const wanted = [...dispatch(planFor(found, supplyOf(found, stock), mode)).photosToCopy];
+    const phone = selectLogbook(getState());
+    const wanted = [
+      ...planSpecimens(found.contents, phone, supplyOf(found, stock), mode).photosToCopy,
+    ];
     const [offered, damaged] = [new Set<string>(), new Set<string>()];
     for (const [done, path] of wanted.entries()) {
       onProgress?.({ done, total: wanted.length });

@@ -100,8 +100,8 @@ function planSpecimen(
   );
 }
 
-/** Works out what a restore would change. It deletes no record and no photo. */
-export function planRestore(
+/** The specimens' part of a plan, before their numbers are settled. It tells which photos to copy. */
+export function planSpecimens(
   contents: ExportContents,
   phone: Logbook,
   supply: PhotoSupply,
@@ -120,10 +120,21 @@ export function planRestore(
   const ownSpecimens = indexById(phone.specimens);
   for (const each of contents.specimens)
     planSpecimen(each, ownSpecimens.get(each.id), supply, plan);
+  return plan;
+}
+
+/** Works out what a restore would change. It deletes no record and no photo. */
+export function planRestore(
+  contents: ExportContents,
+  phone: Logbook,
+  supply: PhotoSupply,
+  mode: RestoreMode,
+): RestorePlan {
+  const plan = planSpecimens(contents, phone, supply, mode);
   const retired = [...phone.retiredNumbers, ...contents.retiredNumbers];
   Object.assign(plan, settleNumbers(plan.specimens, phone.specimens, retired));
 
-  const fileSpecimens = indexById(contents.specimens);
+  const [ownSpecimens, fileSpecimens] = [indexById(phone.specimens), indexById(contents.specimens)];
   const exists = (id: string | null): boolean => ownSpecimens.has(id) || fileSpecimens.has(id);
   const ownSessions = indexById(phone.sessions);
   for (const exported of contents.sessions) {
