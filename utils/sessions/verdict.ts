@@ -35,7 +35,7 @@ export function retakeWords({ readings, assessment }: Run, key: InputKey): strin
 }
 
 /** "Corundum, ruby" where the color defines a variety, "Emerald or green beryl" where it does not. */
-export function titleInColor(candidate: Candidate, color: GemColor | null): string {
+function titleInColor(candidate: Candidate, color: GemColor | null): string {
   const possible = color && MINERALS_BY_ID.get(candidate.mineralId)?.possibleVarieties?.[color];
   // “Black opal or black opal” would say nothing.
   return possible && !possible.toLowerCase().includes(color)

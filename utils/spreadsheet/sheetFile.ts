@@ -6,7 +6,7 @@ export const SHEET_LIMITS = { megabytes: 20, rows: 50_000, columns: 200 } as con
 /** A file that cannot be imported. The message tells the user why, and what to do. */
 export class SheetRefusal extends Error {}
 
-export const HOW_TO_SAVE =
+const HOW_TO_SAVE =
   'In Excel, choose File › Save As › “CSV UTF-8”. In Numbers or Google Sheets, export or download it as CSV.';
 
 const NOT_UTF8 = `This file is not UTF-8 text, so its letters would be misread. ${HOW_TO_SAVE}`;
