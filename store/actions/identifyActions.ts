@@ -58,7 +58,10 @@ function replaceForm(next: (cleared: IdentifyForm) => IdentifyForm): AppThunk {
     dispatch(identifyCleared());
     const form = next(formOf(getState()));
     const isAtRisk = holdsMoreThan(before.identify, form) && !isInHistory(before);
-    dispatch(identifyEdited({ ...form, ...(isAtRisk && { setAside: formOf(before) }) }));
+    const { setAside } = before.identify;
+    dispatch(
+      identifyEdited({ ...form, setAside: isAtRisk ? [formOf(before), ...setAside] : setAside }),
+    );
   };
 }
 
@@ -76,10 +79,15 @@ function fillFromSpecimen(): AppThunk {
   };
 }
 
+export function discardSetAside(): AppThunk {
+  return (dispatch, getState) =>
+    void dispatch(identifyEdited({ setAside: getState().identify.setAside.slice(1) }));
+}
+
 export function putBackForm(form: IdentifyForm): AppThunk {
   return (dispatch, getState) => {
     const specimenId = selectSpecimen(getState(), form.specimenId)?.id ?? null;
-    dispatch(identifyEdited({ setAside: null }));
+    dispatch(discardSetAside());
     dispatch(replaceForm(() => ({ ...form, specimenId })));
   };
 }

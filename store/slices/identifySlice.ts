@@ -16,8 +16,8 @@ interface IdentifyState extends IdentifyForm {
   wanted: InputKey | null;
   /** The tests declined on the Results that the user came back from. */
   skipped: InputKey[];
-  /** What was typed when another stone took the form, until it is put back or dismissed. */
-  setAside: IdentifyForm | null;
+  /** What was typed each time that another stone took the form, latest first. */
+  setAside: IdentifyForm[];
   /** The stone came from the collection, which is where Back leads once it is identified. */
   isFromCollection: boolean;
   /** Counts the times that the form was started for another stone. */
@@ -28,7 +28,7 @@ const initialState: IdentifyState = {
   ...BLANK_IDENTIFY,
   wanted: null,
   skipped: [],
-  setAside: null,
+  setAside: [],
   isFromCollection: false,
   round: 0,
 };
@@ -56,7 +56,7 @@ export const identifySlice = createSlice({
     builder
       .addCase(settingsChanged, (state, { payload: { before, changes } }) => {
         if (!changes.decimal || changes.decimal === before.decimal) return state;
-        const setAside = state.setAside && swapFormSeparators(state.setAside);
+        const setAside = state.setAside.map(swapFormSeparators);
         return { ...state, ...swapFormSeparators(state), setAside };
       })
       .addCase(specimensDeleted, (state, { payload }) =>

@@ -138,6 +138,22 @@ test('Identify this specimen keeps its own typed readings, and sets another ston
   expect(field(RI)).toHaveDisplayValue('2.417');
 });
 
+test('readings that are set aside outlast the next ones to be', async () => {
+  await openApp('/', await phoneWith({ specimens: [{ name: 'Brooch' }, { name: 'Pebble' }] }));
+  for (const [typed, next] of [
+    ['1.544', /#0001/],
+    ['2.417', /#0002/],
+  ]) {
+    await fill({ [RI]: typed });
+    await openTab('Collection');
+    await tap(next);
+    await tap('Identify this specimen');
+  }
+  await tap('Discard');
+  await tap('Put back');
+  expect(field(RI)).toHaveDisplayValue('1.544');
+});
+
 test('a re-run keeps the choice, and resuming it sets typed readings aside', async () => {
   await openApp();
   await identify();
