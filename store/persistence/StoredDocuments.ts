@@ -90,7 +90,7 @@ export class StoredDocuments {
     const isGone =
       this.safetyCopy.copied === state.specimens.list && this.logbook.setAside.isStored();
     if (isGone) specimens.clear();
-    for (const path of photos) if (this.isInUse(path, state)) photos.delete(path);
+    for (const path of photos) if (this.isOnRecord(path, state)) photos.delete(path);
     return { specimens: [...specimens], photos: [...photos] };
   }
 
@@ -102,7 +102,7 @@ export class StoredDocuments {
       return (
         due.specimens.some((id) => !logged.has(id)) ||
         specimens.some((id) => selectSpecimen(state, id)) ||
-        photos.some((path) => this.isInUse(path, state))
+        photos.some((path) => this.isOnRecord(path, state))
       );
     });
   }
@@ -116,7 +116,9 @@ export class StoredDocuments {
       await this.files.remove(path);
       this.log.photos.delete(path);
     }
-    await this.log.save({ ...deletions, photos: [] });
+    // One that damaged text still names waits in the log until that text is gone.
+    const photos = deletions.photos.filter((path) => this.logbook.setAside.mentions(path));
+    await this.log.save({ ...deletions, photos });
   }
 
   private unused(paths: string[]): string[] {
@@ -124,11 +126,14 @@ export class StoredDocuments {
   }
 
   private isInUse(path: string, state: AppState): boolean {
+    return this.isOnRecord(path, state) || this.logbook.setAside.mentions(path);
+  }
+
+  private isOnRecord(path: string, state: AppState): boolean {
     return (
       selectPhotos(state).has(path) ||
       !!state.draft?.form.photos.includes(path) ||
-      this.photosMissing(this.safetyCopy.missingFrom(state.specimens.list)).has(path) ||
-      this.logbook.setAside.mentions(path)
+      this.photosMissing(this.safetyCopy.missingFrom(state.specimens.list)).has(path)
     );
   }
 }

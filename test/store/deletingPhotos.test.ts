@@ -72,3 +72,14 @@ test('discarding a form keeps the photos of its specimen, though the storage has
   await next.idle();
   expect(storedFiles()).toEqual(filesOf(specimen));
 });
+
+test('a deleted photo that damaged text names goes once that text has gone', async () => {
+  const { values } = app.phone.storage;
+  values.set('loupebook:set-aside:0', `garbage ${specimen.photos}`);
+  await (await launch(app.phone)).dispatch(deleteSpecimen(specimen.id));
+  expect(storedFiles()).toEqual(filesOf(specimen));
+
+  values.delete('loupebook:set-aside:0');
+  await launch(app.phone);
+  expect(storedFiles()).toEqual([]);
+});
