@@ -3,13 +3,15 @@ import type { CollectionOrder, CollectionTab, Specimen } from '@/types/specimen'
 import { formatGrouped } from '@/utils/numbers/formatNumber';
 import type { Fact } from '@/utils/readings/formatReading';
 import { compareText, sortText } from '@/utils/text/foldText';
+import { memoizeByIdentity } from '@/utils/text/memoize';
 
 import { specimenTitle } from './identity';
 import { CARATS_PER_GRAM } from './measures';
-import { perSpecimen } from './perSpecimen';
 
-const nameKey = perSpecimen((specimen) => sortText(specimenTitle(specimen)));
-const numberKey = perSpecimen((specimen) => sortText(specimen.catalogNumber.replace(/^#/, '')));
+const nameKey = memoizeByIdentity((specimen: Specimen) => sortText(specimenTitle(specimen)));
+const numberKey = memoizeByIdentity((specimen: Specimen) =>
+  sortText(specimen.catalogNumber.replace(/^#/, '')),
+);
 
 const COMPARERS: Record<
   Exclude<CollectionOrder, 'newest'>,

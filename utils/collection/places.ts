@@ -1,5 +1,6 @@
 import type { Specimen } from '@/types/specimen';
 import { compareText, foldedWords, sortText } from '@/utils/text/foldText';
+import { memoizeByIdentity } from '@/utils/text/memoize';
 
 /** A storage place in use. "Cabinet B, tray 2" and "cabinet b tray 02" are one place. */
 export interface Place {
@@ -17,7 +18,7 @@ export function placeKey(name: string): string {
   return foldedWords(name).join(' ') || name.trim();
 }
 
-function gatherPlaces(specimens: readonly Specimen[]): Place[] {
+function gatherPlaces(specimens: readonly Specimen[]): readonly Place[] {
   const byKey = new Map<string, Place>();
   const bySpelling = new Map<string, Place>();
   for (const { storagePlace: name, updatedAt } of specimens) {
@@ -35,13 +36,7 @@ function gatherPlaces(specimens: readonly Specimen[]): Place[] {
   return [...byKey.values()];
 }
 
-const gathered = new WeakMap<readonly Specimen[], readonly Place[]>();
-
-export function placesOf(specimens: readonly Specimen[]): readonly Place[] {
-  const places = gathered.get(specimens) ?? gatherPlaces(specimens);
-  gathered.set(specimens, places);
-  return places;
-}
+export const placesOf = memoizeByIdentity(gatherPlaces);
 
 export function keptIn(specimens: readonly Specimen[], name: string): Specimen[] {
   const key = placeKey(name);

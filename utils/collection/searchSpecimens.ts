@@ -2,11 +2,11 @@ import { MINERALS_BY_ID } from '@/constants/library';
 import { GEM_COLORS, STONE_FORM_LABELS } from '@/constants/vocabulary';
 import type { Specimen } from '@/types/specimen';
 import { foldedWords, foldText } from '@/utils/text/foldText';
+import { memoizeByIdentity } from '@/utils/text/memoize';
 
 import { catalogKey } from './catalogNumbers';
 import { specimenTitle } from './identity';
 import { libraryWords, synonymsOf } from './libraryWords';
-import { perSpecimen } from './perSpecimen';
 import { placesOf } from './places';
 
 /** What a stone is called and numbered. */
@@ -25,7 +25,7 @@ function namesOf(specimen: Specimen): string {
   ].join('\n');
 }
 
-const searchText = perSpecimen((each) =>
+const searchText = memoizeByIdentity((each: Specimen) =>
   foldText(
     [
       namesOf(each),

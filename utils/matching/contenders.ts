@@ -4,6 +4,7 @@ import type { Mineral } from '@/types/mineral';
 import type { InputKey, Readings } from '@/types/reading';
 import { isRare, speciesOf } from '@/utils/library/species';
 import { isMeasured, needsEdges } from '@/utils/readings/inputs';
+import { groupBy } from '@/utils/text/groupBy';
 
 import { sumOf } from './density';
 import { missFinder } from './fit';
@@ -102,13 +103,8 @@ function believeOptics(contenders: Contender[]): Contender[] {
 
 /** The species in the running, likeliest first, weighed over the whole library. */
 export function findContenders(readings: Readings, minerals: readonly Mineral[]): Contender[] {
-  const bySpecies = new Map<string, Weighed[]>();
-  for (const row of weighMinerals(readings, inTheRunning(readings, minerals)).sort(
-    likeliestFirst,
-  )) {
-    const species = speciesOf(row.mineral);
-    bySpecies.set(species, [...(bySpecies.get(species) ?? []), row]);
-  }
+  const weighed = weighMinerals(readings, inTheRunning(readings, minerals)).sort(likeliestFirst);
+  const bySpecies = groupBy(weighed, ({ mineral }) => [speciesOf(mineral)]);
   const groups = [...bySpecies.values()].map((members) => ({
     members,
     odds: totalOdds(members),

@@ -3,34 +3,17 @@ import type { Specimen } from '@/types/specimen';
 import { observationFacts, summarizeFacts } from '@/utils/readings/formatReading';
 import { measurementsOf } from '@/utils/readings/spans';
 import { foldText } from '@/utils/text/foldText';
+import { memoizeByIdentity } from '@/utils/text/memoize';
 
-/** Records never change in place, so the text of one holds as long as it lives. */
-const TEXTS = new WeakMap<Session | Specimen, string>();
-
-function textOf<T extends Session | Specimen>(
-  record: T,
-  partsOf: (record: T) => unknown[],
-): string {
-  let text = TEXTS.get(record);
-  if (text === undefined) {
-    text = foldText(partsOf(record).join('\n'));
-    TEXTS.set(record, text);
-  }
-  return text;
-}
-
-function sessionParts(session: Session): unknown[] {
+const sessionText = memoizeByIdentity((session: Session) => {
   const { label, note, topTitle, verdict, color, observations } = session;
   const seen = observations && summarizeFacts(observationFacts(session));
-  return [label, note, topTitle, verdict?.titles, color, seen];
-}
+  return foldText([label, note, topTitle, verdict?.titles, color, seen].join('\n'));
+});
 
-const specimenParts = ({ name, mineralName, variety, catalogNumber }: Specimen): unknown[] => [
-  name,
-  mineralName,
-  variety,
-  catalogNumber,
-];
+const specimenText = memoizeByIdentity(({ name, mineralName, variety, catalogNumber }: Specimen) =>
+  foldText([name, mineralName, variety, catalogNumber].join('\n')),
+);
 
 /** "1.54" finds a reading that begins so, under either separator. */
 function hasReading(session: Session, word: string): boolean {
@@ -54,8 +37,8 @@ export function searchSessions(
     const specimen = byId.get(session.specimenId);
     return words.every(
       (word) =>
-        textOf(session, sessionParts).includes(word) ||
-        (specimen && textOf(specimen, specimenParts).includes(word)) ||
+        sessionText(session).includes(word) ||
+        (specimen && specimenText(specimen).includes(word)) ||
         hasReading(session, word),
     );
   });

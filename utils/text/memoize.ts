@@ -9,3 +9,18 @@ export function memoize<Texts extends string[], Result>(
     return results.get(key) as Result;
   };
 }
+
+/** Records and their lists never change in place, so what is derived holds as long as they live. */
+export function memoizeByIdentity<Source extends object, Result extends string | object>(
+  derive: (source: Source) => Result,
+): (source: Source) => Result {
+  const results = new WeakMap<Source, Result>();
+  return (source) => {
+    let result = results.get(source);
+    if (result === undefined) {
+      result = derive(source);
+      results.set(source, result);
+    }
+    return result;
+  };
+}
