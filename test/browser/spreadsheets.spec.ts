@@ -27,6 +27,8 @@ test('a sheet comes in, goes out, and comes back with an edit', async ({ app, pa
   await app.button('Import 2 specimens').click();
   await expect(app.text('Imported 2 specimens')).toBeVisible();
 
+  // The browser changes its address a moment after the app has gone back.
+  await expect(page).toHaveURL('/collection');
   await page.reload();
   await app.button('More actions').click();
   const started = page.waitForEvent('download');
